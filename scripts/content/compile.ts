@@ -1,0 +1,109 @@
+import {join} from 'node:path';
+import type {z} from 'zod';
+import type {ContentItem, Path} from '../../src/model/content';
+import {ROOT} from '../root';
+import {ContentFiles} from './files';
+import {scatter} from './order';
+import {quote} from './quran';
+import * as schema from './schema';
+
+export interface Content {
+  verses: ContentItem[];
+  duas: ContentItem[];
+  phrases: ContentItem[];
+  library: ContentItem[];
+  /** The verse or hadith and the reading of each path day. */
+  pathTexts: ContentItem[];
+  paths: Path[];
+}
+
+const BLANK = {arabic: null, transliteration: null, meaning: '', body: '', source: '', tags: [], premium: false};
+
+function scriptureOf({quran, words, arabic, source, meaning}: schema.Scripture): Partial<ContentItem> {
+  return {...(quran ? quote(quran, words) : {arabic, source}), meaning};
+}
+
+function duaOf(entry: z.infer<typeof schema.phrase>, tags: string[], body: string): ContentItem {
+  const {id, title, transliteration} = entry;
+  return {...BLANK, id, kind: 'dua', title, ...scriptureOf(entry), transliteration, body, tags};
+}
+
+function pathOf(entry: z.infer<typeof schema.path>): {order: number; path: Path; texts: ContentItem[]} {
+  const {id, order, theme, intentions} = entry;
+  const premium = !entry.free;
+  const texts: ContentItem[] = [];
+  const days = entry.days.map((day, i) => {
+    const {title} = day;
+    const textId = `${id}-${i + 1}-text`;
+    const readingId = `${id}-${i + 1}-reading`;
+    texts.push(
+      {...BLANK, id: textId, kind: day.text.quran ? 'verse' : 'hadith', title, ...scriptureOf(day.text), premium},
+      {...BLANK, id: readingId, kind: 'reflection', title, body: day.reading, source: day.readingSource ?? '', premium},
+    );
+    return {dayIndex: i + 1, title, textId, readingId, duaId: day.supplication, task: day.task, eveningQuestion: day.question};
+  });
+  return {order, texts, path: {id, title: entry.title, theme, premium, intentions, days}};
+}
+
+export const allItems = (content: Content): ContentItem[] => [
+  ...content.verses,
+  ...content.duas,
+  ...content.phrases,
+  ...content.library,
+  ...content.pathTexts,
+];
+
+function* linkFaults(content: Content): Generator<string> {
+  const seen = new Set<string>();
+  for (const {id} of [...allItems(content), ...content.paths]) {
+    if (seen.has(id)) {
+      yield `${id} is used twice`;
+    }
+    seen.add(id);
+  }
+  for (const path of content.paths) {
+    for (const {dayIndex, duaId} of path.days) {
+      if (!content.duas.some(({id}) => id === duaId)) {
+        yield `paths, ${path.id}: day ${dayIndex} names the supplication ${duaId}, which does not exist`;
+      }
+    }
+  }
+}
+
+/** Turns the editors' files into the app's records, or throws with every fault found. */
+export function compileContent(folder: string = join(ROOT, 'content')): Content {
+  const files = new ContentFiles(folder);
+  const verses = files.read('verses', schema.verse, (entry, theme): ContentItem => ({
+    ...BLANK,
+    id: `verse-${entry.quran.split('-')[0].replace(':', '-')}`,
+    kind: 'verse',
+    title: entry.title,
+    ...scriptureOf(entry),
+    body: entry.reflection,
+    tags: [theme],
+  }));
+  const shelf = (name: string, kind: 'story' | 'concept'): ContentItem[] =>
+    files.read(name, schema.libraryPiece, ({id, title, summary, body, source, free}, theme) => ({
+      ...BLANK, id, kind, title, meaning: summary, body, source, tags: [theme], premium: !free,
+    }));
+  const paths = files.read('paths', schema.path, pathOf).sort((a, b) => a.order - b.order);
+  const content: Content = {
+    verses: scatter(verses, ({tags, quran}) => [...tags, quran?.surah ?? '']),
+    duas: scatter(
+      files.read('supplications', schema.supplication, entry => duaOf(entry, entry.intentions, entry.note)),
+      ({tags}) => tags.slice(0, 1),
+    ),
+    phrases: files.read('dhikr', schema.phrase, entry => duaOf(entry, ['dhikr-phrase'], '')),
+    library: [
+      ...scatter(shelf('stories', 'story'), ({tags}) => tags),
+      ...shelf('concepts', 'concept'),
+    ],
+    pathTexts: paths.flatMap(({texts}) => texts),
+    paths: paths.map(({path}) => path),
+  };
+  const faults = [...files.faults, ...linkFaults(content)];
+  if (faults.length > 0) {
+    throw new Error(`The content has faults:\n${faults.join('\n')}`);
+  }
+  return content;
+}
