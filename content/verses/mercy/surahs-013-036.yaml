@@ -1,0 +1,119 @@
+- quran: 15:49
+  title: News for My servants
+  meaning: >-
+    Give My servants the news that I am the Forgiving, the Merciful.
+  reflection: >-
+    Allah wanted this passed on, so He told the Prophet ﷺ to announce it. He calls the people who
+    will hear it “My servants”, though they are plainly people with something to be forgiven for. If
+    you woke up thinking about your faults, you are among those the message was meant to reach.
+
+- quran: 15:56
+  title: Ibrahim keeps his hope
+  meaning: >-
+    He said, “Who would give up hope of his Lord’s mercy, except those who have lost their way?”
+  reflection: >-
+    Ibrahim, peace be upon him, had just been promised a son in old age, and he asked how that could
+    be. Told not to despair, he gave this reply. He could see no way for it to happen and still
+    expected good from his Lord. Your own hope can live alongside an honest question.
+
+- quran: 17:70
+  title: Honoured from the start
+  meaning: >-
+    We have honoured the children of Adam, carried them over land and sea, provided them with good
+    things, and favoured them greatly above many of those We created.
+  reflection: >-
+    The honour in this verse goes to all the children of Adam, before any of them has achieved a
+    thing. You had it on the day you were born, and a bad week or someone’s contempt cannot take it
+    off you. The next stranger you pass has been given it too.
+
+- quran: 18:10
+  title: A prayer in the cave
+  meaning: >-
+    When the young men took shelter in the cave, they said, “Our Lord, give us mercy from Yourself,
+    and prepare for us a right way through our situation.”
+  reflection: >-
+    These young people had found somewhere to hide, and what came next was unknown to them. They
+    asked for mercy first, and left it to Allah to arrange the rest. Their words suit any morning
+    when you have done the one thing you could think of and have no second step planned.
+
+- quran: 19:64
+  words: 6-18
+  title: Your Lord never forgets
+  meaning: >-
+    To Him belongs what is ahead of us, what is behind us and what lies between. Your Lord is never
+    forgetful.
+  reflection: >-
+    The angels say this, explaining that they come down only when Allah commands. A long wait can
+    start to feel like being overlooked, as though your request had slipped to the bottom of a pile.
+    Nothing slips His mind. What you asked for years ago is as present to Him as what you asked last
+    night.
+
+- quran: 19:96
+  title: He will give them love
+  meaning: >-
+    For those who believe and do good, the Most Merciful will bring about love.
+  reflection: >-
+    Trying to be liked is tiring work, and the results are never secure. Here love is something
+    Allah Himself brings about, for people whose attention is on believing and doing good. If you
+    feel unnoticed at the moment, carry on with the decent thing in front of you. Hearts are in His
+    keeping.
+
+- quran: 20:2-3
+  title: Never sent to distress you
+  meaning: >-
+    We did not send the Quran down to you to make you suffer, but as a reminder for anyone who
+    stands in awe.
+  reflection: >-
+    Allah says this to the Prophet ﷺ, who carried more of the Quran’s weight than anyone. If your
+    own reading has become tangled up with feeling behind or not good enough, hear what the Book
+    says it is for. Open it at a passage you love and let a few lines remind you of Him.
+
+- quran: 21:107
+  title: A mercy to all
+  meaning: >-
+    We sent you only as a mercy to all the worlds.
+  reflection: >-
+    The whole mission of the Prophet ﷺ is given a single purpose here, and it reaches as far as
+    creation does. That gives you a way to read everything he taught: look for the mercy in it. It
+    also suggests what people, and even animals, might hope to meet in someone who follows him.
+
+- quran: 23:62
+  title: Within what you can do
+  meaning: >-
+    We ask of no soul more than it can manage. With Us is a record that speaks the truth, and they
+    will not be wronged.
+  reflection: >-
+    What you can manage changes with sleep, health and sorrow, and Allah knows this morning’s
+    measure exactly. His record tells the truth, including how much a small thing cost you. You may
+    be demanding more of yourself than He is. Do the part that is within reach, and ask for help
+    with the remainder.
+
+- quran: 33:43
+  title: Blessed towards the light
+  meaning: >-
+    It is He who blesses you, as do His angels, to bring you out of the depths of darkness into the
+    light. He is ever merciful to the believers.
+  reflection: >-
+    You may think that nobody is praying for you. This verse speaks of blessing from Allah and from
+    His angels, with a stated aim: to bring you out into the light. It is addressed to people who
+    already believe, so a believer can know dark places and still be in the middle of being led out.
+
+- quran: 35:2
+  title: What He opens stays open
+  meaning: >-
+    Whatever mercy Allah opens up for people, no one can hold back; and whatever He holds back, no
+    one can release after that. He is the Mighty, the Wise.
+  reflection: >-
+    Some days it seems that everything hangs on one person’s decision, a signature or a reply. Make
+    your case as well as you can, knowing that nobody is able to block a mercy Allah has opened for
+    you. And where something is held back, the verse closes by reminding you that He is wise.
+
+- quran: 36:58
+  title: A word of peace
+  meaning: >-
+    “Peace”: a word from a merciful Lord.
+  reflection: >-
+    This is the greeting that awaits the people of Paradise. The verses before it describe shade,
+    fruit and everything they ask for, and then comes one word from their Lord Himself. You may say
+    salam several times before tonight without much thought. On one of those occasions, imagine
+    hearing it from Him.
