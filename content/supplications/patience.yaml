@@ -1,0 +1,174 @@
+- id: dua-refuge-when-angry
+  title: When anger rises
+  intentions: [patience, peace]
+  arabic: >-
+    أَعُوذُ بِاللَّهِ مِنَ الشَّيْطَانِ الرَّجِيمِ
+  source: Sahih al-Bukhari 6115
+  transliteration: >-
+    A‘ūdhu billāhi minash-shaytānir-rajīm.
+  meaning: >-
+    I take refuge in Allah from Satan, the one driven out.
+  note: >-
+    Two men were trading insults, and the face of one had turned red. The Prophet ﷺ said that he knew some words
+    which would take away what the man was feeling, if only he said them.
+
+- id: dua-from-the-goading-of-devils
+  title: When you are provoked
+  intentions: [patience]
+  quran: 23:97-98
+  words: 2-12
+  transliteration: >-
+    Rabbi a‘ūdhu bika min hamazātish-shayātīn, wa a‘ūdhu bika rabbi an yahdurūn.
+  meaning: >-
+    My Lord, I take refuge in You from the goading of devils, and I take refuge in You, my Lord, from their coming
+    near me.
+  note: >-
+    The verse before this prayer tells the Prophet ﷺ to meet a wrong with what is best. Straight afterwards he is
+    given these words to say.
+
+- id: dua-keep-my-heart-firm
+  title: For a firm heart
+  intentions: [patience]
+  arabic: >-
+    يَا مُقَلِّبَ الْقُلُوبِ ثَبِّتْ قَلْبِي عَلَى دِينِكَ
+  source: Jami at-Tirmidhi 3522 (sahih, al-Albani)
+  transliteration: >-
+    Yā muqallibal-qulūb, thabbit qalbī ‘alā dīnik.
+  meaning: >-
+    O You who turn hearts, hold my heart steady on Your religion.
+  note: >-
+    Umm Salamah, may Allah be pleased with her, was asked which supplication the Prophet ﷺ made most often when he
+    was with her. She named this one.
+
+- id: dua-let-our-hearts-not-stray
+  title: To stay on course
+  intentions: [patience]
+  quran: 3:8
+  transliteration: >-
+    Rabbanā lā tuzigh qulūbanā ba‘da idh hadaytanā wa hab lanā min ladunka rahmah, innaka antal-wahhāb.
+  meaning: >-
+    Our Lord, do not let our hearts veer away now that You have guided us, and give us mercy from Yourself. You are
+    the One who gives and gives.
+  note: >-
+    In the Quran this is the prayer of people firmly grounded in knowledge. With all they know, they still ask to be
+    kept from drifting.
+
+- id: dua-after-a-loss
+  title: After a loss
+  intentions: [patience]
+  arabic: >-
+    إِنَّا لِلَّهِ وَإِنَّا إِلَيْهِ رَاجِعُونَ اللَّهُمَّ أْجُرْنِي فِي مُصِيبَتِي وَأَخْلِفْ لِي خَيْرًا مِنْهَا
+  source: Sahih Muslim 918
+  transliteration: >-
+    Innā lillāhi wa innā ilayhi rāji‘ūn. Allāhumma’jurnī fī musībatī, wa akhlif lī khayran minhā.
+  meaning: >-
+    We belong to Allah, and to Him we are returning. O Allah, reward me in what has struck me, and give me something
+    better in its place.
+  note: >-
+    Umm Salamah, may Allah be pleased with her, learned this from the Prophet ﷺ. When her husband died she wondered
+    who could be better than him, and she said the words all the same.
+
+- id: dua-best-character
+  title: For good character
+  intentions: [patience]
+  arabic: >-
+    اللَّهُمَّ اهْدِنِي لِأَحْسَنِ الأَعْمَالِ وَأَحْسَنِ الأَخْلاَقِ لاَ يَهْدِي لِأَحْسَنِهَا إِلاَّ أَنْتَ وَقِنِي سَيِّئَ الأَعْمَالِ وَسَيِّئَ الأَخْلاَقِ لاَ يَقِي سَيِّئَهَا إِلاَّ أَنْتَ
+  source: Sunan an-Nasa'i 896 (sahih, al-Albani)
+  transliteration: >-
+    Allāhummahdinī li’ahsanil-a‘māli wa ahsanil-akhlāq, lā yahdī li’ahsanihā illā ant, wa qinī sayyi’al-a‘māli wa
+    sayyi’al-akhlāq, lā yaqī sayyi’ahā illā ant.
+  meaning: >-
+    O Allah, lead me to the finest deeds and the finest character; no one leads to the finest of them but You. Guard
+    me from bad deeds and bad character; no one guards from the bad in them but You.
+  note: >-
+    Jabir, may Allah be pleased with him, reports this as part of what the Prophet ﷺ said after the takbir at the
+    start of prayer.
+
+- id: dua-truth-in-calm-and-anger
+  title: For truth in calm and in anger
+  intentions: [patience]
+  arabic: >-
+    اللَّهُمَّ وَأَسْأَلُكَ خَشْيَتَكَ فِي الْغَيْبِ وَالشَّهَادَةِ وَأَسْأَلُكَ كَلِمَةَ الْحَقِّ فِي الرِّضَا وَالْغَضَبِ وَأَسْأَلُكَ الْقَصْدَ فِي الْفَقْرِ وَالْغِنَى وَأَسْأَلُكَ نَعِيمًا لاَ يَنْفَدُ وَأَسْأَلُكَ قُرَّةَ عَيْنٍ لاَ تَنْقَطِعُ وَأَسْأَلُكَ الرِّضَاءَ بَعْدَ الْقَضَاءِ
+  source: Sunan an-Nasa'i 1305 (sahih, al-Albani)
+  transliteration: >-
+    Allāhumma wa as’aluka khashyataka fil-ghaybi wash-shahādah, wa as’aluka kalimatal-haqqi fir-ridā wal-ghadab, wa
+    as’alukal-qasda fil-faqri wal-ghinā, wa as’aluka na‘īman lā yanfad, wa as’aluka qurrata ‘aynin lā tanqati‘, wa
+    as’alukar-ridā’a ba‘dal-qadā’.
+  meaning: >-
+    O Allah, I ask You for awe of You, unseen and in public. I ask You for a true word when pleased and when angry.
+    I ask You for moderation in poverty and in wealth. I ask You for bliss that never runs out, I ask You for joy
+    that is never cut off, and I ask You for contentment once Your decree has come.
+  note: >-
+    These lines are from a longer supplication. Ammar ibn Yasir, may Allah be pleased with him, said it in a prayer
+    he led, and told the people that he had heard it from the Prophet ﷺ.
+
+- id: dua-pour-patience-on-us
+  title: Pour patience over us
+  intentions: [patience]
+  quran: 7:126
+  words: 11-16
+  transliteration: >-
+    Rabbanā afrigh ‘alaynā sabran wa tawaffanā muslimīn.
+  meaning: >-
+    Our Lord, pour patience over us, and when You take us, let it be as people surrendered to You.
+  note: >-
+    Pharaoh’s magicians had only just believed when he threatened them with death. They answered him and then turned
+    to Allah with these words.
+
+- id: dua-no-more-than-we-can-bear
+  title: When the load is heavy
+  intentions: [patience, forgiveness]
+  quran: 2:286
+  words: 31-43
+  transliteration: >-
+    Rabbanā wa lā tuhammilnā mā lā tāqata lanā bih, wa‘fu ‘annā, waghfir lanā, warhamnā.
+  meaning: >-
+    Our Lord, do not load us with what we have no strength for. Pardon us, forgive us and have mercy on us.
+  note: >-
+    These words come in the last verse of Surah al-Baqarah, which opens by saying that Allah asks of no soul more
+    than it can manage. Asking Him for a lighter load goes well with asking people for a hand.
+
+- id: dua-neither-wrong-nor-be-wronged
+  title: Before going among people
+  intentions: [patience]
+  arabic: >-
+    اللَّهُمَّ إِنِّي أَعُوذُ بِكَ أَنْ أَضِلَّ أَوْ أُضَلَّ أَوْ أَزِلَّ أَوْ أُزَلَّ أَوْ أَظْلِمَ أَوْ أُظْلَمَ أَوْ أَجْهَلَ أَوْ يُجْهَلَ عَلَىَّ
+  source: Sunan Abu Dawud 5094 (sahih, al-Albani)
+  transliteration: >-
+    Allāhumma innī a‘ūdhu bika an adilla aw udall, aw azilla aw uzall, aw azlima aw uzlam, aw ajhala aw yujhala
+    ‘alayy.
+  meaning: >-
+    O Allah, I take refuge in You from losing my way or being misled, from slipping or being tripped, from wronging
+    or being wronged, and from acting rashly or being treated rashly.
+  note: >-
+    Umm Salamah, may Allah be pleased with her, said that the Prophet ﷺ never left her house without looking up to
+    the sky and saying this. Each pair begins with our own part.
+
+- id: dua-hearing-sight-and-tongue
+  title: For ears, eyes, tongue and heart
+  intentions: [patience]
+  arabic: >-
+    اللَّهُمَّ إِنِّي أَعُوذُ بِكَ مِنْ شَرِّ سَمْعِي وَمِنْ شَرِّ بَصَرِي وَمِنْ شَرِّ لِسَانِي وَمِنْ شَرِّ قَلْبِي
+  source: Sunan Abu Dawud 1551 (sahih, al-Albani)
+  transliteration: >-
+    Allāhumma innī a‘ūdhu bika min sharri sam‘ī, wa min sharri basarī, wa min sharri lisānī, wa min sharri qalbī.
+  meaning: >-
+    O Allah, I take refuge in You from the harm of my hearing, the harm of my sight, the harm of my tongue and the
+    harm of my heart.
+  note: >-
+    Shakal ibn Humayd, may Allah be pleased with him, asked the Prophet ﷺ to teach him a supplication and was given
+    this. The full narration ends with one more request, for refuge from the harm of sexual desire.
+
+- id: dua-guide-me-and-keep-me-true
+  title: To be guided and kept true
+  intentions: [patience]
+  arabic: >-
+    اللَّهُمَّ اهْدِنِي وَسَدِّدْنِي
+  source: Sahih Muslim 2725
+  transliteration: >-
+    Allāhummahdinī wa saddidnī.
+  meaning: >-
+    O Allah, guide me and keep my aim true.
+  note: >-
+    The Prophet ﷺ taught this to Ali, may Allah be pleased with him, and gave him two pictures to hold in mind with
+    it: being shown the road, and an arrow aimed straight.
