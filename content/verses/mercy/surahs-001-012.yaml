@@ -40,7 +40,7 @@
 - quran: 4:28
   title: Made with limits
   meaning: >-
-    Allah wants to lighten your load, for the human being was created weak.
+    Allah wants to lighten your load, and the human being was created weak.
   reflection: >-
     You may spend a good deal of energy hiding how easily you tire or how much a remark can hurt. None of it
     is news to the One who made you. He mentions human weakness here alongside His wish to make things

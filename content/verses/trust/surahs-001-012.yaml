@@ -24,9 +24,9 @@
   words: 1-9
   title: Brought out into light
   meaning: >-
-    Allah is the protecting friend of those who believe. He brings them out of every darkness into the light.
+    Allah is the protecting friend of those who believe. He brings them out of darkness into the light.
   reflection: >-
-    The Arabic speaks of darknesses, in the plural, and of a single light. There are many ways to lose your
+    In the Arabic the word for darkness is plural, and the light is one. There are many ways to lose your
     bearings, and Allah knows the way out of each. He is the one doing the bringing in this sentence, which
     matters on a morning when you cannot find the door yourself.
 
