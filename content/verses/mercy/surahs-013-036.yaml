@@ -78,7 +78,7 @@
     also suggests what people, and even animals, might hope to meet in someone who follows him.
 
 - quran: 23:62
-  title: Within what you can do
+  title: He knows your measure
   meaning: >-
     We ask of no soul more than it can manage. With Us is a record that speaks the truth, and they
     will not be wronged.
