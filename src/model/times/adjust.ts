@@ -1,0 +1,49 @@
+import type {Prayer} from '../prayers';
+import {mwlTimes} from './mwl';
+import type {Observer, SolarTimes} from './sky';
+
+const moved = (time: number | null, minutes: number): number | null =>
+  time === null ? null : time + minutes;
+
+const notAfter = (time: number | null, limit: number | null): number | null =>
+  time !== null && limit !== null && time > limit ? limit : time;
+
+const notBefore = (time: number | null, limit: number | null): number | null =>
+  time !== null && limit !== null && time < limit ? limit : time;
+
+/**
+ * Adds the user's minutes. They can use up a method's margin, but never bring dhuhr before noon
+ * or maghrib before sunset, and where two times would cross they meet instead.
+ */
+export function adjust(
+  times: SolarTimes,
+  minutes: Record<Prayer, number>,
+  observer: Observer,
+  day: number,
+): SolarTimes {
+  let dhuhr = times.dhuhr + minutes.dhuhr;
+  let maghrib = moved(times.maghrib, minutes.maghrib);
+  if (minutes.dhuhr < 0 || minutes.maghrib < 0) {
+    const sun = mwlTimes(observer, day);
+    dhuhr = Math.max(dhuhr, sun.dhuhr);
+    // An estimated maghrib that is already before sunset, or has none, goes no earlier.
+    const earliest = notAfter(sun.maghrib ?? times.maghrib, times.maghrib);
+    maghrib = notBefore(maghrib, earliest);
+  }
+  if (maghrib !== null && dhuhr > maghrib) {
+    dhuhr = maghrib;
+  }
+  const asr = notAfter(
+    notBefore(moved(times.asr, minutes.asr), dhuhr),
+    maghrib,
+  );
+  const sunrise = notAfter(times.sunrise, dhuhr);
+  return {
+    fajr: notAfter(moved(times.fajr, minutes.fajr), sunrise ?? dhuhr),
+    sunrise,
+    dhuhr,
+    asr,
+    maghrib,
+    isha: notBefore(moved(times.isha, minutes.isha), maghrib ?? asr ?? dhuhr),
+  };
+}

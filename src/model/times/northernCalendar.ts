@@ -1,0 +1,49 @@
+import {DAY} from '../dates';
+import {TIME_NAMES} from '../prayers';
+import {northernDay, type NorthernDay} from './northernDay';
+import type {Observer} from './sky';
+import {summerOf, type Summer} from './summer';
+
+const JUNE = 5;
+
+function remembered<T>(valueOf: (key: number) => T): (key: number) => T {
+  const known = new Map<number, T>();
+  return key => {
+    let value = known.get(key);
+    if (value === undefined) {
+      value = valueOf(key);
+      known.set(key, value);
+    }
+    return value;
+  };
+}
+
+/** Diyanet's calendar from 44.3° N. A day comes out the same whichever others are asked for. */
+export function northernCalendar(
+  observer: Observer,
+): (day: number) => NorthernDay {
+  const dayAt = remembered(day => northernDay(observer, day));
+  const summerIn = remembered<Summer>(year =>
+    summerOf(dayAt, Date.UTC(year, JUNE, 21) / DAY),
+  );
+  return day => {
+    const plain = dayAt(day);
+    const summer = summerIn(new Date(day * DAY).getUTCFullYear())(day);
+    if (summer.fajr === undefined && summer.isha === undefined) {
+      return plain;
+    }
+    const times: NorthernDay = {
+      fajr: summer.fajr ?? plain.fajr,
+      sunrise: summer.sunrise ?? plain.sunrise,
+      dhuhr: plain.dhuhr,
+      asr: plain.asr,
+      maghrib: summer.maghrib ?? plain.maghrib,
+      isha: summer.isha ?? plain.isha,
+      estimated: [],
+    };
+    times.estimated = TIME_NAMES.filter(
+      name => times[name] !== plain[name] || plain.estimated.includes(name),
+    );
+    return times;
+  };
+}
