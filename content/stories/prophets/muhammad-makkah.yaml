@@ -1,0 +1,30 @@
+- id: story-the-first-revelation
+  title: The first revelation
+  summary: The Prophet ﷺ comes home from the cave trembling, and Khadijah tells him what she knows of him.
+  free: true
+  source: Sahih al-Bukhari 3; Quran 96:1-3
+  body: |-
+    It began with dreams, said Aisha, may Allah be pleased with her. Every dream that the Prophet ﷺ saw came true like the break of day. Then he was given a love of being alone. He would take provisions to the cave of Hira and worship there for nights on end, then go home to Khadijah, may Allah be pleased with her, for more.
+
+    In that cave the angel came to him and said, “Read.” He said, “I cannot read.” The angel took hold of him and pressed him until he could bear no more, then let him go and said again, “Read.” Three times he was pressed and released. Then the angel said, “Read in the name of your Lord who created, who created the human being from a clinging clot. Read, and your Lord is the Most Generous.”
+
+    He went home with his heart shaking. “Wrap me up, wrap me up,” he said, and they wrapped him until the terror passed. He told Khadijah what had happened. “I was afraid for myself,” he said. She answered, “No, by Allah. Allah will never disgrace you. You keep the ties of family, you carry those who cannot manage, you provide for those who have nothing, you welcome the guest, and you help when real trouble strikes.”
+
+    She took him to her cousin Waraqah, a Christian who wrote out the Gospel and was now old and blind. Waraqah listened, and said that this was the same angel whom Allah had sent to Musa, peace be upon him. “If only I could be alive when your people drive you out,” he said. “Will they drive me out?” asked the Prophet ﷺ. Yes, said Waraqah: no one had ever brought such a thing without making enemies. Soon afterwards Waraqah died, and the revelation paused.
+
+    Khadijah steadied a frightened man by telling him the good she had seen him do. Someone close to you may need to hear such a list.
+
+- id: story-harder-than-uhud
+  title: A day harder than Uhud
+  summary: Turned away and full of sorrow, the Prophet ﷺ is met by the angel of the mountains.
+  source: Sahih al-Bukhari 3231
+  body: |-
+    Aisha, may Allah be pleased with her, once asked the Prophet ﷺ whether he had ever lived through a day harder than the day of Uhud. “I have been through a great deal from your people,” he said. The hardest of it all, he told her, was the day of al-Aqabah. He had gone and presented himself to Ibn Abd Yalil ibn Abd Kulal, and the man would not give him the answer he wanted.
+
+    “So I set off, weighed down with sorrow, going wherever I was facing,” he said, “and I did not come to myself until I was at Qarn ath-Thaalib.” There he lifted his head and found that a cloud was shading him. He looked, and in it was Jibril, peace be upon him.
+
+    Jibril called to him. “Allah has heard what your people said to you, and how they answered you. He has sent you the angel of the mountains, for you to command as you wish concerning them.” Then the angel of the mountains called to him and greeted him with peace. It would be as he wished, the angel said. If he wanted, the angel would close the two mountains over them.
+
+    The Prophet ﷺ said, “No. I hope that Allah will bring from their descendants people who worship Allah alone, and set up nothing beside Him.”
+
+    He did not make light of that day when he was asked about it. You can be honest about how much something hurt and still hope for good from the people who did it, or from their children.
