@@ -1,2 +1,56 @@
-/** Text as a search sees it: no case, accents, Arabic vowels or stray spaces. */
-export const fold = (text: string): string => text.toLowerCase();
+// Ranges are spelled out, since older Hermes has no \p{…} classes.
+
+/** Dropped first: it would decompose into a whole phrase. */
+const BLESSING = /\ufdfa/g;
+const ACCENTS = /[\u0300-\u036f]/g;
+const ARABIC_MARKS = /[\u0610-\u061a\u0640\u064b-\u065f\u0670\u06d6-\u06ed]/g;
+const INVISIBLE =
+  /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+/** Dropped rather than spaced, so that Qur'an is quran. */
+const APOSTROPHES = /['`\u00b4\u02b9-\u02bf\u2018\u2019]/g;
+/** The dots inside U.S.A. */
+const INITIALS = /\b([a-z])\.(?=[a-z]\b)/g;
+const SEPARATORS =
+  /[\s!-/:-@[-`{-~\u00a1-\u00bf\u060c\u061b\u061f\u066a-\u066d\u06d4\u2010-\u205e\u3001\u3002]+/g;
+
+/** Letters that Unicode does not decompose, and those that keyboards and spellings interchange. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  ð: 'd',
+  ø: 'o',
+  þ: 'th',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  œ: 'oe',
+  ə: 'e',
+  ς: 'σ',
+  '\u0671': '\u0627', // alef wasla: alef
+  '\u0629': '\u0647', // teh marbuta: heh
+  '\u06be': '\u0647', // Urdu and Kurdish forms of heh
+  '\u06c1': '\u0647',
+  '\u06c3': '\u0647',
+  '\u06d5': '\u0647',
+  '\u0649': '\u064a', // alef maksura: yeh
+  '\u06cc': '\u064a', // Persian and Urdu forms of yeh
+  '\u06d2': '\u064a',
+  '\u06a9': '\u0643', // Persian kaf
+};
+const VARIANTS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** Text as a search sees it: no case, accents, Arabic vowels, punctuation or stray spaces. */
+export const fold = (text: string): string =>
+  text
+    .replace(BLESSING, ' ')
+    .replace(APOSTROPHES, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(ARABIC_MARKS, '')
+    .replace(INVISIBLE, '')
+    .replace(VARIANTS, letter => PLAIN_LETTERS[letter])
+    .replace(INITIALS, '$1')
+    .replace(SEPARATORS, ' ')
+    .trim();
