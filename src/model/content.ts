@@ -26,12 +26,6 @@ export interface ContentItem {
   quran?: {surah: string; excerpt: boolean};
 }
 
-/** What a card needs of a story or concept, without its long text. */
-export type ContentOutline = Pick<
-  ContentItem,
-  'id' | 'kind' | 'title' | 'meaning' | 'premium'
->;
-
 export interface PathDay {
   dayIndex: number;
   title: string;
@@ -50,4 +44,11 @@ export interface Path {
   /** The intentions that this path suits, best first. */
   intentions: Intention[];
   days: PathDay[];
+}
+
+/** The ids that the daily selection draws from, in their fixed order. */
+export interface Pools {
+  verses: string[];
+  duas: {id: string; tags: string[]}[];
+  stories: string[];
 }

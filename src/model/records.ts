@@ -1,0 +1,135 @@
+import {z} from 'zod';
+import {INTENTIONS, PATH_LENGTH} from './content';
+import {
+  MAX_ADJUSTMENT,
+  METHODS,
+  PRAYERS,
+  QADA_PRAYERS,
+  byPrayer,
+  type QadaPrayer,
+} from './prayers';
+
+export const LIMITS = {
+  answer: 1000,
+  gratitude: 500,
+  phrase: 60,
+  target: 9999,
+  qada: 99_999,
+  reminderOffset: 30,
+  hijriShift: 2,
+} as const;
+
+export const TEXT_SCALES = [1, 2, 3, 4] as const;
+export const THEME_CHOICES = ['light', 'dark', 'system'] as const;
+export const DAY_PARTS = ['morning', 'evening'] as const;
+export const PLAN_IDS = ['1m', '3m', '6m'] as const;
+export type DayPart = (typeof DAY_PARTS)[number];
+export type PlanId = (typeof PLAN_IDS)[number];
+
+const date = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/);
+const datetime = z.string().refine(text => !Number.isNaN(Date.parse(text)));
+const whole = (least: number, most: number): z.ZodNumber =>
+  z.number().int().min(least).max(most);
+const prayer = z.enum(PRAYERS);
+
+export const profileSchema = z.object({
+  intentions: z.array(z.enum(INTENTIONS)),
+  preferredTime: z.enum(DAY_PARTS),
+  cityId: z.string().nullable(),
+  lat: z.number().min(-90).max(90).nullable(),
+  lng: z.number().min(-180).max(180).nullable(),
+  // Copied from the city list, so that launch never has to open the list.
+  place: z
+    .object({name: z.string(), country: z.string(), tz: z.string()})
+    .nullable(),
+  method: z.enum(METHODS),
+  methodChosen: z.boolean(),
+  europeCalendar: z.boolean(),
+  hanafiAsr: z.boolean(),
+  adjustments: z.object(byPrayer(() => whole(-MAX_ADJUSTMENT, MAX_ADJUSTMENT))),
+  hijriShift: whole(-LIMITS.hijriShift, LIMITS.hijriShift),
+  activePathId: z.string().nullable(),
+  pathStartDate: date.nullable(),
+  textScale: z.union([z.literal(1), z.literal(2), z.literal(3), z.literal(4)]),
+  theme: z.enum(THEME_CHOICES),
+  shareUsage: z.boolean(),
+  seed: z.number().int().min(0),
+  onboardedAt: datetime.nullable(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+export const pathProgressSchema = z.object({
+  pathId: z.string(),
+  startDate: date,
+  completedDays: z.array(whole(1, PATH_LENGTH)),
+  lastActiveDate: date,
+});
+export type PathProgress = z.infer<typeof pathProgressSchema>;
+
+export const dailyLogSchema = z.object({
+  date,
+  verseId: z.string(),
+  duaId: z.string(),
+  storyId: z.string(),
+  pathTaskDone: z.boolean(),
+  dhikrDone: z.boolean(),
+  eveningQuestion: z.string().nullable(),
+  eveningAnswer: z.string().nullable(),
+  gratitude: z.string().nullable(),
+});
+export type DailyLog = z.infer<typeof dailyLogSchema>;
+
+export const prayerMarkSchema = z.object({
+  date,
+  prayer,
+  done: z.boolean(),
+  markedAt: datetime,
+});
+export type PrayerMark = z.infer<typeof prayerMarkSchema>;
+
+export const qadaCountsSchema = z
+  .array(z.object({prayer: z.enum(QADA_PRAYERS), count: whole(0, LIMITS.qada)}))
+  .refine(
+    counts => counts.map(each => each.prayer).join() === QADA_PRAYERS.join(),
+  );
+export interface QadaCount {
+  prayer: QadaPrayer;
+  count: number;
+}
+
+export const dhikrSessionSchema = z.object({
+  id: z.string(),
+  phrase: z.string(),
+  /** The bundled phrase, or null for one that the user typed. */
+  phraseId: z.string().nullable(),
+  target: whole(1, LIMITS.target),
+  count: z.number().int().min(0),
+  startedAt: datetime,
+  completedAt: datetime.nullable(),
+  /** The phone's date at that moment, which a later zone could not tell. */
+  completedOn: date.nullable(),
+});
+export type DhikrSession = z.infer<typeof dhikrSessionSchema>;
+
+export const reminderSchema = z.object({
+  id: z.enum([...DAY_PARTS, ...PRAYERS]),
+  kind: z.enum([...DAY_PARTS, 'prayer']),
+  prayer: prayer.nullable(),
+  time: z
+    .string()
+    .regex(/^([01]\d|2[0-3]):[0-5]\d$/)
+    .nullable(),
+  offsetMin: whole(0, LIMITS.reminderOffset),
+  enabled: z.boolean(),
+  /** The next notification that is waiting for it. */
+  osNotificationId: z.string().nullable(),
+});
+export type Reminder = z.infer<typeof reminderSchema>;
+
+export const entitlementSchema = z.object({
+  premium: z.boolean(),
+  plan: z.enum(PLAN_IDS).nullable(),
+  expiresAt: datetime.nullable(),
+  checkedAt: datetime,
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;

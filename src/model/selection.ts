@@ -1,0 +1,67 @@
+import type {Intention, Pools} from './content';
+import {dayOfYear, type DateKey} from './dates';
+import type {DailyLog} from './records';
+
+interface Draw {
+  date: DateKey;
+  seed: number;
+  intentions: Intention[];
+  pools: Pools;
+  /** The supplications shown in the current round, oldest first. */
+  shown: string[];
+}
+
+function duaPool({pools, intentions}: Draw): string[] {
+  const matching = (wanted: string[]): string[] =>
+    pools.duas
+      .filter(({tags}) => tags.some(tag => wanted.includes(tag)))
+      .map(({id}) => id);
+  const pool = matching(intentions);
+  return pool.length > 0 ? pool : matching(['peace']);
+}
+
+/** Goes by what was shown, not by the date, so that days away skip nothing. */
+function nextDua(draw: Draw): {duaId: string; shown: string[]} {
+  const pool = duaPool(draw);
+  const start = draw.seed % pool.length;
+  const unseen = [...pool.slice(start), ...pool.slice(0, start)].find(
+    id => !draw.shown.includes(id),
+  );
+  if (unseen) {
+    return {duaId: unseen, shown: [...draw.shown, unseen]};
+  }
+  const longestAgo = draw.shown.find(id => pool.includes(id)) ?? pool[0];
+  return {
+    duaId: longestAgo,
+    shown: [...draw.shown.filter(id => !pool.includes(id)), longestAgo],
+  };
+}
+
+/** The date's log. What was already picked stays, unless an update has removed that item. */
+export function selectForDay(
+  draw: Draw,
+  logged: DailyLog | undefined,
+): {log: DailyLog; shown: string[]} {
+  const {date, seed, pools} = draw;
+  const keepOrPick = (id: string | undefined, pool: string[]): string =>
+    id && pool.includes(id) ? id : pool[(dayOfYear(date) + seed) % pool.length];
+  const {duaId, shown} =
+    logged && pools.duas.some(({id}) => id === logged.duaId)
+      ? {duaId: logged.duaId, shown: draw.shown}
+      : nextDua(draw);
+  return {
+    shown,
+    log: {
+      date,
+      pathTaskDone: false,
+      dhikrDone: false,
+      eveningQuestion: null,
+      eveningAnswer: null,
+      gratitude: null,
+      ...logged,
+      verseId: keepOrPick(logged?.verseId, pools.verses),
+      storyId: keepOrPick(logged?.storyId, pools.stories),
+      duaId,
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+
+export type TabRoutes = {
+  Today: undefined;
+  Paths: undefined;
+  Library: undefined;
+  Prayer: undefined;
+  Dhikr: undefined;
+};
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Reading: {id: string};
+  PathDetail: {id: string};
+  PastDays: undefined;
+  PastDay: {date: string};
+  CityPicker: undefined;
+  PrayerOptions: undefined;
+  Settings: undefined;
+  Reminders: undefined;
+  Questions: undefined;
+  About: undefined;
+  Licences: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
