@@ -1,0 +1,73 @@
+- quran: 37:100-101
+  title: Asking for good people
+  meaning: >-
+    “My Lord, grant me one of the righteous.” So We gave him good news of a forbearing boy.
+  reflection: >-
+    Ibrahim, peace be upon him, was leaving his people when he asked for a child, and the one quality he named was goodness. The good news, in turn, describes the boy’s temper. Whatever shape your family has, you can tell Allah of your wish for good people near you, and ask the same goodness for a child you know.
+
+- quran: 38:43
+  title: Family as a mercy
+  meaning: >-
+    We gave him his family, and as many again with them, as a mercy from Us and a reminder for people of understanding.
+  reflection: >-
+    When the suffering of Ayyub, peace be upon him, was lifted, Allah gave him people to belong to, and called that a mercy. He knows that a person needs company as well as relief. If there is someone you are missing, He understands the size of that. If someone dear is still within reach, let them hear from you.
+
+- quran: 40:8
+  title: Together in the Garden
+  meaning: >-
+    Our Lord, admit them to the lasting Gardens that You promised them, along with those who were righteous among their parents, their spouses and their descendants. You are the Almighty, the Wise.
+  reflection: >-
+    This is the angels’ prayer for the believers, and they think to ask for the families too, as if knowing that we would be looking round for certain faces. It takes in generations who never met on earth. You can join the angels in it, naming those you have lost and those you still worry about.
+
+- quran: 42:38
+  title: Deciding things together
+  meaning: >-
+    And those who answer their Lord and keep up the prayer, who settle their affairs by consulting one another, and who give from what We have provided for them.
+  reflection: >-
+    Talking things over is placed here between prayer and charity, among the marks of faith. A home is a good place to practise it. If you have been carrying a decision alone, ask the people it will touch what they think, including the one who rarely speaks up. They may see something that you have missed.
+
+- quran: 46:15
+  words: 1-13
+  title: Someone carried you
+  meaning: >-
+    We have charged the human being to be good to his parents. His mother carried him through hardship and gave birth to him through hardship, and his carrying and weaning take thirty months.
+  reflection: >-
+    You remember none of those thirty months, so the Quran remembers them for you. Before you could offer anything, someone went through pain for you to be here. Goodness in return might be a visit or a call. Where a parent has died, or closeness is not safe, it can be a prayer made from where you are.
+
+- quran: 49:10
+  title: Mending things between people
+  meaning: >-
+    The believers are brothers and sisters, so make peace between your two brothers, and be mindful of Allah so that you may receive mercy.
+  reflection: >-
+    The verse goes on calling two people brothers while they are at odds. The quarrel has not cancelled the bond. If two people you care about have fallen out, you may be able to help just by passing on a kind thing one of them said. And if your own family is far away, faith has given you more relatives.
+
+- quran: 52:21
+  words: 1-14
+  title: Reunited, with nothing lost
+  meaning: >-
+    As for those who believe and whose descendants follow them in faith, We will join their descendants to them, and We will take nothing at all from their deeds.
+  reflection: >-
+    Families get scattered by distance and by death, and seldom is everyone in the same room. Allah says that He will do the gathering Himself, at no cost to anyone’s reward. If someone handed faith down to you and is now gone, the prayer you learned from them is part of the way back to their company.
+
+- quran: 60:7
+  title: Affection can return
+  meaning: >-
+    It may be that Allah will place affection between you and those of them with whom you are at enmity. Allah is All Powerful, and Allah is Forgiving, Merciful.
+  reflection: >-
+    This was said to believers cut off from their own relatives by open hostility. Even then, Allah told them that love might come. A rift in your life may be beyond you to mend, and some distance may be needed for now. You can keep that distance and still ask the One who has power over hearts.
+
+- quran: 64:14
+  words: 11-18
+  title: Pardon at home
+  meaning: >-
+    And if you pardon, overlook and forgive, then Allah is Forgiving, Merciful.
+  reflection: >-
+    The verse is about spouses and children, and it first admits that those closest to us can work against us, and that care is needed. Forgiveness never requires you to stay in harm. For the ordinary scrapes of living together it gives three verbs, and you might start with “overlook”: let one small thing pass without mention.
+
+- quran: 71:28
+  words: 1-10
+  title: A widening prayer
+  meaning: >-
+    My Lord, forgive me and my parents, and whoever enters my house as a believer, and the believing men and the believing women.
+  reflection: >-
+    Nuh, peace be upon him, starts with himself and works outwards: his parents, the people who come through his door, then every believer. That last circle reaches as far as you. Try following his order, picturing real faces at each step. It takes less than a minute, and it is good company on a lonely morning.
