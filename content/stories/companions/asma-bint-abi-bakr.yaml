@@ -5,7 +5,7 @@
   body: |-
     The Muslims were leaving Makkah for Madinah, and Abu Bakr, may Allah be pleased with him, had got ready to go too. The Prophet ﷺ told him, “Wait a while, for I hope to be given permission.” So he stayed in order to travel with him, and for four months he fed two riding camels on acacia leaves.
 
-    One day the family was sitting at home in the heat of noon when someone said, “Here is the Messenger of Allah ﷺ, with his head covered.” He never came at that hour. “Only something serious has brought him now,” said Abu Bakr. The Prophet ﷺ came in and asked him to send out whoever was with him. “They are only your family,” Abu Bakr said. Then he heard the news: “I have been given permission to leave.” He asked whether he would go with him, and the answer was yes.
+    One day the family was sitting at home in the heat of noon when someone said, “Here is the Messenger of Allah ﷺ, with his head covered.” He never came at that hour. “Only something serious has brought him now,” said Abu Bakr. The Prophet ﷺ came in and asked him to send out whoever was with him. “They are only your family,” Abu Bakr said. Then he heard the news: “I have been given permission to leave.” Abu Bakr asked to be his companion on the road, and the answer was yes.
 
     The household prepared for the two travellers as fast as it could. Abu Bakr’s daughter Asma, may Allah be pleased with her, made up the food. But when the bag and the waterskin were ready, nobody could find anything to tie them with. “By Allah,” she told her father, “I can find nothing but my belt.”
 

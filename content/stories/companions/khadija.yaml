@@ -2,11 +2,11 @@
   title: A greeting for Khadija
   summary: She was on her way with a dish when Jibril came ahead of her with a message from her Lord.
   free: true
-  source: Sahih al-Bukhari 3820; Sahih al-Bukhari 3818; Sahih al-Bukhari 3816; Sahih Muslim 2435; Sahih Muslim 2436
+  source: Sahih al-Bukhari 3820; Sahih al-Bukhari 3818; Sahih al-Bukhari 3816; Sahih Muslim 2435; Sahih Muslim 2436; Jami at-Tirmidhi 3876 (sahih, al-Albani)
   body: |-
-    Khadija, may Allah be pleased with her, was on her way to her husband, the Prophet ﷺ, with a dish in her hands. Before she reached him, the angel Jibril came.
+    Khadija, may Allah be pleased with her, was on her way to her husband, the Prophet ﷺ, carrying a dish. Before she reached him, the angel Jibril came.
 
-    “Messenger of Allah,” he said, “here is Khadija coming, with a dish of food or drink. When she reaches you, give her greetings of peace from her Lord and from me. And give her the good news of a house in Paradise, made of hollowed pearl, where there is no noise and no tiredness.”
+    “Messenger of Allah,” he said, “here is Khadija coming, with a dish of food or drink. When she reaches you, give her greetings of peace from her Lord and from me. And give her the good news of a house in Paradise, made of pearl, where there is no noise and no tiredness.”
 
     The Prophet ﷺ married no one else while she lived, and after her death he went on speaking of her. We know how often from Aisha, may Allah be pleased with her, who married him three years later. Aisha had never seen Khadija, yet she said frankly that she was more jealous of her than of any of his other wives, because he mentioned her so much. Sometimes he would slaughter a sheep, cut it into joints and say, “Send it to Khadija’s friends.” He gave them enough to go round.
 
