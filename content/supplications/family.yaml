@@ -73,7 +73,8 @@
     lī fī dhurriyyatī, innī tubtu ilayka wa innī minal-muslimīn.
   meaning: >-
     My Lord, move me to give thanks for the favour You have shown me and my parents, and to do good that pleases
-    You, and make my descendants good for me. I have turned back to You, and I am one of those who surrender to You.
+    You, and grant me righteousness in my descendants. I have turned back to You, and I am one of those who
+    surrender to You.
   note: >-
     The Quran gives this prayer to a person who has reached forty, just after recalling what their mother went
     through to carry and bear them. It looks back to parents and ahead to those still to come.
@@ -101,7 +102,7 @@
   meaning: >-
     My Lord, set me down in a blessed place, for You are the best of those who give a place to stay.
   note: >-
-    Nuh, peace be upon him, was told to say this once he and those with him were aboard the ark. It fits a move, or
+    Nuh, peace be upon him, was told to say this when he and those with him had boarded the ark. It fits a move, or
     any arrival somewhere new.
 
 - id: dua-protection-for-children
@@ -143,7 +144,8 @@
   meaning: >-
     I leave you in the care of Allah, with whom nothing left in trust is lost.
   note: >-
-    Abu Hurayrah, may Allah be pleased with him, remembered the Prophet ﷺ seeing him off with these words.
+    Abu Hurayrah, may Allah be pleased with him, remembered the Prophet ﷺ seeing him off with these words. They are
+    worded for a man; to a woman, begin with astawdi‘ukillāhal-ladhī.
 
 - id: dua-for-our-living-and-our-dead
   title: For our living and our dead

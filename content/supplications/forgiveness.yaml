@@ -10,8 +10,8 @@
     lā yaghfirudh-dhunūba illā ant.
   meaning: >-
     O Allah, You are my Lord. There is no god but You. You made me and I am Your servant, and I keep to Your
-    covenant and Your promise as best I can. I take refuge in You from the evil I have done. I acknowledge before
-    You Your favour to me, and I admit to You my sin. So forgive me, for no one forgives sins but You.
+    covenant and Your promise as best I can. I take refuge in You from the evil in what I have done. I acknowledge
+    before You Your favour to me, and I admit to You my sin. So forgive me, for no one forgives sins but You.
   note: >-
     The Prophet ﷺ named this sayyid al-istighfar, the chief of the prayers for forgiveness, and spoke of saying it
     with certainty by day and by night.
@@ -70,7 +70,7 @@
   transliteration: >-
     Rabbighfir lī wa tub ‘alayy, innaka antat-tawwābur-rahīm.
   meaning: >-
-    My Lord, forgive me and accept my return. You are the One who always accepts repentance, the Merciful.
+    My Lord, forgive me and accept my repentance. You are the One who always accepts repentance, the Merciful.
   note: >-
     Ibn Umar, may Allah be pleased with him, said that they would count the Prophet ﷺ saying this a hundred times in
     one sitting.
@@ -159,8 +159,8 @@
   meaning: >-
     My Lord, I have wronged myself, so forgive me.
   note: >-
-    Musa, peace be upon him, said this after he stepped into a fight and his blow killed a man. The very next words
-    of the verse are that Allah forgave him.
+    Musa, peace be upon him, said this after he answered a man’s cry for help in a fight, and a single blow left the
+    other man dead. The very next words of the verse are that Allah forgave him.
 
 - id: dua-guide-my-heart-and-tongue
   title: For a clean heart and a true tongue
@@ -176,4 +176,5 @@
     tongue true, and draw the resentment out of my heart.
   note: >-
     This is the close of a longer prayer of the Prophet ﷺ, reported by Ibn Abbas, may Allah be pleased with him.
-    Earlier in it he asks for help against anyone who wrongs him, so the two requests can be made together.
+    Earlier in it he asks for help against anyone who wrongs him, so you can seek help against a wrong and still ask
+    to be rid of resentment.

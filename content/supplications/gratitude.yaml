@@ -53,8 +53,8 @@
     O Allah, through You we reach the morning and through You we reach the evening. Through You we live and through
     You we die, and the journey ends with You.
   note: >-
-    The Prophet ﷺ taught his companions to say this when morning came, with a matching form for nightfall that names
-    the evening first.
+    The Prophet ﷺ taught his companions to say this when morning came. The form for nightfall names the evening
+    first and ends with wa ilaykan-nushūr, “and to You is the rising”.
 
 - id: dua-fed-and-sheltered
   title: For food and shelter
@@ -68,8 +68,8 @@
     Praise be to Allah, who has fed us, given us drink, met our needs and sheltered us. How many there are with no
     one to meet their needs or shelter them.
   note: >-
-    The Prophet ﷺ said this on going to bed. In the same breath as his thanks, he remembered people who had nowhere
-    to lie down.
+    The Prophet ﷺ said this on going to bed. In the same breath as his thanks, he remembered those who have no
+    shelter.
 
 - id: dua-after-a-meal
   title: After a meal
@@ -97,7 +97,7 @@
     Praise be to Allah, by whose favour good things are brought to completion.
   note: >-
     Aisha, may Allah be pleased with her, said that the Prophet ﷺ would say this on seeing something he liked. On
-    seeing something he disliked, he praised Allah for every state of things.
+    seeing something he disliked, he would say, “Praise be to Allah in every situation.”
 
 - id: dua-for-blessings-to-stay
   title: For blessings to last

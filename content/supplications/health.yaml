@@ -53,7 +53,7 @@
     fī dīnī wa dunyāya wa ahlī wa mālī. Allāhummastur ‘awrātī wa āmin raw‘ātī.
   meaning: >-
     O Allah, I ask You for pardon and wellbeing in this world and the next. O Allah, I ask You for pardon and
-    wellbeing in my faith, my daily life, my family and what I own. O Allah, cover my faults and settle my fears.
+    wellbeing in my faith, my worldly life, my family and what I own. O Allah, cover my faults and settle my fears.
   note: >-
     This is the opening of a prayer that the Prophet ﷺ never left out, evening or morning, according to Ibn Umar,
     may Allah be pleased with him.
@@ -98,7 +98,7 @@
   meaning: >-
     I ask Allah, the Great, Lord of the great Throne, to heal you.
   note: >-
-    The Prophet ﷺ taught a visitor to say this seven times beside someone who is ill. It is spoken to them, so they
+    The Prophet ﷺ spoke of saying this seven times when visiting someone who is ill. It is spoken to them, so they
     hear themselves being prayed for.
 
 - id: dua-ayyub-in-hardship
@@ -159,7 +159,7 @@
     Guardian and its Master. O Allah, I take refuge in You from knowledge that is of no use, a heart that is never
     humbled, a self that never has enough, and a prayer that goes unanswered.
   note: >-
-    This is the later part of a prayer that the Prophet ﷺ used to say. It begins by seeking refuge from
+    This is the later part of a prayer that the Prophet ﷺ used to say. The full prayer begins by seeking refuge from
     helplessness, idleness and frail old age, among other things, and then turns to the soul.
 
 - id: dua-perfect-words

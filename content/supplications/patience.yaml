@@ -48,7 +48,7 @@
     Rabbanā lā tuzigh qulūbanā ba‘da idh hadaytanā wa hab lanā min ladunka rahmah, innaka antal-wahhāb.
   meaning: >-
     Our Lord, do not let our hearts veer away now that You have guided us, and give us mercy from Yourself. You are
-    the One who gives and gives.
+    the One who gives abundantly.
   note: >-
     In the Quran this is the prayer of people firmly grounded in knowledge. With all they know, they still ask to be
     kept from drifting.
@@ -95,9 +95,9 @@
     as’alukal-qasda fil-faqri wal-ghinā, wa as’aluka na‘īman lā yanfad, wa as’aluka qurrata ‘aynin lā tanqati‘, wa
     as’alukar-ridā’a ba‘dal-qadā’.
   meaning: >-
-    O Allah, I ask You for awe of You, unseen and in public. I ask You for a true word when pleased and when angry.
-    I ask You for moderation in poverty and in wealth. I ask You for bliss that never runs out, I ask You for joy
-    that is never cut off, and I ask You for contentment once Your decree has come.
+    O Allah, I also ask You for awe of You in private and in public. I ask You for truthful speech when I am pleased
+    and when I am angry. I ask You for moderation in poverty and in wealth. I ask You for bliss that never runs out,
+    I ask You for joy that is never cut off, and I ask You for contentment once Your decree has come.
   note: >-
     These lines are from a longer supplication. Ammar ibn Yasir, may Allah be pleased with him, said it in a prayer
     he led, and told the people that he had heard it from the Prophet ﷺ.
@@ -125,8 +125,8 @@
   meaning: >-
     Our Lord, do not load us with what we have no strength for. Pardon us, forgive us and have mercy on us.
   note: >-
-    These words come in the last verse of Surah al-Baqarah, which opens by saying that Allah asks of no soul more
-    than it can manage. Asking Him for a lighter load goes well with asking people for a hand.
+    These words come in the last verse of Surah al-Baqarah. That verse opens by saying that Allah asks of no soul
+    more than it can manage. Asking Him for a lighter load goes well with asking people for a hand.
 
 - id: dua-neither-wrong-nor-be-wronged
   title: Before going among people
@@ -138,8 +138,8 @@
     Allāhumma innī a‘ūdhu bika an adilla aw udall, aw azilla aw uzall, aw azlima aw uzlam, aw ajhala aw yujhala
     ‘alayy.
   meaning: >-
-    O Allah, I take refuge in You from losing my way or being misled, from slipping or being tripped, from wronging
-    or being wronged, and from acting rashly or being treated rashly.
+    O Allah, I take refuge in You from losing my way or being misled, from slipping or being made to slip, from
+    wronging or being wronged, and from acting rashly or being treated rashly.
   note: >-
     Umm Salamah, may Allah be pleased with her, said that the Prophet ﷺ never left her house without looking up to
     the sky and saying this. Each pair begins with our own part.
@@ -153,8 +153,8 @@
   transliteration: >-
     Allāhumma innī a‘ūdhu bika min sharri sam‘ī, wa min sharri basarī, wa min sharri lisānī, wa min sharri qalbī.
   meaning: >-
-    O Allah, I take refuge in You from the harm of my hearing, the harm of my sight, the harm of my tongue and the
-    harm of my heart.
+    O Allah, I take refuge in You from the harm that can come of my hearing, of my sight, of my tongue and of my
+    heart.
   note: >-
     Shakal ibn Humayd, may Allah be pleased with him, asked the Prophet ﷺ to teach him a supplication and was given
     this. The full narration ends with one more request, for refuge from the harm of sexual desire.

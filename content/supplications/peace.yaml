@@ -22,7 +22,7 @@
     Allāhumma innī a‘ūdhu bika minal-hammi wal-hazan, wal-‘ajzi wal-kasal, wal-jubni wal-bukhl, wa dala‘id-dayn, wa
     ghalabatir-rijāl.
   meaning: >-
-    O Allah, I take refuge in You from worry and sorrow, helplessness and idleness, cowardice and meanness, the
+    O Allah, I take refuge in You from worry and sorrow, helplessness and idleness, cowardice and miserliness, the
     weight of debt, and being overpowered by people.
   note: >-
     Anas, may Allah be pleased with him, reports that the Prophet ﷺ used to say this. It puts troubles of the heart
@@ -93,8 +93,8 @@
   transliteration: >-
     Rabbishrah lī sadrī, wa yassir lī amrī, wahlul ‘uqdatan min lisānī, yafqahū qawlī.
   meaning: >-
-    My Lord, open up my chest for me, make my task easy for me, and undo a knot from my tongue, so that they
-    understand what I say.
+    My Lord, open my heart for me, make my task easy for me, and undo a knot from my tongue, so that they understand
+    what I say.
   note: >-
     Musa, peace be upon him, asked this on being sent to Pharaoh. You might borrow his words before a conversation
     you have been dreading.
@@ -167,5 +167,5 @@
     My Lord, bring me in by a true entrance and bring me out by a true exit, and give me from Yourself an authority
     that helps me.
   note: >-
-    Allah taught this to the Prophet ﷺ just after the verses on the daily prayers and prayer at night. It asks for
-    honesty both in how we start a thing and in how we leave it.
+    Allah taught this to the Prophet ﷺ, and in the Quran it comes just after the verses on the daily prayers and
+    prayer at night. It asks for honesty both in how we start a thing and in how we leave it.
