@@ -4,9 +4,9 @@
   free: true
   source: Jami at-Tirmidhi 2517 (hasan, al-Albani); Jami at-Tirmidhi 2344 (sahih, al-Albani); Quran 3:159; Sahih Muslim 2664; Quran 65:3
   body: |-
-    A man asked the Prophet ﷺ about his camel. Should he tie her and trust in Allah, or leave her loose and trust in Allah? The answer was, “Tie her, and trust.” The man thought that he might have to choose between taking care and having faith, and he was told to do both.
+    A man asked the Prophet ﷺ about his camel. Should he tie her and trust in Allah, or leave her loose and trust in Allah? The answer was, “Tie her, and trust.” Taking care and having faith belong together.
 
-    This trust is called tawakkul. The Prophet ﷺ pictured it with birds: if you relied on Allah as He deserves, he said, you would be provided for as they are, going out hungry in the morning and coming back full. The birds have no guarantee of where the food will be, and they still leave the nest. The Quran gives the same order of things. It tells the Prophet ﷺ to consult the people around him, and then, “when you have decided, put your trust in Allah.” Asking advice, making the plan and keeping the appointment are all part of it.
+    This trust is called tawakkul. The Prophet ﷺ pictured it with birds: if you relied on Allah as He deserves, he said, you would be provided for as they are, going out hungry in the morning and coming back full. The birds are provided for, and they still leave the nest. The Quran gives the same order of things. It tells the Prophet ﷺ to consult the people around him, and then, “when you have decided, put your trust in Allah.” Asking advice, making the plan and keeping the appointment are all part of it.
 
     Trust is needed afterwards too, when things have gone differently from how you hoped. “Be eager for what benefits you, ask Allah’s help, and do not give up,” the Prophet ﷺ said. If something then befalls you, he went on, do not say, “If only I had done this, that would have happened.” Say, “It is Allah’s decree, and He does what He wills.” You can learn from a mistake without going over it every night.
 
@@ -34,11 +34,11 @@
   body: |-
     A mare lifts her hoof so that she will not tread on her foal. The Prophet ﷺ chose that small movement to explain mercy, rahmah. Allah made mercy in a hundred parts, he said. He kept ninety-nine with Himself and sent one down to the earth, and from that one part comes all the mercy that creatures show each other. Every time anyone has sat up with a sick child or been kind to you, it came out of that single share.
 
-    “My mercy takes in everything,” Allah says in the Quran. Since that is hard to picture, the Prophet ﷺ once pointed to something his companions could see. A woman among some captives found a child, pulled him to her and nursed him. He asked whether they thought she would throw her child into the fire. They said no, never, if she could help it. He said, “Allah is more merciful to His servants than she is to her child.”
+    “My mercy takes in everything,” Allah says in the Quran. That is hard to picture, and a scene that the companions once watched may help. A woman among some captives found a child, pulled him to her and nursed him. The Prophet ﷺ asked whether they thought she would throw her child into the fire. They said no, not if she could help it. He said, “Allah is more merciful to His servants than she is to her child.”
 
     What we receive, we are asked to hand on. “The merciful are shown mercy by the Most Merciful,” the Prophet ﷺ said. “Be merciful to those on the earth, and the One in heaven will be merciful to you.”
 
-    That reaches further than our own people, and further than people. He told of a thirsty man who climbed down a well to drink, and came up to find a dog panting and eating the damp earth. The man thought: this creature has come to the same state that I was in. He filled his shoe with water, held it in his teeth, climbed out and gave the dog a drink. Allah thanked him and forgave him. His mercy began with remembering his own thirst, and whatever you have been through may help you to recognise someone else’s.
+    That reaches further than our own people, and further than people. The Prophet ﷺ told of a thirsty man who climbed down a well to drink, and came up to find a dog panting and eating the damp earth. “This creature has come to the same state that I was in,” the man said. He filled his shoe with water, held it in his teeth, climbed out and gave the dog a drink. Allah thanked him and forgave him. The man’s kindness began with remembering his own thirst, and whatever you have been through may help you to recognise someone else’s.
 
 - id: concept-hope
   title: Hope
@@ -64,7 +64,7 @@
 
     Remembrance, dhikr, is bringing Allah to mind, often with a few short words. The Prophet ﷺ spoke of two phrases that are light on the tongue, heavy in the scales and dear to the Most Merciful: “Glory be to Allah, the Magnificent” and “Glory be to Allah, and praise be to Him.” They take about one breath to say.
 
-    It needs no special place or posture. The Quran praises those who remember Allah standing, sitting and lying on their sides, and who think about how the heavens and the earth were made. Aisha, may Allah be pleased with her, said that the Prophet ﷺ remembered Allah at all his times. A bus stop will do, or a kitchen sink, or a bed you are too ill to leave.
+    It needs no special place or posture. The Quran praises those who remember Allah standing, sitting and lying on their sides, and who think about how the heavens and the earth were made. Aisha, may Allah be pleased with her, said that the Prophet ﷺ remembered Allah at all times. A bus stop will do, or a kitchen sink, or a bed you are too ill to leave.
 
     What is promised in return is hard to take in. “Remember Me, and I will remember you,” Allah says. The Prophet ﷺ reported these words from Him too: “I am with him when he remembers Me. If he remembers Me within himself, I remember him within Myself. If he remembers Me in a gathering, I remember him in a better gathering.”
 

@@ -8,7 +8,7 @@
 
     Other texts show where the choice lies. The Prophet ﷺ said that the strong person is not the one who throws others in wrestling, but the one who is in command of himself when angry. The Quran, describing the people for whom Paradise is prepared, mentions those who hold in their rage and pardon others. In both, the anger is there. These people feel the heat as anyone does, and they are praised for what they do next.
 
-    There is practical help for that moment. Two men were once trading insults in front of the Prophet ﷺ, and one had gone red in the face. He said that he knew some words which would take away what the man was feeling: “I seek refuge with Allah from Satan, the outcast.” He also taught that someone who gets angry while standing should sit down, and, if the anger does not leave, lie down. Each of these puts a little time between the feeling and the reply. The same idea might have you put the phone down before answering a message.
+    There is practical help for that moment. Two men were once trading insults in front of the Prophet ﷺ, and one had gone red in the face. The Prophet ﷺ said that he knew some words which, if the man said them, would take away what he was feeling: “I seek refuge with Allah from Satan, the outcast.” He also taught that someone who gets angry while standing should sit down, and, if the anger does not leave, lie down. Each of these puts a little time between the feeling and the reply. The same idea might have you put the phone down before answering a message.
 
     Sometimes anger is telling you that something really is wrong. The Quran says that there is no blame on those who defend themselves after being wronged. Holding your temper leaves you free to speak up, ask for help or get away from someone who hurts you. And if your own anger is frightening you or the people around you, it is worth talking to someone who can help with it.
 
@@ -57,13 +57,13 @@
 - id: concept-intention
   title: Intention
   summary: Why the reason behind an act matters so much, even when you never get to carry it out.
-  source: Sahih al-Bukhari 1; Sahih al-Bukhari 56; Sahih al-Bukhari 6491; Sahih al-Bukhari 4423
+  source: Sahih al-Bukhari 1; Sahih al-Bukhari 56; Sahih al-Bukhari 6491; Sahih al-Bukhari 7501; Sahih al-Bukhari 4423
   body: |-
     The first hadith in al-Bukhari’s collection is this: “Actions are only by intentions, and each person has only what he intended.” The Prophet ﷺ gave the example of emigration. Someone who leaves home for worldly gain, or to marry, has emigrated for just that. Two people can walk the same road, and be doing different things.
 
     Intention, niyyah, is your honest answer to the question of why you are doing something. It can give a very ordinary act a great deal of weight. The Prophet ﷺ told Sad ibn Abi Waqqas, may Allah be pleased with him, that he would be rewarded for anything he spent seeking Allah’s face, even the food he put in his wife’s mouth. The shopping, a day’s work or a call to a relative can be offered in the same way, and take no longer than before.
 
-    The accounting is generous. The Prophet ﷺ taught that when someone resolves on a good deed and does not do it, Allah writes it down as a complete good deed. If they do it, He writes ten, or up to seven hundred, or many times more. A bad deed that is planned and then left undone is written as a good one, and if it is done it is written only once.
+    The accounting is generous. The Prophet ﷺ taught that when someone resolves on a good deed and does not do it, Allah writes it down as a complete good deed. If they do it, He writes ten, or up to seven hundred, or many times more. A bad deed that is planned and then given up for His sake is written as a good one, and if it is done it is written only once.
 
     This matters when life keeps you from what you wanted to do. Returning from Tabuk, the Prophet ﷺ said that there were people in Madinah who had been with the travellers on every stretch of road and in every valley. His companions asked how, when they were in Madinah. He said that they had been held back by a real excuse.
 

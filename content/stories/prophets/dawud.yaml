@@ -9,6 +9,6 @@
 
     There were other gifts. The mountains and the birds were told to echo his praise of Allah. Iron was made soft for him, and he was told to make full coats of mail and to measure the links with care. The Prophet ﷺ said that nobody has eaten better food than what their own hands worked for, and that Allah’s prophet Dawud used to eat from the work of his hands.
 
-    He also said that the prayer Allah loves most is Dawud’s prayer, and the fasting He loves most is Dawud’s fasting. Dawud would sleep for half the night, stand in prayer for a third, and sleep again for the last sixth. He would fast one day and eat the next.
+    The Prophet ﷺ also said that the prayer Allah loves most is Dawud’s prayer, and the fasting He loves most is Dawud’s fasting. Dawud would sleep for half the night, stand in prayer for a third, and sleep again for the last sixth. He would fast one day and eat the next.
 
     The worship that is praised so highly here has sleep and meals built into it. Whatever pattern you choose for yourself can have room for rest as well.

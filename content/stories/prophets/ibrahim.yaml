@@ -7,7 +7,7 @@
 
     He swore that he would deal with their idols once their backs were turned. And he broke them into pieces, all except the biggest, so that they might come back to it.
 
-    “Who has done this to our gods?” the people asked. Some had heard a young man called Ibrahim talking about them, so he was brought out where everyone could see. “Was it you, Ibrahim?” He said, “Rather, this big one of theirs did it. Ask them, if they can speak.” At that they turned to themselves and said, “It is you who are in the wrong.” Then they swung back again. “You know very well that these do not speak.”
+    “Who has done this to our gods?” the people asked. Some had heard a young man called Ibrahim talking about them, so he was brought out where everyone could see. “Was it you, Ibrahim?” He said, “Rather, this big one of theirs did it. Ask them, if they can speak.” At that they thought again, and said to one another, “It is you yourselves who are in the wrong.” Then they swung back again. “You know very well that these do not speak.”
 
     “Then do you worship, instead of Allah, something that can neither help you at all nor harm you?” he asked. “Will you not use your reason?” They said, “Burn him, and stand up for your gods.” But Allah said, “Fire, be cool and safe for Ibrahim.” They had meant to trap him, and Allah made them the greatest losers.
 
@@ -26,7 +26,7 @@
 
     Once the fear had left Ibrahim and the good news had reached him, he began to plead for the people of Lut. He was told to let it go, for his Lord’s command had already come and would not be turned back. Yet it is here that the Quran praises him as forbearing, tender-hearted and always turning to Allah.
 
-    The meal was served before Ibrahim knew who his guests were or what they had brought. A stranger at your own door, or in your mosque, can be welcomed on as little information.
+    It is easy to miss that the meal comes before Ibrahim knows who his guests are or what news they bring. We too can make a newcomer welcome before we know anything about them.
 
 - id: story-ibrahims-dream
   title: The dream and the ransom
@@ -37,11 +37,11 @@
 
     The child grew until he was old enough to go about and work beside his father. Then Ibrahim said to him, “My dear son, I see in my sleep that I am sacrificing you. So consider it. What do you think?” His son answered, “My dear father, do what you are commanded. If Allah wills, you will find me among the patient.”
 
-    Both of them gave themselves up to Allah, and the father laid his son down on the side of his forehead. Then Allah called to him: “Ibrahim! You have been true to the vision.” This, the Quran says, was the clear test, and this is how Allah rewards those who do good. He ransomed the boy with a great sacrifice.
+    Both of them gave themselves up to Allah, and the father laid his son down with the side of his forehead to the ground. Then Allah called to him: “Ibrahim! You have been true to the vision.” This, the Quran says, was the clear test, and this is how Allah rewards those who do good. He ransomed the boy with a great sacrifice.
 
     Allah kept Ibrahim’s name alive among the generations who came after him, with a greeting: “Peace be upon Ibrahim.” He called him one of His believing servants. And He gave him the good news of Ishaq, peace be upon him, a prophet and one of the righteous.
 
-    This test was a prophet’s alone, and it ended with the child safe. What the rest of us can borrow is the way the two of them talk: the father asks and listens, and the son says “if Allah wills” even about his own patience.
+    None of us is asked to do this: the test was a prophet’s, and it ended with the child safe. What we can borrow is the way the two of them talk: the father asks and listens, and the son says “if Allah wills” even about his own patience.
 
 - id: story-raising-the-kaaba
   title: Raising the House
@@ -56,4 +56,4 @@
 
     The Quran records more of their prayer. They asked to be devoted to Allah, and for a community devoted to Him among their descendants. They asked Him to show them their rites and accept their repentance. And they asked for a messenger from among those people, who would recite His verses to them, teach them the Book and wisdom, and purify them. Allah made the House a place of safety, to which people return.
 
-    Two prophets were building the Kaaba at Allah’s own command, and they still asked for it to be accepted. The same few words will fit whatever work is in your hands.
+    Whatever work is in your hands, “Our Lord, accept this from us” will fit it. Even two prophets, building the Kaaba at Allah’s own command, asked for that.

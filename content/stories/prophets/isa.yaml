@@ -11,4 +11,4 @@
 
     So Isa prayed. “O Allah, our Lord, send down to us a table from heaven, to be a festival for the first of us and the last of us, and a sign from You. And provide for us, for You are the best of providers.” Allah said, “I will send it down to you,” and warned that any of them who disbelieved after that would be punished as no one else had been.
 
-    Isa cautioned his friends, heard them out, and then took their need to Allah. When someone tells us that their heart wants reassurance, we can listen to the end and pray for them.
+    When someone tells us that their heart wants reassurance, we might remember how Isa, after his caution, hears the disciples out. We too can listen to the end, and then pray for them.

@@ -3,7 +3,7 @@
   summary: Alone and in labour, Maryam wishes she had been forgotten. She is answered with water and dates.
   source: Quran 19:16-34
   body: |-
-    Maryam, peace be upon her, had withdrawn from her family to a place in the east, and screened herself from them. Allah sent His Spirit to her, who appeared as a well-formed man. “I seek refuge from you with the Most Merciful,” she said. He told her that he was only her Lord’s messenger, come to give her a pure son. She asked how she could have a son when no man had touched her. He said, “So it will be. Your Lord says: it is easy for Me.”
+    Maryam, peace be upon her, had withdrawn from her family to a place in the east, and screened herself from them. Allah sent her the one He calls “Our Spirit”, understood to be the angel Jibril, peace be upon him, who appeared to her as a well-formed man. “I seek refuge from you with the Most Merciful,” she said, “if you fear Him.” He told her that he was only her Lord’s messenger, come to give her a pure son. She asked how she could have a son when no man had touched her. He said, “So it will be. Your Lord says: it is easy for Me.”
 
     She conceived, and went away with the child to a distant place. The pains of labour drove her to the trunk of a palm tree. “If only I had died before this,” she said, “and been utterly forgotten.”
 
@@ -11,4 +11,4 @@
 
     She came to her people carrying the baby. They said that she had done something unheard of: her father had not been a bad man, nor her mother unchaste. She pointed to the child. “How can we talk to an infant in the cradle?” they asked. Then Isa, peace be upon him, spoke. “I am the servant of Allah. He has given me the Book and made me a prophet. He has made me blessed wherever I am, and charged me with prayer and charity as long as I live, and made me good to my mother.”
 
-    Maryam’s darkest words are met with comfort, food and water, and no rebuke. If you ever feel as she did, tell someone who can help, and let yourself be looked after.
+    You may find it a relief that Maryam’s cry is met with comfort, food and water, and no rebuke. If you ever wish that you were not here, tell someone who can help, and let yourself be looked after.

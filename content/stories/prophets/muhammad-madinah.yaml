@@ -7,18 +7,18 @@
 
     Not long afterwards, the man began to urinate in a corner of the mosque. People rushed towards him. “Stop! Stop!” the companions cried. But the Prophet ﷺ held them back. “Do not cut him short,” he said. “Leave him.” So they left him until he had finished.
 
-    Anas, may Allah be pleased with him, was there, and he tells what happened next. The Prophet ﷺ called the man over and explained. “These mosques are not the place for urine or for any dirt. They are for remembering Allah, for prayer and for reciting the Quran.” He gave an instruction to one of those present, who fetched a bucket of water and poured it over the spot.
+    Anas, may Allah be pleased with him, was there, and his account gives what happened next. The Prophet ﷺ called the man over and explained. “These mosques are not the place for urine or for any dirt. They are for remembering Allah, for prayer and for reciting the Quran.” He gave an instruction to one of those present, who fetched a bucket of water and poured it over the spot.
 
-    He had something to say to the others as well, and Abu Hurayrah, may Allah be pleased with him, passed it on: “You were sent to make things easy. You were not sent to make them hard.”
+    He had something to say to the others as well, and it comes to us in the account of Abu Hurayra, may Allah be pleased with him: “You were sent to make things easy. You were not sent to make them hard.”
 
-    The floor was cleaned and the man was taught, and neither needed any shouting. When someone new gets things badly wrong in front of you, it may help to ask what the bucket of water would be.
+    When someone new gets things badly wrong in front of you, it may help to ask what the bucket of water would be. A floor can be cleaned, and a person taught, without any shouting.
 
 - id: story-tears-for-ibrahim
   title: Tears for his son
   summary: The Prophet ﷺ weeps as his baby son is dying, and gives those tears a name.
   source: Sahih Muslim 2315; Sahih Muslim 2316; Sahih al-Bukhari 1303; Sahih al-Bukhari 1043
   body: |-
-    “A boy was born to me last night,” the Prophet ﷺ announced, “and I have given him the name of my father, Ibrahim.” The baby, namesake of the prophet Ibrahim, peace be upon him, was sent to be nursed in the upper part of Madinah, by the wife of a blacksmith called Abu Sayf.
+    “A boy was born to me last night,” the Prophet ﷺ announced, “and I have given him the name of my father, Ibrahim.” He meant his forefather, the prophet Ibrahim, peace be upon him. The baby was sent to be nursed in the upper part of Madinah, by the wife of a blacksmith called Abu Sayf.
 
     The Prophet ﷺ used to go out there to see him. Anas, may Allah be pleased with him, went along, and remembered the house full of smoke from the bellows. Once he hurried ahead to tell Abu Sayf to stop, because the Messenger of Allah ﷺ had come. The Prophet ﷺ would pick up his son, kiss him and breathe in his smell, and then go home. Anas said that he never saw anyone more tender with children.
 
@@ -31,7 +31,7 @@
 - id: story-the-sword-on-the-tree
   title: The sword on the tree
   summary: The Prophet ﷺ wakes from a midday sleep to find a man standing over him with a drawn sword.
-  source: Sahih al-Bukhari 4135; Sahih al-Bukhari 4136; Sahih al-Bukhari 4139
+  source: Sahih al-Bukhari 4135; Sahih al-Bukhari 4136; Sahih al-Bukhari 4139; Sahih Muslim 843
   body: |-
     Jabir, may Allah be pleased with him, had gone with the Prophet ﷺ on an expedition towards Najd. On the way back, the time for the midday rest found them in a valley full of thorn trees. People scattered among them, looking for shade. When they came to a shady tree, Jabir says, they would leave it for the Prophet ﷺ. He settled under one and hung his sword on it, and they all slept for a while.
 
@@ -56,4 +56,4 @@
 
     The Prophet ﷺ explained what was the matter. “It wept,” he said, “for the remembrance that it used to hear.”
 
-    He left his place in front of everyone to comfort a piece of wood. If you have drifted from the remembrance of Allah and find that you miss it, that longing deserves some kindness too.
+    If you have drifted from the remembrance of Allah and find that you miss it, be kind to that longing. The Prophet ﷺ came down from his pulpit to comfort it in a palm trunk.

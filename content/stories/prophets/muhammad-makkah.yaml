@@ -1,18 +1,18 @@
 - id: story-the-first-revelation
   title: The first revelation
-  summary: The Prophet ﷺ comes home from the cave trembling, and Khadijah tells him what she knows of him.
+  summary: The Prophet ﷺ comes home from the cave trembling, and Khadija tells him what she knows of him.
   free: true
   source: Sahih al-Bukhari 3; Quran 96:1-3
   body: |-
-    It began with dreams, said Aisha, may Allah be pleased with her. Every dream that the Prophet ﷺ saw came true like the break of day. Then he was given a love of being alone. He would take provisions to the cave of Hira and worship there for nights on end, then go home to Khadijah, may Allah be pleased with her, for more.
+    It began with dreams, said Aisha, may Allah be pleased with her. Every dream that the Prophet ﷺ saw came true like the break of day. Then he was given a love of being alone. He would take provisions to the cave of Hira and worship there for nights on end, then go home to Khadija, may Allah be pleased with her, for more.
 
     In that cave the angel came to him and said, “Read.” He said, “I cannot read.” The angel took hold of him and pressed him until he could bear no more, then let him go and said again, “Read.” Three times he was pressed and released. Then the angel said, “Read in the name of your Lord who created, who created the human being from a clinging clot. Read, and your Lord is the Most Generous.”
 
-    He went home with his heart shaking. “Wrap me up, wrap me up,” he said, and they wrapped him until the terror passed. He told Khadijah what had happened. “I was afraid for myself,” he said. She answered, “No, by Allah. Allah will never disgrace you. You keep the ties of family, you carry those who cannot manage, you provide for those who have nothing, you welcome the guest, and you help when real trouble strikes.”
+    He went home with his heart shaking. “Wrap me up, wrap me up,” he said, and they wrapped him until the fear passed. He told Khadija what had happened. “I was afraid for myself,” he said. She answered, “No, by Allah. Allah will never disgrace you. You keep the ties of family, you carry those who cannot manage, you provide for those who have nothing, you welcome the guest, and you help when real trouble strikes.”
 
-    She took him to her cousin Waraqah, a Christian who wrote out the Gospel and was now old and blind. Waraqah listened, and said that this was the same angel whom Allah had sent to Musa, peace be upon him. “If only I could be alive when your people drive you out,” he said. “Will they drive me out?” asked the Prophet ﷺ. Yes, said Waraqah: no one had ever brought such a thing without making enemies. Soon afterwards Waraqah died, and the revelation paused.
+    She took him to her cousin Waraqa, a Christian who used to write out parts of the Gospel and was now old and blind. Waraqa listened, and said that this was the same angel whom Allah had sent to Musa, peace be upon him. “If only I could be alive when your people drive you out,” he said. “Will they drive me out?” asked the Prophet ﷺ. Yes, said Waraqa: no one had ever brought such a thing without being treated as an enemy. Soon afterwards Waraqa died, and the revelation paused.
 
-    Khadijah steadied a frightened man by telling him the good she had seen him do. Someone close to you may need to hear such a list.
+    Someone close to you may be shaken, and need what Khadija offers here: an account of the good you have seen them do.
 
 - id: story-harder-than-uhud
   title: A day harder than Uhud
@@ -27,4 +27,4 @@
 
     The Prophet ﷺ said, “No. I hope that Allah will bring from their descendants people who worship Allah alone, and set up nothing beside Him.”
 
-    He did not make light of that day when he was asked about it. You can be honest about how much something hurt and still hope for good from the people who did it, or from their children.
+    We hear both the pain and the hope in this one answer to Aisha. You too can be honest about how much something hurt, and still hope for good from the people who did it, or from their children.

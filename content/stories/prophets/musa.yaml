@@ -11,22 +11,22 @@
 
     Allah had already kept the baby from feeding from any nurse. So his sister spoke up: “Shall I show you a family who will bring him up for you and take good care of him?” In this way Allah returned him to his mother, so that she would be comforted and would not grieve, and would know that Allah’s promise is true.
 
-    She had a promise from Allah Himself, and her heart still nearly gave way. The Quran tells this without a word of blame, which is worth remembering when you believe and are frightened at the same time.
+    When you believe and are frightened at the same time, remember this mother. She has a promise from Allah Himself and still needs Him to steady her heart, and the Quran tells it without a word of blame.
 
 - id: story-musa-at-madyan
-  title: A stranger at the well
-  summary: On the run and in need, Musa stops to water a flock for two women.
+  title: A stranger in Madyan
+  summary: Far from home and in need, Musa stops to water a flock for two women.
   source: Quran 28:15-16; Quran 28:20-28
   body: |-
-    Musa, peace be upon him, had stepped into a fight and struck a man, and the blow killed him. He asked Allah’s forgiveness and was forgiven. Then someone came running from the far end of the city. “Musa, the chiefs are planning to kill you. Get away.” He left, afraid and watchful, and turned towards Madyan. “I hope my Lord will guide me to the right road,” he said.
+    Musa, peace be upon him, had answered a cry for help in a fight. He struck one of the men with his fist, and the man died. Musa asked Allah’s forgiveness and was forgiven. Then someone came running from the far end of the city. “Musa, the chiefs are planning to kill you. Get away.” He left, afraid and watchful, and turned towards Madyan. “I hope my Lord will guide me to the right road,” he said.
 
     At the water of Madyan he found a crowd watering their animals. Apart from them were two women, holding their flock back. He asked what the matter was. “We cannot water ours until the shepherds move off,” they said, “and our father is a very old man.” He watered the flock for them. Then he went into the shade and said, “My Lord, I am in need of whatever good You send down to me.”
 
     One of the two came to him, walking shyly. “My father is inviting you, so that he can repay you for watering our flock.” Musa went and told him the whole story. “Do not be afraid,” the father said. “You are safe now from those wrongdoers.”
 
-    One of the daughters said, “Father, hire him. The best person you can hire is someone strong and trustworthy.” The father offered Musa one of his two daughters in marriage, in return for eight years of work, or ten if Musa chose. He said that he had no wish to make things hard for him. Musa agreed, and called Allah to witness what they had said.
+    One of the daughters said, “Father, hire him. The best person you can hire is someone strong and trustworthy.” The father proposed that Musa marry one of his two daughters, on condition that he work for him for eight years, or ten if Musa chose. He said that he had no wish to make things hard for him. Musa agreed, and called Allah to witness what they had said.
 
-    Musa’s prayer in the shade names nothing in particular, and it was followed by safety, work and a family. It is a good one for days when you need so much that you cannot think where to start.
+    There are days when you need so much that you cannot think where to start. Musa’s prayer in the shade is a good one for them, since it names nothing in particular and leaves the choice to Allah.
 
 - id: story-musa-from-fire-to-sea
   title: From the fire to the sea
@@ -35,25 +35,25 @@
   body: |-
     Musa, peace be upon him, saw a fire and told his family to wait. He might bring them a burning brand from it, or find someone to show the way. When he reached it, he was called by name. “Musa, I am your Lord. Take off your sandals. You are in the sacred valley of Tuwa. I have chosen you, so listen to what is revealed.”
 
-    He was told to go to Pharaoh, who had overstepped all bounds. “My Lord, open my chest for me,” he said, “and make my task easy, and untie the knot in my tongue so that they understand me.” He asked for his brother Harun, peace be upon him, to share the work, and it was granted. They were to speak mildly to Pharaoh, and ask him to let the Children of Israel go. “Our Lord,” they said, “we are afraid that he will rush to harm us.” Allah said, “Do not be afraid. I am with you both. I hear and I see.”
+    He was told to go to Pharaoh, who had overstepped all bounds. “My Lord, open up my chest for me,” he said, “and make my task easy, and undo a knot from my tongue so that they understand me.” He asked for his brother Harun, peace be upon him, to share the work, and it was granted. They were to speak mildly to Pharaoh, and ask him to let the Children of Israel go. “Our Lord,” they said, “we are afraid that he will rush to harm us.” Allah said, “Do not be afraid. I am with you both. I hear and I see.”
 
     In time Musa was told to lead the people out by night, and warned that they would be followed. Pharaoh sent through the cities to gather his forces, calling the fugitives a small band. He came after them at sunrise. When the two sides could see each other, Musa’s companions said, “We are going to be caught.” Musa said, “No. My Lord is with me. He will guide me.”
 
     Then Allah revealed to him, “Strike the sea with your staff.” It split, and each side stood like a huge mountain, with a dry path for them to take. Allah saved Musa and everyone who was with him, and drowned those who pursued them.
 
-    At the shore Musa says what he was once told when he was afraid: his Lord is with him. Words you take in on one hard day may be what you have to offer others on the next.
+    If we set the two scenes side by side, we hear Musa say at the shore what he was once told when he was afraid: his Lord is with him. Words you take in on one hard day may be what you have to offer others on the next.
 
 - id: story-musa-and-khidr
   title: Musa and al-Khidr
-  summary: Musa travels to learn from a man whose actions make no sense until the day they part.
-  source: Quran 18:60-82; Sahih al-Bukhari 122
+  summary: Musa travels to learn from a man whose actions he cannot understand until the day they part.
+  source: Quran 18:60-82; Sahih al-Bukhari 122; Sahih al-Bukhari 4727
   body: |-
-    Musa, peace be upon him, was asked who was the most learned of people, and said that he was. Allah reproached him for not referring the knowledge to Him, and told him of a servant who knew more, at the place where the two seas meet. Musa travelled until he found him. This was al-Khidr, peace be upon him. He warned Musa that he would not be able to bear with him, and told him to ask about nothing until it was explained.
+    Musa, peace be upon him, was asked who was the most learned of people, and said that he was. Allah reproached him for not referring the knowledge to Him, and told him of a servant who knew more, at the place where the two seas meet. Musa travelled until he found him. This was al-Khidr, peace be upon him. “You will not be able to bear with me,” he warned, and he told Musa to ask about nothing until it was explained.
 
-    A boat’s crew carried them free of charge. A sparrow dipped its beak in the sea, and al-Khidr said that their knowledge took no more from Allah’s than that bird had taken from the water. Then he tore a plank out of the boat, and Musa protested. Further on he killed a boy, and Musa protested again. They reached a town whose people refused them food, and there he set straight a wall that was about to fall. “You could have taken a wage for that,” said Musa.
+    A boat’s crew carried them free of charge. A sparrow dipped its beak in the sea, and al-Khidr said that their knowledge, beside Allah’s, was no more than the water on that beak. Then he tore a plank out of the boat, and Musa protested. Further on he killed a boy, and Musa protested again. They reached a town whose people refused them food, and there he set straight a wall that was about to fall. “You could have taken a wage for that,” said Musa.
 
-    “This is where you and I part,” said al-Khidr, and he explained. The boat belonged to poor people who worked at sea, and he had damaged it because a king was seizing every boat by force. The boy’s parents were believers, whom he would have overwhelmed with defiance and disbelief, and their Lord was to give them a child purer and more loving.
+    “This is where you and I part,” said al-Khidr, and he explained. The boat belonged to poor people who worked at sea, and he had damaged it because a king was seizing every boat by force. The boy’s parents were believers. “We feared that he would overwhelm them with defiance and disbelief,” he said, “and we wanted their Lord to give them in his place a child purer and more loving.”
 
     The wall belonged to two orphans whose father had been a good man. Their treasure lay beneath it, and Allah wanted them to grow up and dig it out, as a mercy from Him. “I did not do it of my own accord,” he said.
 
-    Al-Khidr acted on knowledge from Allah that none of us has. We stand where Musa stood, seeing part of an event, and sometimes we must live a long while without the rest.
+    None of us has the knowledge from Allah on which al-Khidr acted. We stand where Musa stood, seeing part of an event, and sometimes we must live a long while without the rest.

@@ -11,4 +11,4 @@
 
     They hamstrung her. Then they challenged Salih to bring what he had warned of, if he really was a messenger. He told them that they had three more days to enjoy in their homes. When the command came, Allah in His mercy saved Salih and the believers with him. The blast seized the wrongdoers, and by morning they lay fallen in their houses. Salih turned away and said, “My people, I brought you my Lord’s message and gave you sincere advice, but you have no love for those who advise you.”
 
-    His last words leave us with a question. Who is able to tell you something unwelcome, and how do you treat them afterwards?
+    His parting words leave us with a question. Who is able to tell you something unwelcome, and how do you treat them afterwards?

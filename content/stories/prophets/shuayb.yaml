@@ -3,7 +3,7 @@
   summary: The traders of Madyan cannot see what prayer has to do with their money.
   source: Quran 11:84-94
   body: |-
-    To Madyan, Allah sent their brother Shuayb, peace be upon him. “My people, worship Allah,” he said. “You have no god but Him. And do not give short measure or short weight. I can see that you are well off, and I am afraid for you.” He told them to fill the measure fairly, and to stop cheating people of what was theirs. What Allah left them would be better for them, if they were believers.
+    To Madyan, Allah sent their brother Shuayb, peace be upon him. “My people, worship Allah,” he said. “You have no god but Him. And do not give short measure or short weight. I can see that you are well off, and I fear for you the punishment of a day that will close in on all sides.” He told them to fill the measure fairly, and to stop cheating people of what was theirs. What Allah left them would be better for them, if they were believers.
 
     “Shuayb,” they said, “does your prayer tell you that we must give up what our fathers worshipped, or stop doing as we like with our own money? And you such a forbearing, sensible man!”
 
@@ -11,4 +11,4 @@
 
     They said that they did not understand much of what he told them, and that he looked weak to them. If it were not for his clan, they would have stoned him. “Does my clan count for more with you than Allah?” he asked. He told them to carry on in their way, as he would in his, and to watch, as he would be watching. When the command came, Allah in His mercy saved Shuayb and those who believed with him, and the blast seized the wrongdoers.
 
-    The traders meant their question as mockery, but prayer does have something to say about money. Most of us hold a measure of some kind, in a bill, a promise or an hour owed to someone.
+    Most of us hold a measure of some kind, in a bill, a promise or an hour owed to someone. The question thrown at Shuayb is worth asking in earnest: what does your prayer tell you about it?

@@ -11,4 +11,4 @@
 
     When the queen came, she was invited into the palace. She took its floor for deep water, until he told her that it was smooth glass. “My Lord, I have wronged myself,” she said. “I submit, with Sulayman, to Allah, the Lord of the worlds.”
 
-    Twice Sulayman is shown how much he has been given, and both times he thinks of thanks. We are used to calling hardship a test, and he gives that name to things going well.
+    We are used to calling hardship a test, and Sulayman gives that name to things going well. Twice in this story he is shown how much he has been given, and both times he speaks of thanks.
