@@ -67,7 +67,7 @@
   reflection: >-
     Fairness comes easily with people you like. The test is how you tell a story about someone you do not, and
     whether you leave in the part that is to their credit. You can do this before your feelings about them
-    have changed at all, and Allah counts it as a step towards Him.
+    have changed at all, and it already brings you closer to being mindful of Allah.
 
 - quran: 7:199
   title: Some things can pass

@@ -72,8 +72,8 @@
 - quran: 25:63
   title: Walking lightly
   meaning: >-
-    The servants of the Most Merciful are those who walk humbly on the earth, and who, when the
-    ignorant address them, say, “Peace.”
+    The servants of the Most Merciful are the ones who tread the earth with humility, and when ignorant people
+    speak to them, their answer is, “Peace.”
   reflection: >-
     The description of Allah’s own servants starts out in the street, with how they walk and what
     they do when someone is rude. They seem to have nothing to prove. If you are offered an argument

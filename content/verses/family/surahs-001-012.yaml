@@ -51,8 +51,8 @@
   words: 1-17
   title: From a single soul
   meaning: >-
-    People, be mindful of your Lord, who created you from a single soul, created from it its mate, and from
-    the two of them spread many men and women far and wide.
+    Humankind, be mindful of your Lord. He made you from one soul, made its partner from it, and out of those
+    two He spread many men and women.
   reflection: >-
     Go back far enough and everyone you pass in the street is a relative. The Quran opens a surah full of
     family matters by recalling this largest family of all. If your own is small, distant or difficult, you

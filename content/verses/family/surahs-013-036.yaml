@@ -10,9 +10,9 @@
 - quran: 17:23
   title: When parents grow old
   meaning: >-
-    Your Lord has decreed that you worship none but Him, and that you be good to your parents. If
-    one or both of them reach old age with you, do not say even “ugh” to them or snap at them, but
-    speak to them with respect.
+    Your Lord has laid down that you are to worship Him alone and treat your parents well. Should one of them,
+    or both, grow old in your care, do not say so much as “uff” to them or snap at them. Speak to them in
+    words that honour them.
   reflection: >-
     The verse knows what caring for the old can be like, right down to the sigh that rises when you
     are tired. It places that small moment beside the worship of Allah. If you are looking after
@@ -22,8 +22,8 @@
 - quran: 17:24
   title: The wing of tenderness
   meaning: >-
-    Lower to them the wing of humility, out of mercy, and say, “My Lord, have mercy on them both, as
-    they raised me when I was small.”
+    Out of mercy, bring the wing of humility down low for them, and say, “My Lord, be merciful to them both,
+    as they raised me when I was little.”
   reflection: >-
     The verse is about parents, and its picture is a bird bringing its wing down low. Somebody fed
     and carried you through years that you cannot remember, and this prayer asks Allah to meet that
@@ -33,13 +33,13 @@
 - quran: 19:12-14
   title: The tenderness of Yahya
   meaning: >-
-    “Yahya, take hold of the Book with strength.” We gave him wisdom while still a child, and
-    tenderness from Us, and purity. He was mindful of Allah and good to his parents, and he was
-    never domineering or rebellious.
+    “Yahya, take hold of the Book with strength.” We gave him wisdom while he was still a child, and
+    tenderness from Us, and purity. He was mindful of Allah and good to his parents, and he was never
+    domineering or rebellious.
   reflection: >-
-    Yahya, peace be upon him, was told to hold the Book with strength and was given tenderness to go
-    with it. His parents felt the benefit. The people nearest to you are well placed to know whether
-    your faith makes you easier to be around, and tenderness is a gift you can ask for on their
+    Yahya, peace be upon him, was told to hold the Book with strength and was given tenderness to go with it.
+    We are told, too, that he was good to his parents. The people nearest to you are well placed to know
+    whether your faith makes you easier to be around, and tenderness is a gift you can ask for on their
     behalf.
 
 - quran: 20:29-32

@@ -85,6 +85,7 @@
   meaning: >-
     And whoever saves one life, it is as though they had saved all of humankind.
   reflection: >-
-    The scale of the world’s suffering can make helping one person seem pointless. Allah weighs a single life
-    as though it were everyone’s. Checking on the friend who has gone silent may matter more than you will
-    ever learn. Your own life carries that same worth, and is worth asking for help to protect.
+    Helping one person can seem pointless beside all the world’s suffering. In this decree, given to the
+    Children of Israel, Allah weighs a single life as though it were everyone’s. Checking on the friend who
+    has gone silent may matter more than you will ever learn. Your own life carries that same worth, and is
+    worth asking for help to protect.

@@ -5,10 +5,9 @@
     As for the foam, it is cast aside and vanishes; but what benefits people stays in the earth.
     This is how Allah gives likenesses.
   reflection: >-
-    In this picture of truth and falsehood, foam rides on top of a flood and takes all the
-    attention, while the water that will feed the fields sinks out of sight. Much useful work is
-    like that water. The meal you cooked or the thing you patiently explained may go unremarked and
-    still be doing good long afterwards.
+    In this picture of truth and falsehood, foam rides on top of a flood and takes all the attention, while
+    the water that will feed the fields sinks out of sight. Much useful work is like that water. A repair you
+    made or a skill you passed on may draw no attention and still be doing good long afterwards.
 
 - quran: 14:31
   title: While giving is possible
@@ -16,10 +15,9 @@
     Tell My servants who believe to keep up the prayer and to give from what We have provided for
     them, privately and openly, before a day comes with no trading and no friendship.
   reflection: >-
-    Giving belongs to this life, which makes an ordinary morning an opportunity. You are asked only
-    for some of what you were given, and both ways of giving are welcome. An open gift may encourage
-    others to join in; a private one can spare somebody’s feelings. Think which would suit the
-    person you have in mind.
+    Giving belongs to this life, which makes an ordinary morning an opportunity. For now there are still
+    things to buy for someone and friends to do a favour for. You are asked only for some of what you were
+    given. If there is a gift you have been meaning to make, this is a day on which it can still be made.
 
 - quran: 17:28
   title: When you cannot give
@@ -49,10 +47,9 @@
     Those who give what they give with trembling hearts, because they are returning to their Lord:
     it is they who hurry towards good things, and they are the first to reach them.
   reflection: >-
-    Do you ever do something good and then worry that it was not good enough? The Prophet ﷺ
-    explained that these are people who fast, pray and give while fearing it may not be accepted
-    (Jami at-Tirmidhi 3175; sahih, al-Albani). Allah places them at the front. Offer what you have,
-    even with an unsteady hand.
+    Do you ever do something good and then worry that it was not good enough? The Prophet ﷺ explained that
+    these are people who fast, pray and give while fearing it may not be accepted. Allah places them at the
+    front. Offer what you have, even with an unsteady hand. Source: Jami at-Tirmidhi 3175 (sahih, al-Albani).
 
 - quran: 25:67
   title: Spending in balance
@@ -89,8 +86,8 @@
 - quran: 35:29
   title: A trade that cannot fail
   meaning: >-
-    Those who recite the Book of Allah, keep up the prayer and give from what We have provided for
-    them, privately and openly, can hope for a trade that will never fail.
+    People who recite Allah’s Book, keep up the prayer and give, in private and in public, out of what We have
+    provided for them are looking forward to a trade that can never fail.
   reflection: >-
     You may know what it is to pour yourself into something that came to nothing. Here is a trade
     where that cannot happen, and even the goods you bring to it were supplied by Allah. A few

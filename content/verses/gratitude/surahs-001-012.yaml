@@ -15,7 +15,7 @@
     Remember Allah’s blessing on you: you were enemies, and He joined your hearts, so that by His blessing you
     became brothers.
   reflection: >-
-    When we count blessings we tend to list possessions. The one named here is a quarrel that ended. There may
+    When we count blessings we tend to list possessions. The one named here is the end of an enmity. There may
     be someone in your life with whom things are easier than they once were, so easy that you have forgotten
     the strain. That peace was a gift, and you can still give thanks for it.
 
@@ -48,9 +48,9 @@
     All praise belongs to Allah, who guided us to this. We would never have found the way had Allah not guided
     us.
   reflection: >-
-    This is what the people of Paradise say when they have arrived. They look back over their whole lives,
-    with all the wrong turnings, and see that they were being led. You can borrow their words early. Something
-    brought you to a verse of the Quran this morning, out of everything you might have opened.
+    This is what the people of Paradise say when they have arrived. They give Allah the credit for the whole
+    journey. You can borrow their words early. Something brought you to a verse of the Quran this morning, out
+    of everything you might have opened.
 
 - quran: 7:144
   words: 9-14
@@ -91,5 +91,5 @@
     All-Knowing, the Wise.
   reflection: >-
     Yusuf, peace be upon him, sums up years of betrayal and confinement by saying that Allah was good to him.
-    He mentions the prison by way of the day he left it. He could see the pattern only near the end, so do not
-    be troubled if your own story does not yet make sense.
+    He mentions the prison by way of the day he left it. He says this near the end, with his family around him
+    again, so do not be troubled if your own story does not yet make sense.

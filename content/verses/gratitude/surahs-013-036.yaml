@@ -12,8 +12,8 @@
   words: 1-11
   title: Past counting
   meaning: >-
-    He has given you some of everything you asked Him for. If you tried to count Allah’s blessings,
-    you could never number them.
+    He has given to you out of all that you asked of Him. Were you to start counting Allah’s blessings, you
+    would never reach the end of them.
   reflection: >-
     Some of what now feels ordinary was once a thing you begged for: a recovery, a place to live,
     getting through a particular week. Answered prayers soon blend into the furniture. See whether
@@ -34,8 +34,8 @@
 - quran: 16:78
   title: You arrived knowing nothing
   meaning: >-
-    Allah brought you out of your mothers’ wombs knowing nothing, and gave you hearing, sight and
-    hearts, so that you might give thanks.
+    When Allah brought you out from your mothers’ wombs you did not know a thing, and He made hearing, sight
+    and hearts for you, so that you might give thanks.
   reflection: >-
     There was a time when you did not know your own name. Every word you understand and every face
     you recognise has been given to you since, through faculties you did nothing to earn. If
@@ -70,9 +70,9 @@
     It is He who made the night a garment for you, and sleep a rest, and made the day a time of
     rising again.
   reflection: >-
-    Night is described as something you wear, laid over you by Allah. While you were under it the
-    world carried on without any help from you. Whether you slept deeply or only in scraps, you have
-    been raised to another day, and there will be a covering again at the end of it.
+    Night is described as something you wear, laid over you by Allah. It hides the unfinished work for a few
+    hours and lets a tired body stop. Whether you slept deeply or only in scraps, you have been raised to
+    another day, and there will be a covering again at the end of it.
 
 - quran: 27:19
   words: 6-24
@@ -81,10 +81,9 @@
     My Lord, move me to give thanks for the blessing You have given me and my parents, and to do
     good that pleases You, and bring me by Your mercy among Your righteous servants.
   reflection: >-
-    Sulayman, peace be upon him, had just smiled at an ant warning her neighbours about his army. In
-    that moment of delight he asked to be made thankful. If a prophet with a kingdom needed help
-    with gratitude, you can certainly ask for it on a morning when the feeling will not come by
-    itself.
+    Sulayman, peace be upon him, had just smiled at an ant warning her neighbours about his army. In that
+    moment of delight he asked to be made thankful. If a prophet with a kingdom asked for help with gratitude,
+    you can certainly ask for it on a morning when the feeling will not come by itself.
 
 - quran: 27:40
   words: 20-27
@@ -92,10 +91,9 @@
   meaning: >-
     This is from my Lord’s bounty, to test me: will I be thankful or ungrateful?
   reflection: >-
-    A queen’s throne had been brought to Sulayman, peace be upon him, in the blink of an eye. His
-    first thought was of who had given it, and his second was of how he would respond. We tend to
-    look for the test only in hard things. What would a good answer be to something that has lately
-    gone your way?
+    A queen’s throne had been brought to Sulayman, peace be upon him, in the blink of an eye. He spoke first
+    of who had granted this, and then of how he would respond. We tend to look for the test only in hard
+    things. What would a good answer be to something that has lately gone your way?
 
 - quran: 31:12
   words: 1-12

@@ -2,7 +2,7 @@
   words: 12-21
   title: Change from within
   meaning: >-
-    Allah does not change the condition of a people until they change what is within themselves.
+    Allah does not change how things stand with a people until they change what lies within them.
   reflection: >-
     The verse speaks of whole peoples, and it ties what happens among them to what goes on inside
     them. It is no verdict on why a particular hardship has come to you. It does mean that inward
@@ -13,9 +13,8 @@
   words: 2-16
   title: Out into the light
   meaning: >-
-    This is a Book We have sent down to you so that you may bring people out of the depths of
-    darkness into the light, by their Lord’s permission, to the path of the Mighty, the
-    Praiseworthy.
+    A Book We have sent down to you, for you to lead people out of darkness into the light, by their Lord’s
+    leave, onto the path of the Mighty, the Praiseworthy.
   reflection: >-
     The Quran introduces itself as a way out for people who are in the dark. It expects to find its
     readers there. So you can open it confused or low, without first getting into a better frame of
@@ -32,15 +31,16 @@
     with its directions, so when you next read, look out for what it promises as carefully as for
     what it asks.
 
-- quran: 17:82
-  words: 1-8
-  title: Healing and mercy
+- quran: 18:66
+  title: Asking to be taught
   meaning: >-
-    We send down, in the Quran, what is a healing and a mercy for the believers.
+    Musa said to him, “May I follow you, so that you teach me some of the right guidance you have been
+    taught?”
   reflection: >-
-    You can come to the Quran as someone who is sore and needs looking after. On a day when study is
-    beyond you, listen to a recitation you love, or stay with one familiar verse. Let it keep you
-    company alongside the other care you need, whether from a doctor, a friend or a proper rest.
+    Musa, peace be upon him, was a prophet, and he made a tiring journey to find a servant of Allah who knew
+    something he did not. On arriving he asked permission to be his student. Guidance often has to be learned
+    from a person. If you have been puzzling over a question alone, think who could teach you, and ask them as
+    courteously.
 
 - quran: 19:76
   words: 1-5
@@ -65,15 +65,17 @@
     thing.
 
 - quran: 24:35
-  words: 1-16
+  words: 1-40
   title: A lamp in a niche
   meaning: >-
-    Allah is the Light of the heavens and the earth. The likeness of His light is a niche with a
-    lamp in it. The lamp is in a glass, and the glass is like a glittering star.
+    Allah is the Light of the heavens and the earth. The likeness of His light is a niche with a lamp in it.
+    The lamp is in a glass, and the glass is like a glittering star. It is lit from a blessed tree, an olive
+    of neither east nor west, whose oil all but shines before any fire has touched it. Light upon light. Allah
+    guides to His light whoever He wills.
   reflection: >-
-    The verse opens on the whole of the heavens and the earth, then draws close to a hollow in a
-    wall where a lamp is burning. A niche is a small, plain place, and all its brightness comes from
-    what is set inside it. You can ask Allah to put some of that light in you.
+    The verse opens on the whole of the heavens and the earth, then draws close to a hollow in a wall where a
+    lamp is burning. A niche is a small, plain place, and all its brightness comes from what is set inside it.
+    Allah guides people to His light, and you can ask to be one of them.
 
 - quran: 25:32
   title: A little at a time

@@ -37,6 +37,17 @@
     His asking stays inside it. Life can still feel like too much, and the same verse goes on to teach a plea
     to be spared the unbearable. Saying so, to Him and to people who can help, is allowed.
 
+- quran: 3:195
+  words: 1-16
+  title: No effort lost
+  meaning: >-
+    So their Lord answered them: “I let no one’s work among you go to waste, man or woman. You come from one
+    another.”
+  reflection: >-
+    Much of what fills a day leaves no trace: the meal is eaten, the floor gets dirty again, the patient reply
+    goes unremarked. Allah answers His servants’ prayers here with an assurance that He keeps their work. He
+    names both women and men, so that neither need wonder whether they were meant.
+
 - quran: 4:28
   title: Made with limits
   meaning: >-
@@ -72,9 +83,9 @@
   meaning: >-
     And My mercy is wide enough for everything.
   reflection: >-
-    Musa, peace be upon him, had been pleading for his people after a grave failure, and these words are part
-    of Allah’s reply. It is easy to believe in mercy for others while treating your own case as the exception.
-    Read the last word again and try to find a way of standing outside it.
+    Musa, peace be upon him, had been pleading for his people after a grave failure. These words are part of
+    Allah’s reply, which goes on to promise that mercy to those who are mindful, give zakat and believe. If
+    you tend to treat your own case as the one beyond its reach, stay a moment with the word “everything”.
 
 - quran: 9:128
   title: Your suffering weighs on him
@@ -82,17 +93,6 @@
     A Messenger has come to you from among yourselves. What you suffer weighs heavily on him. He cares deeply
     for you, and to the believers he is tender and merciful.
   reflection: >-
-    Allah could have described the Prophet ﷺ here by his rank. He describes a man who found it hard to see
-    people in pain. When you meet one of his teachings, remember that it came through someone who felt this
-    way, and who wanted things to go well for you.
-
-- quran: 3:195
-  words: 1-16
-  title: No effort lost
-  meaning: >-
-    So their Lord answered them: “I do not let the work of anyone among you who works be lost, whether male or
-    female. You belong to one another.”
-  reflection: >-
-    Much of what fills a day leaves no trace: the meal is eaten, the floor gets dirty again, the patient reply
-    goes unremarked. Allah answers His servants’ prayers here with an assurance that He keeps their work. He
-    names both women and men, so that neither need wonder whether they were meant.
+    Allah describes the Prophet ﷺ here by how he felt about people: their pain was hard for him to bear. When
+    you meet one of his teachings, remember that it came through someone who felt this way, and who wanted
+    things to go well for you.

@@ -12,9 +12,9 @@
   meaning: >-
     He said, “Who would give up hope of his Lord’s mercy, except those who have lost their way?”
   reflection: >-
-    Ibrahim, peace be upon him, had just been promised a son in old age, and he asked how that could
-    be. Told not to despair, he gave this reply. He could see no way for it to happen and still
-    expected good from his Lord. Your own hope can live alongside an honest question.
+    Ibrahim, peace be upon him, had just been promised a son in old age, and he asked how that could be. Told
+    not to despair, he gave this reply. His wonder at the news had taken nothing from his hope in his Lord.
+    Your own hope can live alongside an honest question.
 
 - quran: 17:70
   title: Honoured from the start
@@ -83,20 +83,19 @@
     We ask of no soul more than it can manage. With Us is a record that speaks the truth, and they
     will not be wronged.
   reflection: >-
-    What you can manage changes with sleep, health and sorrow, and Allah knows this morning’s
-    measure exactly. His record tells the truth, including how much a small thing cost you. You may
-    be demanding more of yourself than He is. Do the part that is within reach, and ask for help
-    with the remainder.
+    Other people see what you got done and can only guess at the effort. Allah’s record tells the truth,
+    including how much a small thing cost you. You may be demanding more of yourself than He is. Do the part
+    that is within reach, and ask for help with the remainder.
 
 - quran: 33:43
   title: Blessed towards the light
   meaning: >-
-    It is He who blesses you, as do His angels, to bring you out of the depths of darkness into the
-    light. He is ever merciful to the believers.
+    It is He who blesses you, and His angels ask blessing for you, so that He may bring you out of the depths
+    of darkness into the light. He is ever merciful to the believers.
   reflection: >-
-    You may think that nobody is praying for you. This verse speaks of blessing from Allah and from
-    His angels, with a stated aim: to bring you out into the light. It is addressed to people who
-    already believe, so a believer can know dark places and still be in the middle of being led out.
+    You may think that nobody is praying for you. Yet the angels ask blessing for you, and Allah Himself gives
+    it, with a stated aim: to bring you out into the light. The verse is addressed to people who already
+    believe, so a believer can know dark places and still be in the middle of being led out.
 
 - quran: 35:2
   title: What He opens stays open
@@ -104,9 +103,10 @@
     Whatever mercy Allah opens up for people, no one can hold back; and whatever He holds back, no
     one can release after that. He is the Mighty, the Wise.
   reflection: >-
-    Some days it seems that everything hangs on one person’s decision, a signature or a reply. Make
-    your case as well as you can, knowing that nobody is able to block a mercy Allah has opened for
-    you. And where something is held back, the verse closes by reminding you that He is wise.
+    Mercy is pictured as something Allah opens, like a gate on a stream, and once it flows nobody can dam it.
+    The other half of the verse is harder: some things are held back, and no amount of pushing will release
+    them. You can go on asking and trying without blaming yourself for every closed door. The verse ends by
+    calling Him wise.
 
 - quran: 36:58
   title: A word of peace

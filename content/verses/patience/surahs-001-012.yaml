@@ -45,20 +45,9 @@
   meaning: >-
     Our Lord, pour patience over us, and when You take our souls, let us be surrendered to You.
   reflection: >-
-    Pharaoh’s magicians had only just come to faith when he threatened them, and this was their prayer. They
-    had no years of practice to draw on, so they asked for patience to be poured, like water from above. When
-    your own supply has run out, you can ask for it in that quantity.
-
-- quran: 8:70
-  words: 9-24
-  title: Better than what was taken
-  meaning: >-
-    If Allah knows of good in your hearts, He will give you something better than what was taken from you, and
-    He will forgive you. Allah is forgiving and merciful.
-  reflection: >-
-    This message was for captives, people who had lost a great deal and had little say in what came next.
-    Allah directs them to the one thing still in their care, the heart. What is better may come in a form or
-    at a time you cannot guess, and you may miss what is gone meanwhile.
+    Pharaoh’s magicians had only just come to faith when he threatened them, and this was their prayer. With
+    no years of practice behind them, they asked for patience to be poured, like water from above. When your
+    own supply has run out, you can ask for it in that quantity.
 
 - quran: 10:109
   title: Until Allah decides
@@ -68,6 +57,17 @@
     Surah Yunus ends with the Prophet ﷺ being told to carry on while matters are still unsettled. You may have
     something unresolved too, a misunderstanding or a wrong that nobody has acknowledged. Keep doing what you
     know is right, including seeking fair help. The word “until” means that the waiting has an end.
+
+- quran: 11:49
+  words: 16-19
+  title: How the story ends
+  meaning: >-
+    So be patient. The good ending belongs to those who are mindful of Allah.
+  reflection: >-
+    The Prophet ﷺ is told this at the close of the story of Nuh, peace be upon him, who was mocked while he
+    built the ark and at last came down from it in peace. Anyone judging by the middle of that story would
+    have misread it. Yours is unfinished too, and its ending reaches beyond this life. Keep to what is right,
+    and take help along the way.
 
 - quran: 11:115
   title: Good that nobody thanks

@@ -1,7 +1,7 @@
 - quran: 13:24
   title: Greeted for your patience
   meaning: >-
-    “Peace be upon you, because you were patient.” How excellent is the final home!
+    “Peace be upon you, because you were patient. How excellent is the final home!”
   reflection: >-
     The angels say this as they come in through every gate to greet the people of Paradise. Of all
     the good those people did, it is their patience that gets mentioned. Much of yours leaves

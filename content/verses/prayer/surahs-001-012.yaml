@@ -4,14 +4,14 @@
     It is You we worship, and it is You we ask for help.
   reflection: >-
     Up to this line al-Fatihah speaks about Allah. Here it turns and speaks to Him. The promise to worship is
-    followed at once by a request for help, since even worship is more than we can manage unaided. If praying
-    has been a struggle lately, you can mean the second half about the first.
+    followed at once by a request for help, since even worship is more than we can manage unaided. When you
+    next say it, let the help you ask for include help with the prayer itself.
 
 - quran: 2:127
   title: Accept this from us
   meaning: >-
-    And when Ibrahim was raising the foundations of the House, with Ismail: “Our Lord, accept this from us.
-    You are the All-Hearing, the All-Knowing.”
+    Remember when Ibrahim was raising the foundations of the House, and Ismail with him: “Our Lord, accept
+    this from us. You are the All-Hearing, the All-Knowing.”
   reflection: >-
     Ibrahim and Ismail, peace be upon them, were building the Kaaba, and still they asked for their work to be
     accepted. They prayed with the walls unfinished and the job in their hands. Whatever you are partway

@@ -14,10 +14,9 @@
     Keep up the prayer from the sun’s decline until the dark of night, and the recitation at dawn.
     The recitation at dawn is always witnessed.
   reflection: >-
-    Fajr can feel like the loneliest prayer, said in a low voice while the street is still asleep.
-    Yet this is the one singled out as witnessed. The Prophet ﷺ said that the angels of the night
-    and of the day gather at it (Sahih al-Bukhari 648). Even a short surah, recited half awake, has
-    company.
+    Fajr can feel like the loneliest prayer, said in a low voice while the street is still asleep. Yet this is
+    the one singled out as witnessed. The Prophet ﷺ said that the angels of the night and of the day gather at
+    it. Even a short surah, recited before you feel fully awake, has company. Source: Sahih al-Bukhari 648.
 
 - quran: 17:80
   title: Going in and coming out
@@ -46,10 +45,9 @@
   meaning: >-
     I am Allah. There is no god but Me, so worship Me, and keep up the prayer to remember Me.
   reflection: >-
-    Musa, peace be upon him, went towards a fire hoping to bring back a flame for his family, and
-    heard these words. Allah tells him who He is, and then gives him a way to keep remembering. We
-    forget within hours, and so the prayer comes round within hours. Take that one purpose into your
-    next one.
+    Musa, peace be upon him, went towards a fire hoping to bring back a flame for his family, and heard these
+    words. Allah tells him who He is, and then gives him a way to keep remembering. We forget within hours,
+    and so the prayer comes round within hours. Begin your next prayer with that purpose in mind.
 
 - quran: 20:25-28
   title: Room in the chest
@@ -57,10 +55,9 @@
     He said, “My Lord, open my chest wide for me, make my task easy for me, and loosen a knot from
     my tongue, so that they understand what I say.”
   reflection: >-
-    Sent to speak to Pharaoh, Musa, peace be upon him, asks first for room inside himself, then for
-    ease in the task, then for words that will get through. Anyone who has rehearsed a difficult
-    conversation in the night will recognise all three needs. Say his prayer just before yours
-    begins.
+    Sent to speak to Pharaoh, Musa, peace be upon him, asks first for room inside himself, then for ease in
+    the task, then for words that will get through. Anyone who has rehearsed a difficult conversation in the
+    night will recognise all three needs. Say his prayer just before the conversation begins.
 
 - quran: 23:1-2
   title: Humble in prayer

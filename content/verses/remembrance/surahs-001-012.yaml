@@ -1,12 +1,3 @@
-- quran: 2:152
-  title: He will remember you
-  meaning: >-
-    So remember Me, and I will remember you. Give thanks to Me, and do not be ungrateful to Me.
-  reflection: >-
-    It can lift a whole day to hear that someone you admire has mentioned your name. Allah promises to
-    remember the one who remembers Him, and He sets no condition here about eloquence or mood. A few words
-    said while the kettle boils are enough to take Him up on it.
-
 - quran: 2:115
   title: Wherever you turn
   meaning: >-
@@ -16,6 +7,15 @@
     You may be heading somewhere you would prefer not to go, a waiting room or a difficult meeting. That place
     belongs to Allah as much as any mosque does. When you get there, remember Him for a moment before anything
     else begins. You will have travelled no further from Him than you are now.
+
+- quran: 2:152
+  title: He will remember you
+  meaning: >-
+    So remember Me, and I will remember you. Give thanks to Me, and do not be ungrateful to Me.
+  reflection: >-
+    It can lift a whole day to hear that someone you admire has mentioned your name. Allah promises to
+    remember the one who remembers Him, and He sets no condition here about eloquence or mood. A few sincere
+    words, said wherever you are now, come within that promise.
 
 - quran: 3:41
   words: 15-20
@@ -28,11 +28,11 @@
     On a day when you have no words for anyone, you may still find you can say subhānallāh.
 
 - quran: 3:191
-  words: 1-18
   title: Standing, sitting, lying down
   meaning: >-
     Those who remember Allah standing, sitting and lying on their sides, and think about the creation of the
-    heavens and the earth: “Our Lord, You did not create this without purpose. Glory be to You.”
+    heavens and the earth: “Our Lord, You did not create this without purpose. Glory be to You; so keep us
+    safe from the punishment of the Fire.”
   reflection: >-
     The Quran calls these the people of understanding, and some of them are lying down. If you have not
     managed to get out of bed yet, or cannot, you are already in one of the positions it names. A patch of sky

@@ -4,10 +4,9 @@
     Those who believe, and whose hearts grow calm in remembering Allah. Truly, it is in remembering
     Allah that hearts grow calm.
   reflection: >-
-    A heart that needs calming is treated here as an ordinary thing for a believer to have. Yours
-    may have been racing since you opened your eyes. Give it one short phrase of remembrance, at the
-    pace of your breathing, and return to the phrase when you drift. Settling can take a while, so
-    there is no need to keep checking.
+    A heart that needs calming is treated here as an ordinary thing for a believer to have. Yours may have
+    been racing since you opened your eyes. Give it one short phrase of remembrance, said slowly, and return
+    to the phrase when you drift. Settling can take a while, so there is no need to keep checking.
 
 - quran: 17:44
   title: Everything is praising Him
@@ -16,20 +15,19 @@
     glorify Him with praise, but you do not understand their praise. He is ever forbearing,
     forgiving.
   reflection: >-
-    However silent your room is, praise is going on in it and all around it, in ways you cannot
-    follow. The tree outside was at it before you woke. When you say subhānallāh you join something
-    already under way, and one tired voice can come in at any point without having to lead.
+    However silent your room is, praise is going on in it and all around it, in ways you cannot follow. The
+    tree outside was glorifying Allah before you woke. When you say subhānallāh you join something already
+    under way, and one tired voice can come in at any point without having to lead.
 
 - quran: 18:28
   words: 1-10
   title: Company that remembers
   meaning: >-
-    Keep yourself patiently with those who call on their Lord morning and evening, seeking His face.
+    Keep yourself patiently with those who call on their Lord morning and evening, seeking His Face.
   reflection: >-
-    Even the Prophet ﷺ was told to stay close to people who remember Allah. The verse asks for
-    patience in it, since good company is still made of human beings. A hard spell can make you want
-    to withdraw from everyone. Is there one person who makes remembering Him easier, whom you could
-    message or sit with?
+    The Prophet ﷺ is told to stay close to people who remember Allah, and to keep at it with patience. A hard
+    spell can make you want to withdraw from everyone. Is there one person who makes remembering Him easier,
+    whom you could message or sit with?
 
 - quran: 18:109
   title: If the sea were ink
@@ -44,24 +42,22 @@
 - quran: 20:7
   title: Deeper than a secret
   meaning: >-
-    Whether or not you speak aloud, He knows what is secret and what is more hidden still.
+    And if you speak aloud, He knows even what is secret, and what is more hidden still.
   reflection: >-
-    There are things you have told no one, and beneath those are things you have not yet understood
-    about yourself. Allah knows both. You can therefore remember Him on a crowded bus without anyone
-    hearing, and you can come to Him feeling wrong in some way you are unable to explain, and be
-    understood.
+    There are things you have told no one, and beneath those are things you have not yet understood about
+    yourself. Allah knows both. You can come to Him troubled in some way you are unable to explain, say as
+    much of it as you can, and be understood in full.
 
 - quran: 24:37
-  words: 1-13
   title: In the middle of business
   meaning: >-
-    Men whom neither trade nor selling distracts from remembering Allah, keeping up the prayer and
-    giving zakat.
+    Men whom neither trade nor selling distracts from remembering Allah, keeping up the prayer and giving
+    zakat, and who fear a day when hearts and eyes will be in turmoil.
   reflection: >-
-    The people praised here have customers to serve and prices to agree. Their days are full, and
-    they remember Allah in the thick of them. Whatever keeps you busy can be lived the same way.
-    Pick something you do many times, such as opening a door or starting a task, and attach His name
-    to it.
+    The people praised here have customers to serve and prices to agree. Their days are full, and in the thick
+    of them they remember Allah and the day they will meet Him. Whatever keeps you busy can be lived the same
+    way. Pick something you do many times, such as opening a door or starting a task, and attach His name to
+    it.
 
 - quran: 25:62
   title: Another turn will come

@@ -5,8 +5,8 @@
     repentance, the Merciful.
   reflection: >-
     The first human being made a mistake, and the words for coming back were given to him by the One he had
-    disobeyed. Allah helped Adam, peace be upon him, with his own apology. Returning has been part of our
-    story from the start, and you can ask for help even with beginning it.
+    disobeyed. Adam, peace be upon him, was taught how to ask forgiveness, and then he was forgiven. If you do
+    not know how to begin, you can ask for help even with that.
 
 - quran: 3:135
   title: Who else forgives?
@@ -19,16 +19,6 @@
     ashamed of, and the Quran says so. What marks them out is where they go next. Shame will tell you to keep
     away from Allah for a while; they went to Him with it still fresh.
 
-- quran: 4:110
-  title: What you will find
-  meaning: >-
-    Whoever does evil or wrongs their own soul, and then asks Allah for forgiveness, will find Allah forgiving
-    and merciful.
-  reflection: >-
-    The hardest part of apologising to a person is not knowing what face will meet you at the door. Allah
-    removes that uncertainty by telling you in advance what you will find. The verse opens with “whoever”, and
-    it covers the harm that nobody suffered but you.
-
 - quran: 4:27
   words: 1-5
   title: He wants you back
@@ -38,6 +28,16 @@
     You might imagine forgiveness as something to be coaxed from a reluctant judge. These few words say that
     Allah wants it for you. When you think of coming back after a week or after many years, there is no
     resistance on His side to overcome. You would be asking for what He already wishes to give.
+
+- quran: 4:110
+  title: What you will find
+  meaning: >-
+    Whoever does evil or wrongs their own soul, and then asks Allah for forgiveness, will find Allah forgiving
+    and merciful.
+  reflection: >-
+    The hardest part of apologising to a person is not knowing what face will meet you at the door. Allah
+    removes that uncertainty by telling you in advance what you will find. The verse opens with “whoever”, and
+    it covers even the harm that nobody suffered but you.
 
 - quran: 5:39
   title: Putting it right
@@ -57,7 +57,7 @@
   reflection: >-
     Adam, peace be upon him, and his wife had been deceived, and could have made that their defence. They
     simply said what they had done and what they needed. It is tiring to keep a case for yourself in good
-    repair. With Him you can put it down.
+    repair. With Allah you can put it down.
 
 - quran: 9:104
   title: He receives it Himself
@@ -70,12 +70,12 @@
     its acceptance, and neither does your own low opinion on a bad morning.
 
 - quran: 9:118
-  words: 5-26
   title: When the earth felt narrow
   meaning: >-
-    Until, when the earth, for all its breadth, closed in on them, and their own souls closed in on them, and
-    they knew there was no refuge from Allah except with Him, then He turned to them in mercy so that they
-    might return.
+    And He turned to the three who were left waiting. When the earth, for all its breadth, closed in on them,
+    and their own souls closed in on them, and they knew there was no refuge from Allah except with Him, He
+    turned to them in mercy so that they might return. Allah is the One who always accepts repentance, the
+    Merciful.
   reflection: >-
     Three believers had failed in a duty and were left waiting to learn whether they were forgiven. The Quran
     describes how it felt, with no room anywhere, even inside themselves. Then Allah turned to them, so that

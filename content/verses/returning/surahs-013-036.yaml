@@ -76,9 +76,9 @@
     But as for whoever turns back, believes and does good work, Allah will change their bad deeds
     into good ones. Allah is ever forgiving and merciful.
   reflection: >-
-    These words come straight after a list of the gravest sins. You might have hoped at most for the
-    record to be wiped, and Allah speaks of putting good in place of the bad. Whatever part of your
-    past you avoid thinking about, it is within the reach of this verse.
+    The opening “but” makes an exception, straight after a warning about the gravest sins, for anyone who
+    turns back. You might have hoped at most for the record to be wiped, and Allah speaks of putting good in
+    place of the bad. Whatever part of your past you avoid thinking about, you can bring it to Him.
 
 - quran: 28:16
   title: He asked and was forgiven
@@ -86,19 +86,18 @@
     He said, “My Lord, I have wronged myself, so forgive me.” So He forgave him. He is the
     Forgiving, the Merciful.
   reflection: >-
-    Musa, peace be upon him, had stepped into a fight and struck a blow that killed a man. He owned
-    it in a few words, and in the verse the forgiveness follows with nothing in between. There were
-    still consequences to face. You too can be forgiven while you are still dealing with what
-    happened.
+    Musa, peace be upon him, had answered a cry for help in a fight, and his blow killed a man, which he had
+    not intended. He owned it in a few words, and in the verse the forgiveness follows with nothing in
+    between. There were still consequences to face. You too can be forgiven while you are still dealing with
+    what happened. Source: Quran 28:15; Sahih Muslim 2905.
 
 - quran: 33:5
   words: 15-28
   title: An honest mistake
   meaning: >-
-    There is no blame on you for what you do by mistake, only for what your hearts intend. Allah is
-    ever forgiving and merciful.
+    There is no blame on you for what you do by mistake, only for what you do on purpose, from the heart.
+    Allah is ever forgiving and merciful.
   reflection: >-
-    The words concern calling someone by the wrong family name, and they show how Allah tells a slip
-    from an intention. You may be much harsher with yourself, wincing for days over something you
-    never meant. Put right what you can, apologise if someone was hurt, and let it be the accident
-    that it was.
+    The words concern calling someone the child of the wrong father, and they show how Allah tells a slip from
+    an intention. You may be much harsher with yourself, wincing for days over something you never meant. Put
+    right what you can, apologise if someone was hurt, and let it be the accident that it was.

@@ -13,19 +13,18 @@
   words: 1-12
   title: Communities like yours
   meaning: >-
-    All the creatures that move on the earth, and all the birds that fly on their two wings, are communities
-    like you.
+    No animal moves on the earth, and no bird flies on its two wings, but they form communities as you do.
   reflection: >-
     The sparrows outside have their own mornings, with food to find, young to raise and neighbours to squabble
     with. Allah calls them communities like ours. Watching them for a minute can loosen the feeling that
     everything turns on your own affairs. You live among a great many households, and He looks after them all.
 
 - quran: 6:59
-  words: 1-18
   title: Not a leaf falls
   meaning: >-
-    With Him are the keys of the unseen; no one knows them but He. He knows what is on the land and in the
-    sea, and no leaf falls without His knowing it.
+    With Him are the keys of the unseen, known to Him alone. He knows whatever the land and the sea hold. Not
+    a leaf falls but He knows it, and there is no seed in the dark of the earth, nothing moist and nothing
+    dry, that is missing from a clear record.
   reflection: >-
     Think of one tree in autumn, and then of all the forests where nobody walks. Allah knows each leaf as it
     comes down. The small losses in your life, the ones that seem too minor to tell anyone about, have had

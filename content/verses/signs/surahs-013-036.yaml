@@ -44,10 +44,9 @@
   meaning: >-
     It is He who created the night and the day, the sun and the moon, each swimming in an orbit.
   reflection: >-
-    While you slept, the moon moved along its course and the dawn came towards you at exactly its
-    appointed pace. The verse describes all that immense motion as swimming. Look at the sky for a
-    moment if you can. A great deal is being kept in order this morning that you do not have to
-    manage.
+    The sun and the moon are immense, and the verse describes their motion as swimming, as if it cost no
+    effort. Each has a course of its own and keeps to it. Look at the sky for a moment if you can. The One who
+    gives them their pace has also given you a night and now a day, one at a time.
 
 - quran: 22:5
   words: 56-69
@@ -56,9 +55,9 @@
     You see the earth lying lifeless; then, when We send water down on it, it stirs and swells and
     grows every delightful kind of plant.
   reflection: >-
-    Dry ground gives no hint of what is lying in it. The Quran points to its revival as evidence
-    that Allah will raise the dead, so He is hardly defeated by a heart that has gone flat. If you
-    feel little at present, be slow to conclude that nothing is there, and ask Him for rain.
+    Dry ground gives no hint of what is lying in it. The Quran points to its revival as evidence that Allah
+    will raise the dead, and the One who can do that can revive a heart that has gone flat. If you feel little
+    at present, ask Him to send your heart what the rain brings to the soil.
 
 - quran: 24:41
   title: The prayer of the birds
@@ -94,13 +93,12 @@
 - quran: 32:7
   title: Well made, from clay
   meaning: >-
-    He is the One who made well everything He created, and He began the creation of the human being
+    He is the One who gave excellence to everything He created, and He began the creation of the human being
     from clay.
   reflection: >-
-    “Everything” takes in the face you saw in the mirror this morning. The verse puts fine
-    workmanship and humble material together without any strain. You are made from earth, so it is
-    no surprise that you tire and have limits, and the One who chose that material knew what He was
-    doing.
+    “Everything” takes in the hand that is holding this phone. The verse puts fine workmanship and humble
+    material together without any strain. You are made from earth, so it is no surprise that you tire and have
+    limits, and the One who chose that material knew what He was doing.
 
 - quran: 34:2
   title: All that comes and goes

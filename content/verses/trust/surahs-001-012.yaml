@@ -5,9 +5,9 @@
     You may dislike something while it is good for you, and you may love something while it is bad for you.
     Allah knows, and you do not know.
   reflection: >-
-    You have to judge events from the middle, before you can see where they lead. This verse lets you dislike
-    what has happened and still leave the verdict open. Think of something you once wanted badly and are now
-    relieved to have missed. You were just as certain then.
+    First said to believers who disliked having to fight, these words are put broadly enough for any life. You
+    have to judge events from the middle, before you can see where they lead. Think of something you once
+    wanted badly and are now relieved to have missed. You were just as certain then.
 
 - quran: 2:255
   words: 1-19
@@ -74,8 +74,8 @@
 - quran: 11:6
   title: Every creature provided for
   meaning: >-
-    No creature moves on the earth whose provision does not rest with Allah. He knows where it lives and where
-    it is laid to rest. All is in a clear record.
+    There is no creature on earth but Allah has taken its provision upon Himself. He knows where it settles
+    and where it is kept. All of it is in a clear record.
   reflection: >-
     The beetle under a paving stone has an address that Allah knows, and a provision He has taken upon
     Himself. It still goes out to look for food. When you are worried about having enough, go and seek, and

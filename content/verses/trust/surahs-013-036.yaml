@@ -24,9 +24,9 @@
 - quran: 18:23-24
   title: If Allah wills
   meaning: >-
-    Never say of anything, “I will do that tomorrow,” without adding, “if Allah wills.” Remember
-    your Lord when you forget, and say, “I hope my Lord will guide me to something nearer to what is
-    right than this.”
+    Never say about anything, “I am doing that tomorrow,” unless it is with “if Allah wills.” Remember your
+    Lord when you forget, and say, “I hope my Lord will guide me to something nearer to what is right than
+    this.”
   reflection: >-
     Make your list for the day, and say in shā’ Allāh over it as though you mean it. The words admit
     that the outcome was never all yours to carry. These verses even allow for forgetting, and they
@@ -48,10 +48,9 @@
     Hold tightly to Allah. He is your Protector. How excellent a Protector, and how excellent a
     Helper!
   reflection: >-
-    People grip a rail when the floor is moving, and nobody thinks less of them for it. Needing to
-    hold on is taken for granted in these closing words of Surah al-Hajj. Your grip today might be
-    one prayer, or His name repeated under your breath. The strength lies in the One you are holding
-    to.
+    People grip a rail when the floor is moving, and nobody thinks less of them for it. Needing to hold on is
+    taken for granted in these closing words of Surah al-Hajj. Your grip today might be a short supplication,
+    or a few words of remembrance under your breath. The strength lies in the One you are holding to.
 
 - quran: 25:58
   words: 1-8
