@@ -5,7 +5,7 @@
   body: |-
     Abu Hurayra, may Allah be pleased with him, was at times so hungry that he tied a stone against his stomach. One day he sat by the road and asked two passers-by about a verse of the Quran, only in the hope of being given a meal. Each went on his way. Then the Prophet ﷺ came by, smiled when he saw him, and knew from his face what was wrong. “Come along,” he said.
 
-    At home the Prophet ﷺ found a bowl of milk that someone had sent as a gift. “Go and invite the people of the Suffa,” he said. These were the guests of Islam, who had no family or property to turn to. Abu Hurayra admits that he did not like it. What was this milk among so many? He needed a drink of it himself to get his strength back, and he would surely be the one told to serve. But he went and called them.
+    At home the Prophet ﷺ found a bowl of milk that someone had sent as a gift. “Go and invite the people of the Suffa,” he said. These were the guests of Islam, who had no family or property to turn to. Abu Hurayra admits that he did not like it. What was this milk among so many? He needed a drink of it himself to get his strength back, and he would surely be the one told to serve. But there was no question of disobeying Allah and His Messenger ﷺ, so he went and called them.
 
     They came and sat down. “Take it and give it to them,” said the Prophet ﷺ. Abu Hurayra handed the bowl to one man, who drank his fill and handed it back, then to the next, and the next, until all of them had had enough.
 

@@ -9,6 +9,6 @@
 
     Morning came, and there was still no water to wash with for prayer. Then Allah sent down the verse of tayammum. It tells those who can find no water to turn to clean earth and wipe their faces and hands with it, and it gives the reason: “Allah does not want to put you in any difficulty. He wants to purify you and to complete His blessing on you, so that you may give thanks.”
 
-    Usayd ibn Hudayr, may Allah be pleased with him, said, “This is not the first blessing to come from you, family of Abu Bakr.” To Aisha he said, “May Allah reward you well. By Allah, nothing you dislike has ever happened to you without Allah putting good in it for you and for the Muslims.” Then they made her camel get up, and there was the necklace underneath it.
+    Usayd ibn Hudayr, may Allah be pleased with him, said, “This is not the first blessing to come from you, family of Abu Bakr.” Then they made her camel get up, and there was the necklace underneath it. In another telling, Usayd says to Aisha, “May Allah reward you well. By Allah, nothing you dislike has ever happened to you without Allah putting good in it for you and for the Muslims.”
 
     On a day when you are the one holding everybody up, remember that Aisha could not yet see what her delay would bring.

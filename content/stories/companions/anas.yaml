@@ -1,7 +1,7 @@
 - id: story-anas-on-an-errand
   title: Anas on an errand
   summary: A boy was sent on an errand and came upon some children at play. Then he felt a hand on his neck.
-  source: Sahih Muslim 2309; Sahih Muslim 2482
+  source: Sahih Muslim 2309; Sahih Muslim 2310; Sahih Muslim 2482
   body: |-
     When the Prophet ﷺ came to Madinah, Abu Talha took young Anas by the hand, may Allah be pleased with them both, and brought him along. “Messenger of Allah,” he said, “Anas is a bright boy. Let him serve you.” Anas served him from then on, at home and on journeys.
 

@@ -5,7 +5,7 @@
   body: |-
     When Fatima, may Allah be pleased with her, came to see her father, the Prophet ﷺ would stand up, kiss her and seat her in his own place. When he came to see her, she did the same for him.
 
-    At home she did the grinding herself, and the millstone hurt her hands. Hearing that some captives had been brought to him, she went to ask for a servant. He was out. She explained why she had come to Aisha, may Allah be pleased with her, and when he returned Aisha passed it on.
+    At home she did the grinding herself, and the millstone hurt her hands. Hearing that some captives had been brought to him, she went to ask for a servant. He was out. She told Aisha, may Allah be pleased with her, why she had come, and when he returned Aisha passed it on.
 
     Her husband Ali, may Allah be pleased with him, tells what happened next. The two of them had already gone to bed when the Prophet ﷺ arrived. They started to get up, but he said, “Stay where you are.” He sat down between them, so close that Ali could feel the coolness of his feet.
 

@@ -7,8 +7,8 @@
 
     He came in the morning, when the sun was well up, with Abu Bakr, may Allah be pleased with him. He asked permission to enter, and before he had even sat down he said, “Where in your house would you like me to pray?” Itban pointed to one side of the house. The Prophet ﷺ stood there and said, “Allāhu akbar.” They lined up, and he prayed two rak‘ahs.
 
-    The family kept him back for a dish of khazīra they had cooked for him, and a good number of men from the neighbourhood gathered in the house. Someone asked after a man who had not come. Another said, “He is a hypocrite. He does not love Allah and His Messenger.”
+    The family kept him back for a dish called khazīra that they had cooked for him, and a good number of men from the neighbourhood gathered in the house. Someone asked after a man who had not come. Another said, “He is a hypocrite. He does not love Allah and His Messenger.”
 
-    “Do not say that,” said the Prophet ﷺ. “Do you not see that he has said, ‘There is no god but Allah,’ seeking the face of Allah?” The speaker said that they saw the man’s attention and goodwill going to the hypocrites. The Prophet ﷺ answered, “Allah has forbidden the Fire to anyone who says, ‘There is no god but Allah,’ seeking the face of Allah by it.”
+    “Do not say that,” said the Prophet ﷺ. “Do you not see that he has said, ‘There is no god but Allah,’ seeking the face of Allah?” The speaker said, “Allah and His Messenger know best,” but added that they saw the man’s attention and goodwill going to the hypocrites. The Prophet ﷺ answered, “Allah has forbidden the Fire to anyone who says, ‘There is no god but Allah,’ seeking the face of Allah by it.”
 
     When Itban could no longer do what he used to, he said so and asked for what would help. A corner of your own home can become a place of prayer too.

@@ -3,7 +3,7 @@
   summary: She sat in her place of prayer from dawn until the sun was high, and was given four phrases that weighed as much.
   source: Sahih Muslim 2726; Sahih Muslim 2140
   body: |-
-    Her name had been Barra until the Prophet ﷺ changed it to Juwayriya. It is from Juwayriya herself, may Allah be pleased with her, that we have the account of this morning.
+    Her name had been Barra until the Prophet ﷺ changed it to Juwayriya. She was one of his wives, may Allah be pleased with her, and the account of this morning is her own.
 
     He left her early, at the time of the dawn prayer. She was in her place of prayer when he went. He came back well into the forenoon, with the sun high, and she was sitting there still. “Have you been just as I left you, all this time?” he asked. She said, “Yes.”
 

@@ -7,7 +7,7 @@
 
     At last Aisha asked, “Why is it that you never sit with me without saying this?” So the woman told her.
 
-    She was a black woman who had been the slave of an Arab clan. They had freed her, and she had stayed on with them. One day a young girl of theirs went out wearing a red sash made of leather strips. The girl put it down, or it fell off her. A kite flew over, saw it lying there, took it for meat and snatched it up. The family looked for it and could not find it, and they accused the freed woman. They searched her, and spared her no indignity in the search.
+    She was a black woman who had been the slave of an Arab clan. They had freed her, and she had stayed on with them. One day a young girl of theirs went out wearing a red sash made of leather strips. The girl put it down, or it fell off her. A bird of prey, a kite, flew over, saw it lying there, took it for meat and snatched it up. The family looked for it and could not find it, and they accused the freed woman. They searched her, and spared her no indignity in the search.
 
     “By Allah,” she said, “I was still standing there with them when the kite came over and dropped it. It fell right among them. I said, ‘This is what you accused me of, and I am innocent of it. There it is!’” After that she came to the Messenger of Allah ﷺ and became a Muslim.
 

@@ -5,7 +5,7 @@
   body: |-
     There was a black woman who used to sweep the mosque, may Allah be pleased with her. These reports do not give her name. One of those who handed the story down was even unsure whether it was a woman or a young man, though he said, “I think it can only have been a woman.” What was remembered for certain was the work.
 
-    She died and was buried, and the Prophet ﷺ was not told. Then one day he missed her. He brought her up himself and asked what had become of her. “She has died, Messenger of Allah,” they said.
+    She died and was buried, and the Prophet ﷺ was not told. Then one day he missed her. He spoke of her, and asked what had become of her. “She has died, Messenger of Allah,” they said.
 
     “Why did you not let me know?” he asked. They gave their reasons, saying that it had been this way and that. The account, which comes from Abu Hurayra, may Allah be pleased with him, adds that they seemed to think of her as someone of little importance.
 

@@ -5,7 +5,7 @@
   body: |-
     Umm Salama, may Allah be pleased with her, had heard the Prophet ﷺ teach some words for a time of loss: “We belong to Allah, and to Him we return. O Allah, reward me in my loss, and give me something better in its place.” Any Muslim who said them when struck by misfortune, he said, would be given something better by Allah.
 
-    Then her husband Abu Salama, may Allah be pleased with him, died. The Prophet ﷺ came in and closed his eyes. Some of the family cried out, and he told them, “Pray only for good for yourselves, because the angels say āmīn to what you say.” Then he prayed: “O Allah, forgive Abu Salama, raise his rank among the guided, and care in his place for those he leaves behind. Forgive us and him, Lord of the worlds. Make his grave spacious for him, and give him light in it.”
+    Then her husband Abu Salama, may Allah be pleased with him, died. The Prophet ﷺ came in and closed Abu Salama’s eyes. Some of the family cried out, and he told them, “Pray only for good for yourselves, because the angels say āmīn to what you say.” Then he prayed: “O Allah, forgive Abu Salama, raise his rank among the guided, and care in his place for those he leaves behind. Forgive us and him, Lord of the worlds. Make his grave spacious for him, and give him light in it.”
 
     Umm Salama thought of the words she had been taught. “Which of the Muslims is better than Abu Salama?” she asked. His had been the first household to emigrate to the Messenger of Allah ﷺ. Then, as she put it, Allah gave her the resolve, and she said them.
 

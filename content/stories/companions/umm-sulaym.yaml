@@ -1,6 +1,6 @@
 - id: story-umm-sulaym-barley-bread
   title: Umm Sulaym’s barley bread
-  summary: She sent a few loaves for one hungry man, and he came to her door with seventy or eighty.
+  summary: She sent a few loaves to the Prophet ﷺ, and he came to her door with seventy or eighty guests.
   source: Sahih al-Bukhari 3578; Sahih Muslim 1771
   body: |-
     Abu Talha said to Umm Sulaym, may Allah be pleased with them both, “I have heard the voice of the Messenger of Allah ﷺ, and it is weak. I can tell he is hungry. Have you anything?” She said yes, and brought out some round loaves of barley. She wrapped them in part of a headscarf of hers, tucked them under the arm of her son Anas, may Allah be pleased with him, wound the rest of the scarf around him and sent him off.

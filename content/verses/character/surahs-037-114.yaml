@@ -5,19 +5,19 @@
   reflection: >-
     You will hear a great many words before tonight. The people praised here listen properly, and then choose the best to act on. That helps even with criticism that was clumsily given. If there is something true in it, take that part and use it, and feel free to leave the rest where it fell.
 
-- quran: 41:34
-  title: Answer with something better
-  meaning: >-
-    A good deed and a bad deed are not equal. Push back with what is better, and the one with whom you had enmity may suddenly be like a close friend.
-  reflection: >-
-    A sharp word invites a sharp reply, and both sides know how the rest will go. A decent answer breaks the pattern, and sometimes it reaches the person behind the rudeness. Try it on an everyday slight. Where someone is doing you real harm, the better response can be a firm limit and a call for help.
-
 - quran: 42:43
   title: Forgiving takes strength
   meaning: >-
     And whoever is patient and forgives, that is truly a matter of great resolve.
   reflection: >-
     If forgiving is hard for you, the Quran agrees that it takes resolve. Just before this, it says there is no blame on those who defend themselves after being wronged. So pardon is yours to give, and it can go along with seeking help and staying safe. You might begin with a small grievance that you are tired of carrying.
+
+- quran: 49:6
+  title: Check before you act
+  meaning: >-
+    You who believe, if a wrongdoer brings you news, find out the truth of it, in case you harm people out of ignorance and come to regret what you have done.
+  reflection: >-
+    A story can reach you from someone whose honesty you know nothing about, and be passed on with one tap. The verse has two parties in mind: the people who could be hurt, and you, who would have to live with having hurt them. When a message makes you angry with somebody, find out where it came from before it goes any further.
 
 - quran: 49:12
   words: 1-17
@@ -33,6 +33,13 @@
     O people, We created you from a male and a female, and made you nations and tribes so that you may know one another. The most honoured of you with Allah is the most mindful of Him. Allah is All Knowing, All Aware.
   reflection: >-
     If you have ever been made to feel small for your accent, colour or family name, this verse sets that ranking aside. Honour with Allah rests on something in the heart, which only He can see. That leaves us free to be curious about each other. Is there someone you often pass whose name you could learn?
+
+- quran: 55:7-9
+  title: Give full weight
+  meaning: >-
+    He raised the sky and set up the balance, so that you would not overstep in the balance. So weigh fairly, and do not make the balance fall short.
+  reflection: >-
+    In three short verses we go from the height of the sky to a pair of scales. Fair dealing belongs to the same order as the heavens. You may never weigh out goods, but you do measure out effort, credit and blame. The next time you tell someone about a disagreement, try giving the other person’s side its full weight.
 
 - quran: 58:11
   words: 1-13
@@ -55,14 +62,7 @@
   meaning: >-
     You will surely have a reward that never ends, and you are truly of great character.
   reflection: >-
-    People were calling the Prophet ﷺ mad, and in answering them Allah praised his character. He knew the man they were misdescribing. You cannot control what is said about you either, but how you treat people remains yours. Choose one thing you love about the way he behaved, and try it with the next person you meet.
-
-- quran: 90:17
-  title: Urging each other to mercy
-  meaning: >-
-    And then to be one of those who believe, who urge one another to patience and urge one another to mercy.
-  reflection: >-
-    It is easy to tell a struggling friend to be patient. The verse pairs that with urging mercy, which asks something of everyone around the one who struggles. When a conversation turns harsh about somebody, you can be the voice that says, “Go easy on them, they have a lot to carry.”
+    People were calling the Prophet ﷺ mad, and in answering them Allah praised his character. You cannot control what is said about you, but how you treat people remains yours. Choose one thing you love about the way he behaved, and try it with the next person you meet.
 
 - quran: 91:7-9
   title: Tending the soul

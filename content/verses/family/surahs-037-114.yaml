@@ -19,20 +19,20 @@
   reflection: >-
     This is the angels’ prayer for the believers, and they think to ask for the families too, as if knowing that we would be looking round for certain faces. It takes in generations who never met on earth. You can join the angels in it, naming those you have lost and those you still worry about.
 
-- quran: 42:38
+- quran: 42:36-38
+  words: 8-38
   title: Deciding things together
   meaning: >-
-    And those who answer their Lord and keep up the prayer, who settle their affairs by consulting one another, and who give from what We have provided for them.
+    What is with Allah is better and more lasting for those who believe and trust in their Lord; who keep away from great sins and indecencies, and forgive when they are angry; who answer their Lord, keep up the prayer, settle their affairs by consulting one another, and give from what We have provided for them.
   reflection: >-
     Talking things over is placed here between prayer and charity, among the marks of faith. A home is a good place to practise it. If you have been carrying a decision alone, ask the people it will touch what they think, including the one who rarely speaks up. They may see something that you have missed.
 
-- quran: 46:15
-  words: 1-13
-  title: Someone carried you
+- quran: 42:49-50
+  title: Households of every shape
   meaning: >-
-    We have charged the human being to be good to his parents. His mother carried him through hardship and gave birth to him through hardship, and his carrying and weaning take thirty months.
+    The kingdom of the heavens and the earth belongs to Allah. He creates what He wills. He gives daughters to whom He wills and sons to whom He wills, or gives them both sons and daughters, and He leaves whom He wills without children. He is All Knowing, All Powerful.
   reflection: >-
-    You remember none of those thirty months, so the Quran remembers them for you. Before you could offer anything, someone went through pain for you to be here. Goodness in return might be a visit or a call. Where a parent has died, or closeness is not safe, it can be a prayer made from where you are.
+    Four kinds of household are named, with daughters first, and none is ranked above another. People may pass remarks about who has children and who has none, but these verses give no one the credit or the blame. If this is a tender subject for you, Allah knows it, and you can tell Him. If it is tender for someone else, spare them the questions.
 
 - quran: 49:10
   title: Mending things between people
@@ -56,18 +56,17 @@
   reflection: >-
     This was said to believers cut off from their own relatives by open hostility. Even then, Allah told them that love might come. A rift in your life may be beyond you to mend, and some distance may be needed for now. You can keep that distance and still ask the One who has power over hearts.
 
+- quran: 60:8
+  title: Kindness across beliefs
+  meaning: >-
+    Allah does not forbid you to be good and fair to those who have not fought you over religion or driven you from your homes. Allah loves those who are fair.
+  reflection: >-
+    Many of us have a relative or an old friend who believes differently, and wonder how close we may stay. The verse speaks of being good to such people and dealing fairly with them, and it ends on Allah’s love. You can hold firmly to your faith and still be the one who remembers their hospital appointment and rings to ask how it went.
+
 - quran: 64:14
   words: 11-18
   title: Pardon at home
   meaning: >-
     And if you pardon, overlook and forgive, then Allah is Forgiving, Merciful.
   reflection: >-
-    The verse is about spouses and children, and it first admits that those closest to us can work against us, and that care is needed. Forgiveness never requires you to stay in harm. For the ordinary scrapes of living together it gives three verbs, and you might start with “overlook”: let one small thing pass without mention.
-
-- quran: 71:28
-  words: 1-10
-  title: A widening prayer
-  meaning: >-
-    My Lord, forgive me and my parents, and whoever enters my house as a believer, and the believing men and the believing women.
-  reflection: >-
-    Nuh, peace be upon him, starts with himself and works outwards: his parents, the people who come through his door, then every believer. That last circle reaches as far as you. Try following his order, picturing real faces at each step. It takes less than a minute, and it is good company on a lonely morning.
+    The verse is about spouses and children, and it first warns that some of those closest to us can work against us, and that care is needed. Forgiveness never requires you to stay in harm. For the ordinary scrapes of living together it gives three verbs, and you might start with “overlook”: let one small thing pass without mention.

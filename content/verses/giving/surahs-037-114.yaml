@@ -1,9 +1,16 @@
+- quran: 51:19
+  title: A rightful share
+  meaning: >-
+    And in their wealth there was a rightful share for the one who asks and the one who goes without.
+  reflection: >-
+    The Quran is looking back at how the people of the Garden used to live. They regarded part of what they had as belonging to others, including those who never ask. If you can, decide on a small share of your own to set aside. And if you are the one in need, the word is “rightful”, so accept help with your head up.
+
 - quran: 51:24-27
   title: Ibrahim feeds the strangers
   meaning: >-
     Has the story of Ibrahim’s honoured guests reached you? They came in to him and said, “Peace.” He said, “Peace. People I do not know.” Then he slipped away to his household, brought a fat calf and set it near them. He said, “Will you not eat?”
   reflection: >-
-    Ibrahim, peace be upon him, had no idea who his visitors were. He slipped out without announcing the trouble he was about to take, and put the food where they could reach it. That kind of tact costs nothing. Even if you have only tea to offer, you can offer it so that the other person never feels a burden.
+    Ibrahim, peace be upon him, did not know who his visitors were. He slipped out without announcing the trouble he was about to take, and put the food where they could reach it. That kind of tact costs nothing. Even if you have only tea to offer, you can offer it so that the other person never feels a burden.
 
 - quran: 57:7
   title: Held in trust
@@ -28,13 +35,6 @@
   reflection: >-
     “As far as you are able” is a different amount on different days, and Allah knows what it comes to on this one. Within that limit He invites you to give, and says that the good of it comes to you. When you are low, doing one small thing for another person can let some air into the day.
 
-- quran: 70:24-25
-  title: A share set aside
-  meaning: >-
-    And those in whose wealth there is a known share for the one who asks and the one who goes without.
-  reflection: >-
-    The Quran is describing people who keep to their prayers, and this is the next thing it says about them. They have settled in advance that part of what they have belongs to others, including those who never ask. If you can, decide on your own small share. And if you are the one in need, you can accept help with your head up.
-
 - quran: 76:8-9
   title: No thanks needed
   meaning: >-
@@ -47,7 +47,7 @@
   meaning: >-
     And what will tell you what the steep path is? It is freeing a slave, or giving food on a day of hunger to an orphaned relative or to a poor person down in the dust.
   reflection: >-
-    Asked to picture a spiritual climb, we might think of someone alone on a mountain. The Quran’s climb has other people in it, trapped or hungry, and one of them is a relative. It admits that the way is steep, so some reluctance is to be expected. Who close to you might be going short without saying so?
+    Asked to picture a spiritual climb, we might think of someone alone on a mountain. The Quran’s climb has other people in it, trapped or hungry, and one of them is a relative. It calls the way steep, so some reluctance is to be expected. Who close to you might be going short without saying so?
 
 - quran: 92:5-7
   title: Eased towards ease

@@ -1,11 +1,3 @@
-- quran: 40:64
-  words: 1-14
-  title: A floor and a roof
-  meaning: >-
-    It is Allah who made the earth a steady place for you and the sky a roof. He shaped you and shaped you well, and provided you with good things.
-  reflection: >-
-    The verse describes the world as a house made ready for you, with a floor, a roof and good things laid out. When much in your life is unsettled, it can help to start from what has held. Feel the weight of your body on whatever is beneath you, and thank Allah for that much.
-
 - quran: 43:13-14
   words: 12-24
   title: Thanks for the ride
@@ -41,14 +33,14 @@
   meaning: >-
     Have you thought about the water you drink? Was it you who brought it down from the rain clouds, or is it We who send it down?
   reflection: >-
-    The water in your glass was once a cloud. People piped it and carried it the last part of the way, but nobody could have ordered it to fall. On a day when gratitude feels like too large a task, this verse makes it the size of one drink. Take the next one slowly, knowing who sent it.
+    The water in your glass was once a cloud. People piped it and carried it the last part of the way, but none of them could have ordered it to fall. On a day when gratitude feels like too large a task, this verse makes it the size of one drink. Take the next one slowly, knowing who sent it.
 
-- quran: 78:9-11
-  title: Rest is His design
+- quran: 56:71-73
+  title: The fire you light
   meaning: >-
-    We made your sleep a rest, We made the night a covering, and We made the day a time for making a living.
+    Have you thought about the fire you kindle? Was it you who grew its tree, or is it We who grow it? We made it a reminder, and a comfort for those out in the wilds.
   reflection: >-
-    Allah counts sleep among His gifts, alongside the working day. Needing to stop is part of how He made you, so there is nothing to apologise for in being tired. If you slept well, that is your first thing to thank Him for. If you did not, ask Him for rest, and expect a little less of yourself until it comes.
+    A traveller could light a fire in minutes, but the wood had taken years to grow. Our part is often the last and smallest step. For you it may be no more than pressing a switch. When the kettle boils or a cold room warms up, thank the One who supplied everything that came before your finger moved.
 
 - quran: 80:24-32
   title: Look at your food
@@ -63,6 +55,13 @@
     Did He not find you an orphan and give you shelter, find you unaware of the way and guide you, and find you in need and give you enough?
   reflection: >-
     Allah comforts the Prophet ﷺ with his own life story, recalling three times when he was without something and was cared for. You have a history with Allah too. Think of a stretch you did not expect to get through, and of who or what was sent to you then. You are dealing with the same Lord now.
+
+- quran: 94:1-4
+  title: The load He lifted
+  meaning: >-
+    Did We not open up your chest for you, take from you the load that weighed down your back, and raise your name high?
+  reflection: >-
+    Allah asks the Prophet ﷺ to think back to a weight that is no longer there. Relief is an easy gift to forget, since once a trouble has gone there is nothing left to look at. What were you worrying about a year ago that you never think of now? It is not too late to say thank you for that.
 
 - quran: 106:3-4
   title: Fed and kept safe

@@ -12,14 +12,6 @@
   reflection: >-
     If you feel behind with your reading of the Quran, look at the purpose given here. Pondering is slow, and one verse can be plenty for it. Take a line with you and come back to it while you wait or walk. Ask what it tells you about Allah, and what it might change about this afternoon.
 
-- quran: 41:44
-  words: 11-16
-  title: Guidance and healing
-  meaning: >-
-    Say, “For those who believe, it is guidance and healing.”
-  reflection: >-
-    The Quran is offered to people who need directions and to people who are hurting, and often we are both. So there is no need to feel well or devout before you open it. Bring the sore place with you as you read or listen, and let it keep you company alongside whatever other care you need.
-
 - quran: 42:13
   words: 30-38
   title: Turn, and be guided
@@ -47,7 +39,7 @@
   meaning: >-
     We have truly made the Quran easy to remember, so is there anyone who will take it to heart?
   reflection: >-
-    Allah asks this four times in one surah, like a host who keeps checking whether anyone else would like to come in. You may stumble over the Arabic, or have forgotten what you once knew. The question only asks whether anyone is willing. One short verse, repeated a few times this morning, is a way of saying yes.
+    Allah repeats this verse four times in one surah, so the invitation is hard to miss. You may stumble over the Arabic, or have forgotten what you once knew. The question only asks whether anyone is willing. One short verse, repeated a few times this morning, is a way of saying yes.
 
 - quran: 57:28
   title: A light to walk by
@@ -63,6 +55,13 @@
     He knows that you cannot keep it up in full, so He has turned to you in mercy. Recite, then, as much of the Quran as comes easily.
   reflection: >-
     The first believers stood in prayer for long stretches of the night, and Allah lightened it for them. The verse goes on to mention the sick and those travelling for a living. He takes real circumstances into account. If a routine you once managed is beyond you now, find the amount that fits the life you have.
+
+- quran: 92:12-13
+  title: Guidance rests with Him
+  meaning: >-
+    It is for Us to show the way, and to Us belong both the last life and the first.
+  reflection: >-
+    You may worry that the right way is hidden, and that everything depends on your being clever enough to find it. Allah says that He has taken it upon Himself to make it known. Both this life and the next are His, so He knows the whole road. Ask Him to show you, and start with what He has already made plain.
 
 - quran: 96:1-5
   title: Taught what you never knew

@@ -52,7 +52,7 @@
 - quran: 75:22-23
   title: Faces full of light
   meaning: >-
-    On that Day there will be faces that are radiant, looking towards their Lord.
+    On that Day there will be faces that are radiant, gazing at their Lord.
   reflection: >-
     A face shows what its owner has been through: the short nights, the worry, the effort of seeming fine. Here are human faces with all of that lifted, lit by the One they are turned towards. If the mirror showed you someone tired this morning, you can ask Allah for that same face to be among them.
 

@@ -28,14 +28,6 @@
   reflection: >-
     Waiting is hardest when you suspect that you have been forgotten. The Prophet ﷺ was asked to wait, and in the same sentence told that he was being watched over. He was also given something to do meanwhile. You can borrow it: the next time you get up, say subhānallāhi wa bihamdih, glory and praise be to Allah.
 
-- quran: 65:7
-  words: 14-25
-  title: Only what you were given
-  meaning: >-
-    Allah asks of no soul more than He has given it. After hardship, Allah will bring ease.
-  reflection: >-
-    The verse is speaking about providing for others when money is short. Allah measures what He asks by what He has handed you, so someone else’s means are no standard for yours. If you have little to work with at present, do what that little allows. He speaks of the hardship as something that has an afterwards.
-
 - quran: 73:10
   title: Stepping away with grace
   meaning: >-
@@ -49,6 +41,13 @@
     Declare your Lord’s greatness, keep your clothes clean, and stay away from what defiles. Do not give in order to get more, and for your Lord’s sake be patient.
   reflection: >-
     These instructions to the Prophet ﷺ run from the greatness of Allah down to clean clothes, and on a heavy morning either is a fair place to start. The last one tells you who your patience is for. The person who tests it may never appreciate it, but it was offered to Someone who does.
+
+- quran: 76:12-13
+  title: Neither heat nor cold
+  meaning: >-
+    He will reward them for their patience with a Garden and silk. There they will recline on couches, and meet neither burning sun nor bitter cold.
+  reflection: >-
+    Bearing something for a long time tires the body, and the reward described here is one a tired body understands: soft cloth, somewhere to lean back, mild air. Allah knows what holding on is like for you. If you find yourself longing for a rest from it, that is no failure of patience. Take what rest you can now, and hope for this one.
 
 - quran: 76:22
   title: Your effort is thanked
@@ -69,7 +68,7 @@
   meaning: >-
     So with hardship there is ease. Truly, with hardship there is ease.
   reflection: >-
-    It is said twice, the way you repeat something to a person too upset to take it in the first time. And the word is “with”. While you wait for the difficulty to end, some ease may already be beside it: a friend who checks on you, an hour of sleep, a little more strength than you expected.
+    It is said twice, which helps on a day when you are too upset to take it in the first time. And the word is “with”. While you wait for the difficulty to end, some ease may already be beside it: a friend who checks on you, an hour of sleep, a little more strength than you expected.
 
 - quran: 103:1-3
   title: Keeping each other going

@@ -46,7 +46,7 @@
   meaning: >-
     Successful is the one who purifies himself, remembers the name of his Lord, and prays.
   reflection: >-
-    By evening you will probably have judged this day by how much got done. These verses use another measure: coming clean, remembering Allah and praying. None of it depends on other people cooperating or on plans working out. Even from a sickbed, or on a day when you are excused from prayer, His name is there to be remembered.
+    By evening you will probably have judged this day by how much got done. These verses use another measure: purifying yourself, remembering Allah and praying. None of it depends on other people cooperating or on plans working out. Even from a sickbed, or on a day when you are excused from prayer, His name is there to be remembered.
 
 - quran: 94:7-8
   title: When your hands are free
@@ -65,6 +65,6 @@
 - quran: 108:1-2
   title: The gift comes first
   meaning: >-
-    We have given you abundance, so pray to your Lord and offer sacrifice.
+    We have given you al-Kawthar, good in abundance, so pray to your Lord and offer sacrifice.
   reflection: >-
     Allah first tells the Prophet ﷺ what he has been given, and only then says “so pray”. Prayer follows as a reply. It can change how yours feels to keep the same order: before you raise your hands, bring to mind one thing you have already received, and let that be what you have come about.

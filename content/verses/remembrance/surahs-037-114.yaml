@@ -16,7 +16,7 @@
 - quran: 47:19
   title: Your comings and goings
   meaning: >-
-    So know that there is no god but Allah, and ask forgiveness for your sin, and for the believing men and the believing women. Allah knows where you move about and where you come to rest.
+    So know that there is no god but Allah, and ask forgiveness for your fault, and for the believing men and the believing women. Allah knows where you move about and where you come to rest.
   reflection: >-
     Two of the simplest forms of dhikr can be drawn from this verse: lā ilāha illallāh, and astaghfirullāh. They need no special place, and the verse ends by saying that Allah knows both your moving about and your resting. Try one on the way somewhere and the other when you stop, and include someone else when you ask forgiveness.
 

@@ -10,14 +10,14 @@
   meaning: >-
     It is He who accepts repentance from His servants and pardons bad deeds, and He knows what you do.
   reflection: >-
-    With people, we sometimes fear that they would take their forgiveness back if they knew the whole story. Allah has the whole story already, and the verse puts His knowledge right next to His pardon. Nothing is going to come out later and change His mind. You can tell it to Him just as it happened.
+    With people, we sometimes fear that they would take their forgiveness back if they knew the whole story. Allah has the whole story already, and the verse puts His knowledge right next to His pardon. There is nothing left to come out later. You can tell it to Him just as it happened.
 
 - quran: 50:32-34
   title: For all who keep returning
   meaning: >-
     This is what you were promised, for everyone who kept turning back and kept faith, who stood in awe of the Most Merciful unseen and came with a heart that returns. Enter it in peace. This is the Day of everlasting life.
   reflection: >-
-    The Garden is promised here to someone who turns back again and again, which means someone who has often needed to. You may be embarrassed at how many fresh starts you have made. In this welcome, that habit is among the things praised. Make one more, and keep hold of it as well as you can.
+    The Garden is promised here to someone who turns to Allah again and again. You may be embarrassed at how many fresh starts you have made. In this welcome, that habit is among the things praised. Make one more, and keep hold of it as well as you can.
 
 - quran: 51:50
   title: Run to Allah
@@ -34,10 +34,10 @@
     The verse before this one speaks of hearts that grew hard as time went by. Then, straight away, comes dead earth brought back to life. If it has been a long while since you felt anything in worship, you can take hope from that order. Dry soil takes in a light, steady rain best, so begin with a little each day.
 
 - quran: 66:8
-  words: 1-20
+  words: 1-28
   title: An honest return
   meaning: >-
-    You who believe, turn to Allah in sincere repentance. It may well be that your Lord will wipe away your bad deeds and admit you to Gardens with rivers flowing beneath them.
+    You who believe, turn to Allah in sincere repentance. It may well be that your Lord will wipe away your bad deeds and admit you to Gardens with rivers flowing beneath them, on the Day when Allah will not put to shame the Prophet and those who believed with him.
   reflection: >-
     This call goes out to believers, so needing to repent is a normal part of having faith. What it asks for is sincerity: to be sorry, to stop, and to mean to do differently. You cannot see how strong you will be next month. You can be truthful with Allah this morning, and ask His help with the rest.
 
@@ -51,7 +51,7 @@
 - quran: 71:10-11
   title: He is always forgiving
   meaning: >-
-    I said, “Ask your Lord’s forgiveness, for He is ever ready to forgive. He will send the sky down on you in plentiful rain.”
+    I said, “Ask your Lord’s forgiveness, for He is ever ready to forgive. He will send you plentiful rain from the sky.”
   reflection: >-
     Nuh, peace be upon him, made this offer to people who had been refusing him night and day. After all that, they still had only to ask. He told them of a Lord who would forgive and then be generous besides. However long you have put it off, astaghfirullāh takes a single breath to say.
 

@@ -1,24 +1,9 @@
-- quran: 41:39
-  title: Bare ground stirs
-  meaning: >-
-    Among His signs is that you see the earth lying low and still, and when We send water down on it, it stirs and swells. The One who gives it life will surely give life to the dead. He has power over everything.
-  reflection: >-
-    A dry field gives no hint of what is lying in it. You would have to see it after rain to know. Allah offers this as a sign that He will raise the dead, and it is worth remembering when you feel lifeless yourself. How the ground looks this morning is a poor guide to what He can bring out of it.
-
 - quran: 43:10
   title: A cradle with roads
   meaning: >-
     He is the One who made the earth a cradle for you, and made pathways in it for you, so that you may find your way.
   reflection: >-
     Mountain ranges have passes, and rivers cut valleys that people can follow. Allah made a world in which it is possible to get through, and He says that He did so for us to find our way. When a problem looks like solid rock from where you stand, ask Him to show you the pass, and ask someone who has crossed it.
-
-- quran: 44:38-39
-  words: 1-11
-  title: None of it is pointless
-  meaning: >-
-    We did not create the heavens and the earth, and all that lies between them, as a game. We created them only with true purpose.
-  reflection: >-
-    Some mornings it is hard to see the point of anything. This verse does not depend on your being able to see it. Allah says that He made the heavens, the earth and everything between them in earnest, and “between them” is where you live. Your life is meant, including the parts that make no sense to you yet.
 
 - quran: 50:7-8
   title: Every delightful kind
@@ -41,6 +26,20 @@
   reflection: >-
     Among the works of Allah, the Quran lists the fact that we laugh and cry. Tears are His making, so you need not be ashamed of them in front of Him. Laughter is His as well. If it catches you unexpectedly in the middle of a sad time, you can accept it without feeling disloyal to your grief.
 
+- quran: 55:19-20
+  title: Where two seas meet
+  meaning: >-
+    He let the two seas flow, and they meet. Between them is a barrier, and neither oversteps it.
+  reflection: >-
+    Rivers have been running into the sea for longer than anyone has watched them, and there is still fresh water to drink and salt water to sail on. Allah lets enormous things move freely and keeps each within its bounds. When something in your life feels as if it will flood all the rest, ask Him to set a limit to that too.
+
+- quran: 67:3
+  title: Look again
+  meaning: >-
+    He is the One who created seven heavens, one above another. You will see nothing out of proportion in what the Most Merciful has created. So look again: do you see any cracks?
+  reflection: >-
+    Here is a Maker who invites you to examine His work, and then to take a second look. Careful attention is welcome in this faith. The name He uses, while speaking of something as immense as the heavens, is the Most Merciful. Find a patch of sky, look for longer than you usually would, and think of it as the work of mercy.
+
 - quran: 67:19
   title: Who holds the birds
   meaning: >-
@@ -48,10 +47,10 @@
   reflection: >-
     Watch a small bird fly and you will see moments when its wings are shut. The verse mentions both the spreading and the folding, and says that the Most Merciful holds it throughout. You have times of effort too, and times when you have to draw in and rest. His hold on you is the same in both.
 
-- quran: 79:30-32
+- quran: 79:27-33
   title: Prepared before you came
   meaning: >-
-    And the earth, after that, He spread out. He brought out of it its water and its pasture, and the mountains He set firm.
+    Are you harder to create, or is the sky? He built it, raised its roof high and made it even, darkened its night and brought out its morning light. After that He spread out the earth, brought out of it its water and its pasture, and set the mountains firm, as provision for you and your livestock.
   reflection: >-
     Springs were running and grass was growing long before you needed either. You arrived in a place that had been got ready. Worry tends to picture the future as bare ground where you will have to supply everything yourself, but the One who prepared the earth knows what you will need next month as well.
 
