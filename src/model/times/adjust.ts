@@ -1,6 +1,9 @@
-import type {Prayer} from '../prayers';
+import type {TimeSettings} from '../prayers';
 import {mwlTimes} from './mwl';
 import type {Observer, SolarTimes} from './sky';
+
+/** Nearer the poles, Diyanet's once-a-day sun can be out by more than maghrib's margin. */
+const POLAR_LATITUDE = 65;
 
 const moved = (time: number | null, minutes: number): number | null =>
   time === null ? null : time + minutes;
@@ -17,17 +20,24 @@ const notBefore = (time: number | null, limit: number | null): number | null =>
  */
 export function adjust(
   times: SolarTimes,
-  minutes: Record<Prayer, number>,
+  {adjustments: minutes, method, lat}: TimeSettings,
   observer: Observer,
   day: number,
 ): SolarTimes {
   let dhuhr = times.dhuhr + minutes.dhuhr;
   let maghrib = moved(times.maghrib, minutes.maghrib);
-  if (minutes.dhuhr < 0 || minutes.maghrib < 0) {
-    const sun = mwlTimes(observer, day);
+  if (
+    minutes.dhuhr < 0 ||
+    minutes.maghrib < 0 ||
+    Math.abs(lat) > POLAR_LATITUDE
+  ) {
+    const sun = method === 'mwl' ? times : mwlTimes(observer, day);
+    const sunset = sun.maghrib ?? times.maghrib;
+    // An estimate may stand before a very late sunset, but is brought no further forward.
+    const earliest = times.estimated?.includes('maghrib')
+      ? notAfter(sunset, times.maghrib)
+      : sunset;
     dhuhr = Math.max(dhuhr, sun.dhuhr);
-    // An estimated maghrib that is already before sunset, or has none, goes no earlier.
-    const earliest = notAfter(sun.maghrib ?? times.maghrib, times.maghrib);
     maghrib = notBefore(maghrib, earliest);
   }
   if (maghrib !== null && dhuhr > maghrib) {

@@ -2,7 +2,11 @@ import type {TimeName} from '../prayers';
 import {RADIAN} from './sun';
 
 /** Minutes after 0h UT of the solar day, unrounded; null where the event does not occur. */
-export type SolarTimes = Record<TimeName, number | null> & {dhuhr: number};
+export interface SolarTimes extends Record<TimeName, number | null> {
+  dhuhr: number;
+  /** Those that a rule has put in place of the sun's. */
+  estimated?: TimeName[];
+}
 
 export const DAY_MINUTES = 1440;
 

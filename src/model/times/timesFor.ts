@@ -6,7 +6,7 @@ import {
   type DateKey,
   type Instant,
 } from '../dates';
-import type {DayTimes, TimeName, TimeSettings} from '../prayers';
+import type {DayTimes, TimeSettings} from '../prayers';
 import {isKnownZone, offsetAt} from '../zone';
 import {adjust} from './adjust';
 import {diyanetTimes} from './diyanet';
@@ -16,7 +16,7 @@ import {EUROPE_ISHA_ALTITUDE} from './northernDay';
 import {NORTHERN_LATITUDE, europeCalendarFit} from './regions';
 import {observerAt, type Observer, type SolarTimes} from './sky';
 
-type Calendar = (day: number) => SolarTimes & {estimated?: TimeName[]};
+type Calendar = (day: number) => SolarTimes;
 
 function calendarFor(settings: TimeSettings, observer: Observer): Calendar {
   if (settings.method === 'mwl') {
@@ -56,7 +56,7 @@ export function timesFor(
   for (let date = first; date < first + days; date++) {
     const day = date - shift;
     const plain = calendar(day);
-    const times = adjust(plain, settings.adjustments, observer, day);
+    const times = adjust(plain, settings, observer, day);
     rows.push({
       date: fromDayNumber(date),
       times: {
