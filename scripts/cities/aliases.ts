@@ -3,9 +3,7 @@ import {CAPITAL, REGION_SEAT, type Place} from './places';
 import {shortRegion} from './regions';
 
 // All of GeoNames' alternate names would be several times the size of the rest of the list.
-const LATIN_FROM = 75_000;
-const ARABIC_FROM = 50_000;
-const NATIVE_FROM = 75_000;
+const SMALLEST_WITH_ALTERNATES = 50_000;
 
 /** Arabic's own letters and vowels, without those that Persian and Urdu add. */
 const ARABIC = /^[\u0621-\u0652\u0671 -]+$/;
@@ -31,6 +29,7 @@ const ALSO_KNOWN_AS: Record<number, string[]> = {
   1735161: ['KL'],
   5128581: ['NYC'],
   5368361: ['LA'],
+  7521902: ['Kiritimati'],
 };
 
 const nativeScripts = new Map<string, RegExp | null>();
@@ -55,21 +54,18 @@ function nativeScript(country: string): RegExp | null {
   return nativeScripts.get(country) ?? null;
 }
 
+/** Arabic, Persian and Urdu names are kept for every town where that script is at home. */
 function alternatesOf(place: Place): string[] {
-  const size = place.kind === CAPITAL ? Infinity : place.population;
+  const isLarge =
+    place.kind === CAPITAL || place.population >= SMALLEST_WITH_ALTERNATES;
   const native = nativeScript(place.country);
   return place.alternates.split(',').filter(name => {
-    if (LATIN.test(name)) {
-      return (
-        size >= LATIN_FROM &&
-        !BOILERPLATE.test(name) &&
-        isAscii(searchKey(name))
-      );
+    if (!isLarge) {
+      return native === ARABIC_SCRIPT && native.test(name);
     }
-    if (native?.test(name)) {
-      return native === ARABIC_SCRIPT || size >= NATIVE_FROM;
-    }
-    return size >= ARABIC_FROM && ARABIC.test(name);
+    return LATIN.test(name)
+      ? !BOILERPLATE.test(name) && isAscii(searchKey(name))
+      : ARABIC.test(name) || native?.test(name);
   });
 }
 

@@ -26,6 +26,7 @@ const PLAIN_LETTERS: Record<string, string> = {
   ł: 'l',
   œ: 'oe',
   ə: 'e',
+  '\u01dd': 'e', // turned e, often typed for schwa
   ς: 'σ',
   '\u0671': '\u0627', // alef wasla: alef
   '\u0629': '\u0647', // teh marbuta: heh

@@ -50,14 +50,15 @@ function read(city: number, field: {start: number; width: number}): number {
 const degrees = (steps: number): number =>
   (steps - DEGREE_OFFSET * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
 
+export const latitudeOf = (city: number): number =>
+  degrees(read(city, FIELDS.lat));
+
 export const longitudeOf = (city: number): number =>
   degrees(read(city, FIELDS.lng));
 
-// These two are scanned from end to end, so they are read once.
-export const latitudes = new Float64Array(cityCount);
+// Searches scan this from end to end, so it is read once.
 export const areaOf = new Uint16Array(cityCount);
 for (let city = 0; city < cityCount; city++) {
-  latitudes[city] = degrees(read(city, FIELDS.lat));
   areaOf[city] = read(city, FIELDS.area);
 }
 
@@ -70,7 +71,7 @@ export function cityAt(city: number): City {
     region: decodeURIComponent(area.region),
     country,
     countryName,
-    lat: latitudes[city],
+    lat: latitudeOf(city),
     lng: longitudeOf(city),
     tz: area.tz,
   };

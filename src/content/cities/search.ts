@@ -16,7 +16,7 @@ import type {Match} from './NameList';
 
 const DEFAULT_LIMIT = 30;
 /** Bounds the work on pasted text. */
-const MOST_NAME_WORDS = 5;
+const MOST_NAME_WORDS = 10;
 
 const aliasesFor = (key: string) =>
   isAscii(key) ? latinAliases : scriptAliases;
@@ -59,7 +59,7 @@ function readingsOf(key: string): {name: string; place: string[]}[] {
 function* matches(key: string, limit: number): Generator<number[]> {
   const aliases = aliasesFor(key);
   yield names.find(key, 'whole', limit);
-  // Roma is Rome sooner than Roman, but Bradford must not lose to a village once called Brad.
+  // Size decides between these two: roma is Rome sooner than Roman.
   yield largestFirst(
     names.find(key, 'start', limit),
     aliases.find(key, 'whole', limit),
