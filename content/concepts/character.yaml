@@ -22,7 +22,7 @@
 
     It reaches into money too. Of a buyer and a seller he said that if they are truthful and make things clear, their sale is blessed for them. Making things clear goes a step beyond avoiding false statements: it means mentioning the fault that the other person has not spotted. Yet being truthful does not require you to voice every opinion. He also taught that whoever believes in Allah and the Last Day should say something good or stay silent.
 
-    Al-Hasan ibn Ali, may Allah be pleased with them both, kept this saying from him: “Leave what makes you uneasy for what does not, for truthfulness is calm and lying is unease.” An untrue story has to be remembered and guarded. When you say, “I forgot,” or, “I set off late,” there may be an awkward moment, and after it you have nothing to keep up.
+    Hasan ibn Ali, may Allah be pleased with them both, kept this saying from him: “Leave what makes you uneasy for what does not, for truthfulness is calm and lying is unease.” An untrue story has to be remembered and guarded. When you say, “I forgot,” or, “I set off late,” there may be an awkward moment, and after it you have nothing to keep up.
 
 - id: concept-backbiting
   title: Backbiting

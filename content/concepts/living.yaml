@@ -13,7 +13,7 @@
 
 - id: concept-charity
   title: Charity
-  summary: Sadaqa can be a date, a good word or help with a load, and everyone has some to give.
+  summary: Sadaqah can be a date, a good word or help with a load, and everyone has some to give.
   source: Sahih al-Bukhari 2989; Sahih al-Bukhari 1410; Quran 2:262-263; Jami at-Tirmidhi 2470 (sahih, al-Albani)
   body: |-
     The Prophet ﷺ spoke of a charity for every joint in the body, on every day that the sun rises. That would sound impossible if he had not gone on to say what counts. Settling a matter fairly between two people is charity. So is helping a man onto his mount, or lifting his baggage up to him. A good word is charity, and every step towards prayer, and moving something harmful out of the road. Nothing on that list costs money.

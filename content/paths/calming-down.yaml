@@ -29,9 +29,9 @@ days:
     reading: |-
       Two men were trading insults in front of the Prophet ﷺ, and the face of one had turned red. The Prophet ﷺ said that he knew a sentence which would take away what the man was feeling, if only he said it: “I seek shelter with Allah from Satan, the outcast.” People passed this on. The man replied, “I am not mad.”
 
-      He had the best of advisers a few steps away, and by then he could only hear advice as one more insult. That is why you have been looking for your earliest sign. The verse places the remedy at the first jab, when the thought “How dare they” has just landed and you have not yet begun to build on it.
+      He had the best of advisers a few steps away, and by then he was too angry to take the advice. That is why you have been looking for your earliest sign. The verse places the remedy at the first jab, when the thought “How dare they” has just landed and you have not yet begun to build on it.
 
-      Saying the words turns you, for one breath, from the person in front of you to Allah. And the verse ends with what an angry person badly wants, which is to be heard. He heard what was said to you and knows why it stung. You do not have to raise your voice to have it on record.
+      Saying the words turns you, for one breath, from the person in front of you to Allah. And the verse ends with what an angry person badly wants, which is to be heard. Allah heard what was said to you and knows why it stung. You do not have to raise your voice to have it on record.
     readingSource: Sahih al-Bukhari 6115
     supplication: dua-refuge-when-angry
     task: >-
@@ -82,7 +82,7 @@ days:
 
       The people in this verse get such invitations too. Being close to Allah has not spared them from being spoken to badly. They reply with something harmless and go on their way, and the verse links this to how they walk. A person who moves through the day without needing to be given way to has much less to defend. They are known as servants of the Most Merciful, and a rude remark cannot take that name from them.
 
-      Leaving in peace includes leaving the argument in your head, where it can run for hours after the other person has forgotten you. Some matters do need to be raised, and the next step is about those. Bullying and threats need other people’s help. A good deal of the rest can be walked past.
+      Leaving in peace includes leaving the argument in your head, where it can run for hours after the other person has forgotten you. Some matters do need to be raised, and the next step is about those. If you are being bullied or threatened, get other people’s help. A good deal of the rest can be walked past.
     supplication: dua-neither-wrong-nor-be-wronged
     task: >-
       Pick one small argument that you are still having in your head, wish the other person peace, and let that be its last line.

@@ -36,7 +36,7 @@ days:
     task: >-
       Think of someone whose life you measure yours against, and ask Allah to bless them in the very thing you envy.
     question: >-
-      After looking at what, or at whom, does your own life seem smaller?
+      What do you look at that leaves your own life seeming smaller?
   - title: The world by morning
     text:
       arabic: مَنْ أَصْبَحَ مِنْكُمْ آمِنًا فِي سِرْبِهِ مُعَافًى فِي جَسَدِهِ عِنْدَهُ قُوتُ يَوْمِهِ فَكَأَنَّمَا حِيزَتْ لَهُ الدُّنْيَا
@@ -54,7 +54,7 @@ days:
       Go through safety, health and food one at a time, thanking Allah for what you have of each and asking Him for what is missing.
     question: >-
       What did you have today that you would miss most if it were gone?
-  - title: One mouthful
+  - title: A meal, a drink
     text:
       arabic: إِنَّ اللَّهَ لَيَرْضَى عَنِ الْعَبْدِ أَنْ يَأْكُلَ الأَكْلَةَ فَيَحْمَدَهُ عَلَيْهَا أَوْ يَشْرَبَ الشَّرْبَةَ فَيَحْمَدَهُ عَلَيْهَا
       source: Sahih Muslim 2734
@@ -81,7 +81,7 @@ days:
 
       Musa, peace be upon him, had fled for his life and come to Madyan as a stranger. At the water he saw two women holding their animals back from the crowd, and he watered the flock for them. Then he went into the shade and told Allah that he was in need. He did not play it down. He also left open what the answer should be: whatever good You send.
 
-      That is how a need can live alongside contentment. You take it to Allah without a grievance against Him, and you let Him know better than you what would meet it. Meanwhile you remain someone with something to give. Musa had no home that day and still had two arms, and he used them for other people before he sat down to ask.
+      That is how a need can live alongside contentment. You take it to Allah without a grievance against Him, and you let Him know better than you what would meet it. Meanwhile you remain someone with something to give. Musa had no home that day and still had two arms, and he used them for other people before he asked for himself.
     readingSource: Quran 28:21-23
     supplication: dua-good-in-both-worlds
     task: >-
@@ -94,7 +94,7 @@ days:
       meaning: >-
         Did He not find you an orphan, and give you a home? And find you not knowing the way, and guide you? And find you in need, and give you enough?
     reading: |-
-      Waiting for an answer can make you feel forgotten. In this surah Allah assures the Prophet ﷺ that He has not left him, and the evidence He offers is his own life. He takes him back through three times of need, and each time names what came next.
+      Waiting for an answer can make you feel forgotten. In this surah Allah assures the Prophet ﷺ that He has not left him, and reminds him of what he has already lived through. He takes him back through three times of need, and each time names what came next.
 
       Here is a comparison that will do you good, between yourself now and yourself as you were found. There was a time when you did not know how something would be paid for, or whom you could turn to, or what you believed. You may not be able to point to the day it ended. Help often comes so gradually that we move on to the next worry without marking it.
 

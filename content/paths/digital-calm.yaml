@@ -68,7 +68,7 @@ days:
       Those markings did not move, light up or carry news of his friends. It is no wonder if a phone beside your mat takes part of your mind, or if you rise from the prayer and find it already in your hand. Having thinned out what comes in, you can now start giving your attention back to where it is owed, and the first claim is Allah’s. Distance will do more here than resolve. Choose a shelf or a drawer where the phone waits, and let a minute pass after the prayer before you fetch it.
     supplication: dua-help-me-remember-you
     task: >-
-      Put your phone on silent and out of sight for one prayer or, if you are excused or ill, for two minutes of dhikr.
+      Put your phone on silent and out of sight for one prayer, prayed as your health allows, or for two minutes of dhikr if you are excused.
     question: >-
       What came into your mind when there was nothing to check?
   - title: Whoever is with you
@@ -80,7 +80,7 @@ days:
     reading: |-
       You know the moment when someone’s eyes slide away while you are talking. They say “go on, I’m listening”, and you find that you have shortened the story.
 
-      The Prophet ﷺ is told here to stay with people whose distinction is that they call on their Lord, and the instruction goes right down to where his eyes rest. There will always be something shinier just beyond the person you are with. For us it lies face up on the table, and it offers the most amusing moments of a million lives, against which anyone’s account of their afternoon will seem slow.
+      The Prophet ﷺ is told here to stay with people whose distinction is that they call on their Lord, and the instruction goes right down to where his eyes rest. The verse is about keeping the company of believers, and we can borrow its care over the eyes for anyone we sit with. There will always be something shinier just beyond the person you are with. For us it lies face up on the table, and it offers the most amusing moments of a million lives, against which anyone’s account of their afternoon will seem slow.
 
       The verse is honest that staying takes patience. Real company has pauses and repeats itself. But people tend to say the thing that matters after a pause, once they are sure that you are still there, and if you fill every gap with a glance you may never hear it. When the people you love are far away, the phone can be how you stay with them. Then let the call be the only thing you are doing.
     supplication: dua-best-character
@@ -111,7 +111,7 @@ days:
       meaning: >-
         Your Lord has a right over you, your own self has a right over you, and your family has a right over you, so give each one who has a right their due.
     reading: |-
-      Salman came to stay with Abu ad-Darda, may Allah be pleased with them both, and found that one thing had swallowed his friend’s life. He was fasting by day and getting up to pray through the night, and his wife said that he had no interest left in this world. Salman made him eat, told him to sleep, prayed with him towards dawn, and then said these words. When the Prophet ﷺ heard of it he said, “Salman has told the truth.”
+      Salman came to stay with Abu ad-Darda, may Allah be pleased with them both, and found his friend so given to worship that there was little room for anything else. He was fasting by day and getting up to pray at night, and his wife said that he had no interest left in this world. Salman made him eat, told him to sleep, prayed with him towards dawn, and then said these words. When the Prophet ﷺ heard of it he said, “Salman has told the truth.”
 
       If even extra worship must leave room for the other claims on a person, a phone certainly must. Salman’s three are the ones you have been visiting: your Lord in the prayer, your people in conversation, yourself in sleep. The apps are not on his list. For all their red badges, you owe them nothing, and they earn a place by helping you give those three their due.
 

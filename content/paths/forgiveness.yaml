@@ -29,9 +29,9 @@ days:
     reading: |-
       Adam, peace be upon him, and his wife had an excuse ready to hand. They had been deceived, and the Quran says so in the verse before this one. Yet when they speak to their Lord, the deceiver is never mentioned. They say “we”, they say what they did, and they ask for mercy.
 
-      A few verses earlier Iblis has also disobeyed, and he has plenty to say. He explains that he was the better of the two, and then lays the blame for his straying on Allah. His explanations leave him exactly where he was. Adam is forgiven.
+      A few verses earlier Iblis has also disobeyed, and he has plenty to say. He explains that he was the better of the two, and then lays the blame for his straying on Allah. His explanations only take him further away. Adam is forgiven.
 
-      Most of our admissions come with a “because” attached. I snapped because I was tired. I lied because you would have overreacted. The reason may even be true, but it keeps a little of the deed out of forgiveness’s reach. Knowing how Allah receives those who ask, you can afford to leave it off. Own only your share, since what others did to you is theirs to answer for, and say that share in a short sentence.
+      Most of our admissions come with a “because” attached. I snapped because I was tired. I lied because you would have overreacted. The reason may even be true, but it lets us hold a little of the deed back, unadmitted. Knowing how Allah receives those who ask, you can afford to leave it off. Own only your share, since what others did to you is theirs to answer for, and say that share in a short sentence.
     readingSource: Quran 7:12-16; Quran 7:22; Quran 2:37
     supplication: dua-sayyid-al-istighfar
     task: >-
@@ -79,9 +79,9 @@ days:
       meaning: >-
         Let them pardon and let it pass. Would you not love Allah to forgive you? And Allah is Forgiving, Merciful.
     reading: |-
-      Abu Bakr, may Allah be pleased with him, used to support his relative Mistah, may Allah be pleased with him. When a slander spread about Abu Bakr’s daughter Aisha, may Allah be pleased with her, Mistah repeated it. After her innocence was revealed, her father swore that he would never spend anything on the man again. Few of us would have argued.
+      Abu Bakr used to support his relative Mistah, may Allah be pleased with them both. When a slander spread about Abu Bakr’s daughter Aisha, may Allah be pleased with her, Mistah repeated it. After her innocence was revealed, her father swore that he would never spend anything on the man again. Few of us would have argued.
 
-      Then this verse came. It makes no case for Mistah, and the truth about Aisha had already been told in full. It asks Abu Bakr about his own hopes: would you not love Allah to forgive you? He answered, “Yes, by Allah, I would love Allah to forgive me,” and he restored the support.
+      This verse came in answer. It speaks up for relatives and people in need, and offers no excuse for the slander. Then it asks Abu Bakr about his own hopes: would you not love Allah to forgive you? He answered, “Yes, by Allah, I would love Allah to forgive me,” and he restored the support.
 
       As long as the question is whether they deserve it, you may never get to the end of the evidence. This question you can answer, because you began this path by asking for that very thing. Set the forgiveness you hope for beside the hurt you have named, and see whether you are willing to loosen your hold a little. Wanting to be willing is a start.
     readingSource: Sahih al-Bukhari 2661
@@ -113,11 +113,11 @@ days:
       meaning: >-
         He said, “There is no reproach for you today. May Allah forgive you. He is the most merciful of all who show mercy.”
     reading: |-
-      The brothers of Yusuf, peace be upon him, had left him at the bottom of a well. Years later they stood before him hungry, asking for charity, and he had the power to do as he liked. He had taken his time: he knew them on their first visit and said nothing. He named the wrong, too, asking whether they knew what they had done. They admitted it, and this was his answer.
+      The brothers of Yusuf, peace be upon him, had left him at the bottom of a well. Years later they stood before him in hardship, asking for charity, and he had the power to do as he liked. He had recognised them on their first visit, though they did not know him. Now he named the wrong, asking whether they knew what they had done. They admitted it, and this was his answer.
 
       He gives up the reproach, the right to keep bringing it up. Then he goes further and asks Allah to forgive them. Later, telling his father of Allah’s kindness, he mentions being brought out of prison and leaves out the well.
 
-      You started this path by asking for forgiveness, and it ends with asking for it on someone else’s behalf. You can do that without their knowing, and without letting them back into your life. If the words will not come yet, remember how many years lay between the well and this verse. Tell Allah how far you have got, and keep Yusuf’s sentence for when you are ready.
+      You started this path by asking for forgiveness, and it ends with asking for it on someone else’s behalf. You can do that without their knowing, and without letting them back into your life. If the words will not come yet, you need not force them. Tell Allah how far you have got, and keep Yusuf’s sentence for when you are ready.
     readingSource: Quran 12:15; Quran 12:58; Quran 12:88-91; Quran 12:100
     supplication: dua-heart-without-rancour
     task: >-

@@ -27,7 +27,7 @@ days:
       meaning: >-
         Allah is more joyful at His servant’s turning back than one of you who comes upon his camel after losing it in an empty desert.
     reading: |-
-      You can believe that a door is open and still dread the face behind it. Many of us put off returning because we picture a cool reception and a long period on trial.
+      You can believe that a door is open and still dread going in. Many of us put off returning because we picture a cool reception and a long period on trial.
 
       In a fuller telling, the Prophet ﷺ lets the scene unfold. The camel has run off with all the traveller’s food and water. He gives up, finds a tree and lies down in its shade. Then there it is, standing beside him. He seizes the rope and cries, “O Allah, You are my servant and I am Your Lord!” He is so happy that he has got the words the wrong way round. That is about as much joy as a human being can hold, and the Prophet ﷺ says that Allah’s is greater.
 
@@ -60,11 +60,11 @@ days:
       arabic: أَحَبُّ الأَعْمَالِ إِلَى اللَّهِ تَعَالَى أَدْوَمُهَا وَإِنْ قَلَّ
       source: Sahih Muslim 783
       meaning: >-
-        The deeds that Allah, the Most High, loves best are those kept up the longest, even if they are small.
+        The deeds that Allah, the Most High, loves best are those kept up most steadily, even if they are small.
     reading: |-
       A new decision comes with a rush of energy, and the temptation is to spend it on an enormous plan. You will be up before dawn every day, read for an hour and never be irritable again. Part of the appeal is that it feels like paying for the lost time. But the plan is made by you at your best, and will have to be carried out by you with a cold on a wet Tuesday.
 
-      The Prophet ﷺ tells us what Allah prefers, and it is the thing that continues. Aisha, may Allah be pleased with her, who passed on these words, was known for keeping to a practice once she had begun it. On another occasion he added, “Take on the deeds that you are able to bear.”
+      The Prophet ﷺ tells us what Allah prefers, and it is the thing that continues. Aisha, may Allah be pleased with her, who passed on these words, was known for keeping to a practice once she had begun it. In another narration he adds, “Take on the deeds that you are able to bear.”
 
       So cut your decision down until it would fit into your worst day. It might be three verses, or one kind message. If you are leaving a habit, choose one small thing to do at the moment when it usually calls. Attach it to something that already happens daily, and let it be almost embarrassingly easy.
     readingSource: Sahih al-Bukhari 6465
@@ -96,7 +96,7 @@ days:
       meaning: >-
         You who believe, be mindful of Allah, and be with those who are truthful.
     reading: |-
-      Kab ibn Malik, may Allah be pleased with him, stayed behind from an expedition that he should have joined. Others made excuses. He told the Prophet ﷺ the truth, and waited fifty hard nights before the news came that Allah had accepted his repentance. This verse closes the passage that announced it. When he entered the mosque, Talha, may Allah be pleased with him, hurried over to shake his hand, and Kab said that he would never forget it.
+      Kab ibn Malik, may Allah be pleased with him, stayed behind from an expedition that he should have joined. Others made excuses. He told the Prophet ﷺ the truth, and waited fifty hard nights before the news came that Allah had accepted his repentance. When he entered the mosque, Talha, may Allah be pleased with him, hurried over to shake his hand, and Kab said that he would never forget it. This verse closes the passage that announced his forgiveness.
 
       So the word that follows a great fresh start is about whom to be with. It is hard to stay changed among people who need you to be as you were, and hard to do it alone. Look for someone truthful, who admits their own struggles and will neither flatter you nor be shocked.
 

@@ -62,7 +62,7 @@ days:
       meaning: >-
         Know that if all the people joined together to do you some good, they could do you only the good that Allah had already written for you. And if they joined together to do you some harm, they could do you only the harm that Allah had already written for you.
     reading: |-
-      Ibn Abbas, may Allah be pleased with him, was a boy when the Prophet ﷺ turned to him one day and said, “I am going to teach you some words.” These were among them. They were thought suitable for a child to carry through the whole of his life.
+      Ibn Abbas, may Allah be pleased with him, was a boy when the Prophet ﷺ said to him one day, “I am going to teach you some words.” These were among them. They are plain enough for a child, and an adult does not outgrow them.
 
       Look at what is left of your worry once you have done your part. Much of it is probably other people: what they will decide, whether they will reply, what they think of you. Each of them can come to seem enormous. The hadith gathers them all in one place, adds everyone else, and says that the whole crowd could not go a step beyond what Allah has written.
 
@@ -97,7 +97,7 @@ days:
       meaning: >-
         Do not be sad. Allah is with us.
     reading: |-
-      The Prophet ﷺ had been driven from his home and was hiding in a cave with Abu Bakr, may Allah be pleased with him. The men searching for them came so close that Abu Bakr said, “If one of them looked down at his feet, he would see us.” He was right about the facts. The Prophet ﷺ did not dispute them, and added the one that fear had left out: “What do you think, Abu Bakr, of two whose third is Allah?”
+      The Prophet ﷺ had been driven from his home and was hiding in a cave with Abu Bakr, may Allah be pleased with him. The men searching for them came so close that Abu Bakr said, “If one of them looked down at his feet, he would see us.” He was right about the facts. The Prophet ﷺ did not dispute them, and added one more: “What do you think, Abu Bakr, of two whose third is Allah?”
 
       The Quran keeps his words of comfort, and goes on to say that Allah sent down His calm. Those words were spoken while they were still inside the cave, with nothing resolved.
 

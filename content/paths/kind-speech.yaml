@@ -47,9 +47,9 @@ days:
     reading: |-
       The verse is about parents, and the thing it singles out is barely a word. “Uff” is the puff of breath you let out when you are asked the same question a third time. You could choose every word with care and still, with that one sound, tell someone that they are a burden.
 
-      It is placed in the setting where it is most likely: they are old, and they are with you, day after day. Our tone tends to slip with the people we see most. Anas, may Allah be pleased with him, served the Prophet ﷺ for ten years, and what he reported afterwards was that he never once said “uff” to him.
+      It is placed in the setting where it is most likely: they are old, and they are with you, day after day. Our tone tends to slip with the people we see most. Anas, may Allah be pleased with him, served the Prophet ﷺ for ten years and never once heard “uff” from him.
 
-      Your parents may be far away or may have died, or there may be harm between you that calls for distance. There will still be someone whose slowness or need tries you. Listen to how you sound with them. If the sighs come from exhaustion, take that seriously and ask for help with the load, since a gentle voice is much easier after some rest.
+      If your parents are in your life, begin with them. But they may be far away or may have died, or there may be harm between you that calls for distance. There will still be someone whose slowness or need tries you. Listen to how you sound with them. If the sighs come from exhaustion, take that seriously and ask for help with the load, since a gentle voice is much easier after some rest.
     readingSource: Sahih al-Bukhari 6038
     supplication: dua-mercy-for-parents
     task: >-
@@ -65,10 +65,10 @@ days:
     reading: |-
       So far you have had a listener’s face to guide you. Speaking of someone who is out of the room is harder, because nobody winces.
 
-      The verse lists three things in the order in which they usually happen. First comes a guess about a person, then a little digging to confirm it, then the telling. It is easiest to stop at the guess. As for the telling, the Prophet ﷺ described it as mentioning your brother in a way he would dislike. Someone asked, what if it is true? He replied that this is exactly what backbiting is, and that if it were false it would be slander. Going to someone for protection or real advice is another matter, and you should never keep harm secret for fear of gossiping.
+      The verse lists three things in the order in which they usually happen. First comes a guess about a person, then a little digging to confirm it, then the telling. It is easiest to stop at the guess. As for the telling, the Prophet ﷺ described it as mentioning your brother in a way he would dislike. Someone asked, what if it is true? He replied that this is exactly what backbiting is, and that if it were false it would be slander. Elsewhere the Quran makes room for a wronged person to speak out, so do not let the fear of gossiping keep you from seeking help.
 
       Much of this talk is only a wish to feel close to the person in front of us. There are better ways to get that. When a name comes up, be the one who remembers something good about them. Your listener will also learn how you are likely to speak once they have left.
-    readingSource: Sahih Muslim 2589
+    readingSource: Sahih Muslim 2589; Quran 4:148
     supplication: dua-closing-a-gathering
     task: >-
       Say or write one true, good thing about a person who is not there to hear it.
@@ -83,7 +83,7 @@ days:
     reading: |-
       A person could avoid every sharp word, every sigh and every piece of gossip, and still be cold to live with. The hadith that opened this path put saying something good before staying silent, and thanks is the easiest place to begin.
 
-      Most of what Allah gives you arrives in somebody’s hands. The meal was cooked, the bus was driven, the lesson was explained a second time. The Prophet ﷺ does not let us look past those hands on our way to thanking the Giver. The people we miss most often are the reliable ones. Their work has been done so steadily that it seems to happen by itself, and they hear about it only on the day it goes wrong.
+      Much of what Allah gives you arrives in somebody’s hands. The meal was cooked, the bus was driven, the lesson was explained a second time. The Prophet ﷺ does not let us look past those hands on our way to thanking the Giver. The people we miss most often are the reliable ones. Their work has been done so steadily that it seems to happen by itself, and they hear about it only on the day it goes wrong.
 
       A passing “thanks” is good manners. Thanks that someone will remember has a detail in it: what they did, and what difference it made to you. The detail shows them that they were seen. It does not matter if the kindness was years ago, since a late thank-you tells them that it has lasted all this time.
     readingSource: Sahih al-Bukhari 6018
@@ -97,7 +97,7 @@ days:
       arabic: إِنِّي أُحِبُّكَ فِي اللَّهِ. فَقَالَ أَحَبَّكَ الَّذِي أَحْبَبْتَنِي لَهُ
       source: Sunan Abu Dawud 5125 (hasan, al-Albani)
       meaning: >-
-        “I love you for the sake of Allah.” He replied, “May the One for whose sake you love me love you.”
+        “I love you for the sake of Allah.” The other replied, “May the One for whose sake you love me love you.”
     reading: |-
       A man was with the Prophet ﷺ when someone walked past. “Messenger of Allah,” he said, “I love that man.” The Prophet ﷺ asked, “Have you told him?” He had not. “Tell him.” So he went after him, caught him up, and this is what the two of them said.
 
@@ -118,7 +118,7 @@ days:
     reading: |-
       Speech seems the least lasting thing we make. It is over as soon as the breath is. Yet Allah compares a good word to a tree, which stays where it was put and goes on feeding people after the planter has left.
 
-      The best of all words is the one that declares faith in Him, and this path began by tying speech to that root: whoever believes in Allah, let him say something good. What you have practised since then grows from it. You have paused, looked for the better wording, listened to your tone and looked after the absent. You have thanked someone and told someone that they are dear.
+      Commentators take the good word here to be, first of all, the declaration of faith in Him. This path began by tying speech to that root: whoever believes in Allah, let him say something good. What you have practised since then grows from it. You have paused, looked for the better wording, listened to your tone and looked after the absent. You have thanked someone and told someone that they are dear.
 
       You may have seen little result. The fruit comes by its Lord’s permission, and often out of your sight. A person remembers on a bad night that you once called them capable. A child who heard you apologise does the same thirty years later. You started by recalling a sentence that you still carry. You can decide, several times a day, to give someone a sentence worth keeping.
     readingSource: Sahih al-Bukhari 6018

@@ -6,19 +6,19 @@ intentions: [peace, gratitude]
 days:
   - title: The deed He loves most
     text:
-      arabic: أَىُّ الْعَمَلِ أَحَبُّ إِلَى اللَّهِ قَالَ الصَّلاَةُ عَلَى وَقْتِهَا
+      arabic: أَىُّ الْعَمَلِ أَحَبُّ إِلَى اللَّهِ؟ قَالَ الصَّلاَةُ عَلَى وَقْتِهَا
       source: Sahih al-Bukhari 527
       meaning: >-
-        “Which deed is most loved by Allah?” He said, “The prayer at its time.”
+        “Which deed is most loved by Allah?” The Prophet ﷺ answered, “The prayer at its time.”
     reading: |-
       Abdullah, may Allah be pleased with him, put this question to the Prophet ﷺ. It is the kind of question you ask about someone you love: of all the things I could bring, what would please You most? The answer was something that comes round five times a day, and the one quality mentioned was its timing.
 
       That is good news if your prayers feel unimpressive. You cannot always produce concentration or tears, and you may know only a few short surahs. Turning up is something you can do in any mood. We understand this between people, where arriving when you said you would is one of the plainest ways of showing that someone matters.
 
-      You may be praying all five and often late, or starting again after years. Wherever you are, choose one prayer to give special care to on this path, and let what you learn from it spread to the others. If you are excused from prayer or unwell on some of these days, the path still has something for you to do when its time comes.
+      You may be praying all five and often late, or starting again after years. All five matter, and a habit is easiest to learn in one place, so choose one prayer to give special care to on this path, and let what you learn from it spread to the others. If you are unwell, take each step in the way your body can manage. On days when you are excused from prayer, the path still has something for you to do.
     supplication: dua-help-me-remember-you
     task: >-
-      Choose one prayer to look after this week and set a reminder for it, to pray or, if you are excused or ill, to pause and remember Allah.
+      Choose one prayer to look after this week and set a reminder for it, to pray as your health allows or, if you are excused, to pause and remember Allah.
     question: >-
       Which prayer slips most easily, and what is usually happening at that hour?
   - title: What it is for
@@ -29,30 +29,30 @@ days:
     reading: |-
       Musa, peace be upon him, was on an errand. He had seen a fire and told his family to wait while he went to fetch a flame or find directions. When he reached it he was called by name. Allah told him who was speaking, and almost at once spoke of the prayer and gave its purpose: to remember Me.
 
-      That purpose explains the timetable. If prayer were a quantity to be handed in, you could do it all at night and be finished. But forgetting goes on all day. By noon the morning’s good intentions are buried under other things, and by late afternoon some small problem has become the whole world. The prayers are spaced so that you never go very long without being reminded whose world it is.
+      That purpose sheds light on the timetable. If prayer were a quantity to be handed in, you could do it all at night and be finished. But forgetting goes on all day. By noon the morning’s good intentions are buried under other things, and by late afternoon some small problem has become the whole world. With the prayers spaced as they are, you never go very long without being reminded whose world it is.
 
       So the prayer you have chosen has a particular job to do at its own hour. It arrives in the middle of your errand, when you are hurried or cross or absorbed, and that is the state in which you most need it.
     readingSource: Quran 20:10-13
     supplication: dua-for-light
     task: >-
-      Just before your chosen prayer, stand or sit still and say, “I am here to remember You”; if you are excused or ill, say it where you are and add a minute of dhikr.
+      Just before your chosen prayer, on your feet or in a sickbed, remind yourself that you have come to remember Allah; if you are excused, give Him a minute of dhikr at that hour.
     question: >-
       What do you tend to have forgotten by the time that prayer comes round?
   - title: Leave it unfinished
     text:
-      arabic: فَإِذَا حَضَرَتِ الصَّلاَةُ خَرَجَ إِلَى الصَّلاَةِ
-      source: Sahih al-Bukhari 676
+      arabic: كَانَ فِي مِهْنَةِ أَهْلِهِ، فَإِذَا حَضَرَتِ الصَّلاَةُ قَامَ إِلَى الصَّلاَةِ
+      source: Sahih al-Bukhari 6039
       meaning: >-
-        Then, when the time for prayer came, he would go out to the prayer.
+        He would be busy with the work of his household, and when the time for prayer came, he would get up for the prayer.
     reading: |-
-      Aisha, may Allah be pleased with her, was asked what the Prophet ﷺ did at home. She said that he would be busy with the work of the household, serving his family, and she finished with these words. It was time, and he went.
+      Aisha, may Allah be pleased with her, was asked what the Prophet ﷺ did at home. This was her answer. He was in the middle of serving his family, and when it was time he got up and went.
 
       Few prayers are late because someone decided against them. They are late because of “I will just finish this”. The thing is often a good thing, too, like a job for someone you love. But work of that kind has no natural end. Behind the last dish is the floor, and behind this message is the reply to it. If you wait for a gap, the prayer gets whatever is left at the edge of its time.
 
-      The skill to learn is stopping in the middle, and it is easier when the next step is ready. Know where you will pray and have the place clear. Make wudu ahead if you can, and avoid starting something long just beforehand. Where you truly cannot stop, with a patient or a baby in your arms, decide on the first moment when you can, and keep to it.
+      The skill to learn is stopping in the middle, and it is easier when the next step is ready. Know where you will pray and have the place clear. Make wudu ahead if you can, and avoid starting something long just beforehand. Where you truly cannot stop, with a patient or a baby in your arms, plan ahead for a moment within the prayer’s time when you can.
     supplication: dua-do-not-leave-me-to-myself
     task: >-
-      Get your place ready now, and when the time comes leave one thing unfinished to go to it, for prayer or, if you are excused or ill, for a short supplication wherever you are.
+      Get your place ready, even if illness makes it a chair or a bed, and when the time comes leave one thing unfinished to pray or, if you are excused, to make a short supplication.
     question: >-
       What do you most often tell yourself you will just finish first?
   - title: When it feels heavy
@@ -69,7 +69,7 @@ days:
     readingSource: Quran 2:46; Sahih al-Bukhari 1117
     supplication: dua-from-worry-and-grief
     task: >-
-      When your prayer comes in, say, “O Allah, help me,” and take just the first step towards it; if you are excused or ill, tell Him one thing you need help with.
+      When it is time for your prayer, say, “O Allah, help me,” and take the first step, however small illness or tiredness makes it; if you are excused, tell Him one thing you need help with.
     question: >-
       How do you feel after a prayer that you did not feel like starting?
   - title: When you miss one
@@ -79,15 +79,15 @@ days:
       meaning: >-
         Whoever forgets a prayer or sleeps through it makes amends by praying it when he remembers.
     reading: |-
-      One night on a journey, the companions asked to stop and rest. The Prophet ﷺ was afraid that they would sleep through the prayer, so Bilal, may Allah be pleased with him, promised to wake them. He leaned back against his camel and fell asleep too. When they woke, the edge of the sun was up. The Prophet ﷺ asked Bilal about his promise, said that Allah had taken their souls when He willed and returned them when He willed, and had him give the call. Then they prayed.
+      One night on a journey, some of the companions asked to stop and rest. The Prophet ﷺ was afraid that they would sleep through the prayer, so Bilal, may Allah be pleased with him, promised to wake them. He leaned back against his camel and fell asleep too. When they woke, the edge of the sun was up. The Prophet ﷺ asked Bilal about his promise, said that Allah had taken their souls when He willed and returned them when He willed, and had him give the call. Once the sun was up and bright, the Prophet ﷺ prayed.
 
-      Sooner or later you will wake to a bright window yourself. What happens next matters a good deal, because one missed prayer can take the others with it. The day feels spoiled, you are embarrassed to stand before Allah, and you decide to start properly next week.
+      One day you may wake to a bright window yourself. What happens next matters a good deal, because one missed prayer can take the others with it. The day feels spoiled, you are embarrassed to stand before Allah, and you decide to start properly next week.
 
-      The hadith leaves no gap for that. The remedy is to pray it when you remember. Afterwards, look at the cause as a practical problem, such as a late night or an alarm within reach, and meet the next prayer as usual.
+      The hadith leaves no gap for that. The remedy is to pray it when you remember. Afterwards, look at the cause as a practical problem, such as a late night or an alarm too easily silenced, and meet the next prayer as usual.
     readingSource: Sahih al-Bukhari 595
     supplication: dua-keep-my-heart-firm
     task: >-
-      Change one small thing that has caused you to miss a prayer, such as where the alarm sits; if you are excused or ill, set it up for when you return.
+      Change one small thing that has caused you to miss a prayer, such as where the alarm sits, or ask someone to remind you while you are ill; if you are excused, set it up for when you return.
     question: >-
       What do you say to yourself after missing a prayer, and where does that lead?
   - title: Give us rest with it
@@ -97,14 +97,14 @@ days:
       meaning: >-
         Bilal, give the call for the prayer to begin. Give us rest with it.
     reading: |-
-      A man once said, “I wish I had prayed, so that I could rest.” The people with him seemed to disapprove; it may have sounded as though he wanted it over with. He answered that he had heard the Prophet ﷺ say these words to Bilal, may Allah be pleased with him. The rest was in the prayer.
+      A man once said, “I wish I had prayed, so that I could rest.” The people with him seemed to disapprove; it may have sounded as though he wanted it over with. He answered that he had heard the Prophet ﷺ say these words to Bilal, may Allah be pleased with him. The rest he longed for was in the prayer itself.
 
       Until now this path has been mostly about effort: stopping, getting up, starting again. Here is what the effort buys. A prayer left to the last minutes nags at you for hours and then has to be rushed, so you get the weight of it twice and little of the ease. Prayed in good time, it can be taken slowly. For those minutes nobody is owed an answer, there is nothing to decide, and your head is allowed to be on the ground.
 
       You may not feel this every time, and the prayer is worth praying when you do not. But give it the chance. Let each position be complete before you leave it, and stay a little after the end.
     supplication: dua-you-are-peace
     task: >-
-      Stay in one prostration for three breaths longer than usual, or, if you are excused or ill, rest for a minute repeating “Subhāna rabbiyal-a‘lā”, glory be to my Lord, the Most High.
+      Stay in one prostration for three breaths longer than usual, or, if you are excused or too unwell to prostrate, rest for a minute repeating “Subhāna rabbiyal-a‘lā”, glory be to my Lord, the Most High.
     question: >-
       At which moment in the prayer do you feel most at rest?
   - title: Ask to be kept

@@ -144,7 +144,7 @@
   meaning: >-
     I leave you in the care of Allah, with whom nothing left in trust is lost.
   note: >-
-    Abu Hurayrah, may Allah be pleased with him, remembered the Prophet ﷺ seeing him off with these words. They are
+    Abu Hurayra, may Allah be pleased with him, remembered the Prophet ﷺ seeing him off with these words. They are
     worded for a man; to a woman, begin with astawdi‘ukillāhal-ladhī.
 
 - id: dua-for-our-living-and-our-dead

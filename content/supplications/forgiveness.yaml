@@ -89,7 +89,7 @@
     O Allah, put as much distance between me and my wrongs as You have put between east and west. O Allah, clean me
     of wrongs as white cloth is cleaned of dirt. O Allah, wash my wrongs away with water, snow and hail.
   note: >-
-    Abu Hurayrah, may Allah be pleased with him, asked the Prophet ﷺ what he said in the short silence between the
+    Abu Hurayra, may Allah be pleased with him, asked the Prophet ﷺ what he said in the short silence between the
     opening takbir and the recitation. It was this.
 
 - id: dua-closing-a-gathering

@@ -168,5 +168,5 @@
   meaning: >-
     O Allah, I ask You for knowledge that is of use, provision that is wholesome, and deeds that are accepted.
   note: >-
-    Umm Salamah, may Allah be pleased with her, reports that the Prophet ﷺ said this as he finished the dawn prayer.
+    Umm Salama, may Allah be pleased with her, reports that the Prophet ﷺ said this as he finished the dawn prayer.
     Each request is about the quality of the gift, and none names an amount.

@@ -39,7 +39,7 @@
     O Allah, keep me well in my body. O Allah, keep me well in my hearing. O Allah, keep me well in my sight. There
     is no god but You.
   note: >-
-    Abu Bakrah, may Allah be pleased with him, said this three times each morning and evening. When his son asked
+    Abu Bakra, may Allah be pleased with him, said this three times each morning and evening. When his son asked
     about it, he explained that he had heard it from the Prophet ﷺ and loved to follow his way.
 
 - id: dua-pardon-and-wellbeing
@@ -173,5 +173,5 @@
   meaning: >-
     I take refuge in Allah’s perfect words from the harm in what He has created.
   note: >-
-    Khawlah bint Hakim, may Allah be pleased with her, heard the Prophet ﷺ teach this as a protection for anyone who
+    Khawla bint Hakim, may Allah be pleased with her, heard the Prophet ﷺ teach this as a protection for anyone who
     stops to stay somewhere.

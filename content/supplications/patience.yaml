@@ -37,7 +37,7 @@
   meaning: >-
     O You who turn hearts, hold my heart steady on Your religion.
   note: >-
-    Umm Salamah, may Allah be pleased with her, was asked which supplication the Prophet ﷺ made most often when he
+    Umm Salama, may Allah be pleased with her, was asked which supplication the Prophet ﷺ made most often when he
     was with her. She named this one.
 
 - id: dua-let-our-hearts-not-stray
@@ -65,7 +65,7 @@
     We belong to Allah, and to Him we are returning. O Allah, reward me in what has struck me, and give me something
     better in its place.
   note: >-
-    Umm Salamah, may Allah be pleased with her, learned this from the Prophet ﷺ. When her husband died she wondered
+    Umm Salama, may Allah be pleased with her, learned this from the Prophet ﷺ. When her husband died she wondered
     who could be better than him, and she said the words all the same.
 
 - id: dua-best-character
@@ -141,7 +141,7 @@
     O Allah, I take refuge in You from losing my way or being misled, from slipping or being made to slip, from
     wronging or being wronged, and from acting rashly or being treated rashly.
   note: >-
-    Umm Salamah, may Allah be pleased with her, said that the Prophet ﷺ never left her house without looking up to
+    Umm Salama, may Allah be pleased with her, said that the Prophet ﷺ never left her house without looking up to
     the sky and saying this. Each pair begins with our own part.
 
 - id: dua-hearing-sight-and-tongue

@@ -139,7 +139,7 @@
     right my hereafter, to which I return. Make life an increase for me in everything good, and make death a rest
     for me from everything bad.
   note: >-
-    Abu Hurayrah, may Allah be pleased with him, reports this among the prayers of the Prophet ﷺ. Earning a living
+    Abu Hurayra, may Allah be pleased with him, reports this among the prayers of the Prophet ﷺ. Earning a living
     has its own line, between faith and the life to come.
 
 - id: dua-stepping-out-in-trust

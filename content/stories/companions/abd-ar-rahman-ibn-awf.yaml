@@ -11,4 +11,4 @@
 
     His son told of a later day, when Abd ar-Rahman had been fasting and food was set before him. He began to speak of Musab ibn Umayr, may Allah be pleased with him. “He was killed, and he was better than I am. He was shrouded in one cloak. If his head was covered his feet showed, and if his feet were covered his head showed. Then the world was spread out for us as it has been, and we fear that we have been given the reward of our good deeds early.” He wept until he left the food.
 
-    He knew how to begin with little, and having plenty did not make him forget those who never had it. Who shared your own leaner days?
+    Plenty can make us forget the people who never lived to see it. Who shared your own leaner days?

@@ -11,4 +11,4 @@
 
     In the morning Abdullah went and told the Prophet ﷺ, who said, “It is a true dream, if Allah wills. Stand with Bilal and pass on to him what you saw, and let him give the call, for his voice carries better than yours.” So Abdullah stood with Bilal, may Allah be pleased with him, giving him the words, and Bilal called them out. Umar, may Allah be pleased with him, heard it in his house and came out trailing his cloak. “By the One who sent you with the truth,” he said, “I saw the same as he saw!” The Prophet ﷺ said, “Then praise belongs to Allah.”
 
-    One man had the dream and another had the voice. Your part in something good may be to hand it to the person who can carry it further.
+    The dream and the voice need not belong to the same person. Your part in something good may be to hand it to whoever can carry it further.

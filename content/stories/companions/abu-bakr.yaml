@@ -11,4 +11,4 @@
 
     They set off once the sun had passed its height, and a rider named Suraqa came after them. “They have reached us,” said Abu Bakr. The Prophet ﷺ said, “Do not grieve. Allah is with us.” He prayed against the pursuer, whose horse sank to its belly. Suraqa asked them to pray for him instead, and promised to turn the search away. The Prophet ﷺ prayed for him, and Suraqa got free and sent back everyone he met. “He kept his word to us,” said Abu Bakr.
 
-    It was the Prophet ﷺ who drank, and Abu Bakr who felt satisfied. You may know that contentment from looking after someone you love.
+    You may know Abu Bakr’s contentment from looking after someone you love: they drink, and you are the one who feels satisfied.

@@ -11,7 +11,7 @@
 
     The Prophet ﷺ set the bowl on his hand, looked at him and smiled. “That leaves you and me,” he said. “Sit down and drink.” Abu Hurayra drank. “Drink,” he said, and he kept saying it until Abu Hurayra protested, “No, by the One who sent you with the truth, I have no room for it!” Then the Prophet ﷺ took the bowl, praised Allah, said His name and drank what was left.
 
-    Abu Hurayra left his own reluctance in the story. You can do a generous thing before you feel generous about it.
+    You can do a generous thing before you feel generous about it, and be as honest as Abu Hurayra about the reluctance.
 
 - id: story-abu-hurayra-mother
   title: The sound of water at the door
@@ -26,4 +26,4 @@
 
     Back he went to the Prophet ﷺ, crying this time for joy. “Good news, Messenger of Allah! Allah has answered your prayer and guided Abu Hurayra’s mother.” The Prophet ﷺ praised Allah and spoke good words. Abu Hurayra had one more request: would he pray that the believers would love him and his mother, and that the two of them would love the believers? The Prophet ﷺ prayed for both.
 
-    Hurt by someone he loved, Abu Hurayra asked for a prayer on her behalf. Few answers come as quickly as his did, but you can make the same kind of request for as long as it takes.
+    When someone you love hurts you, you can ask for a prayer on their behalf. Few answers come as quickly as this one, and you can go on asking for as long as it takes.

@@ -11,4 +11,4 @@
 
     They caught up with the others in the heat of the day and found them crying out with thirst. The Prophet ﷺ called for the jug. He poured and Abu Qatada served, and when people crowded in he said, “Behave well. Every one of you will have his fill.” At last only the two of them were left. Abu Qatada would not drink first, but the Prophet ﷺ said, “The one who serves the people drinks last.” So he drank, and then the Prophet ﷺ drank.
 
-    If you have ever woken to find the sun up and fajr gone, so had they. They got up and prayed it.
+    If you ever wake to find the sun up and fajr gone, think of these travellers. You can get up and pray it, as they did.

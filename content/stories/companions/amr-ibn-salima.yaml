@@ -11,4 +11,4 @@
 
     He had on a cloak that rode up whenever he prostrated, and a woman of the clan said, “Will you not cover your reciter’s backside for us?” So they bought cloth and cut him a shirt. “I was never so happy about anything,” Amr said, “as I was about that shirt.”
 
-    Amr learned in scraps, from whoever happened to pass. The verse or two you pick up on an ordinary day is being gathered in the same way.
+    Learning that comes in scraps still adds up. The verse or two you pick up on an ordinary day is being gathered just as Amr’s were.

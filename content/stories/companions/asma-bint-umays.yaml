@@ -11,4 +11,4 @@
 
     When the Prophet ﷺ came, she told him. “And what did you say to him?” he asked. She told him that too. He said, “He has no more claim on me than you have. He and his companions have one emigration, and you, the people of the ship, have two.” Afterwards the people of the ship came to her in groups to ask about it. Nothing in the world, she said, made them happier. Abu Musa, may Allah be pleased with him, would ask her to say it over again.
 
-    Even in her anger, Asma promised to repeat the other person’s words exactly. That is a promise worth borrowing whenever you carry a complaint to someone.
+    Asma’s promise is worth borrowing whenever you carry a complaint to someone: however angry you are, repeat the other person’s words exactly.

@@ -11,4 +11,4 @@
 
     “Shall I show you something better than what you asked for?” he said. “When you go to bed, say Subhānallāh thirty-three times, Alhamdu lillāh thirty-three times and Allāhu akbar thirty-four times. That is better for you both than a servant.” The words mean: glory be to Allah, all praise is for Allah, and Allah is greatest. Ali said that he never afterwards left them out.
 
-    These words were taught to two people already lying down, one of them sore from her work. You can say them tonight in just that state.
+    You can say these words tonight in the state in which they were first learned: already lying down, and tired from the day’s work.

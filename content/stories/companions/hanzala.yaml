@@ -12,4 +12,4 @@
 
     The Prophet ﷺ said, “By the One who holds my soul in His hand, if you stayed always as you are when you are with me, and in remembrance, the angels would shake your hands in your beds and on your roads. But, Hanzala, there is a time for this and a time for that.” He said it three times.
 
-    What you feel in prayer this morning may have faded by noon. Hanzala said that worry aloud, and found that the first person he told had it too.
+    What you feel in prayer this morning may have faded by noon. If you say that worry aloud, as Hanzala did, you may find that your listener has it too.

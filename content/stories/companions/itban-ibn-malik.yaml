@@ -11,4 +11,4 @@
 
     “Do not say that,” said the Prophet ﷺ. “Do you not see that he has said, ‘There is no god but Allah,’ seeking the face of Allah?” The speaker said, “Allah and His Messenger know best,” but added that they saw the man’s attention and goodwill going to the hypocrites. The Prophet ﷺ answered, “Allah has forbidden the Fire to anyone who says, ‘There is no god but Allah,’ seeking the face of Allah by it.”
 
-    When Itban could no longer do what he used to, he said so and asked for what would help. A corner of your own home can become a place of prayer too.
+    When you can no longer do what you used to, you can say so and ask for what would help. A corner of your own home can become a place of prayer too.

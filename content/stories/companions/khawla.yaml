@@ -11,4 +11,4 @@
 
     The verses went on to deal with what had been done to her. Such wives are not their husbands’ mothers, they said, for their mothers are only the women who gave birth to them. Men who speak that way are saying something wrong and false, though Allah pardons and forgives. And the verses set out what a man who had said it must do to make amends. When Aisha told the story, she began, “Blessed is He whose hearing takes in everything.”
 
-    Khawla told her trouble to Allah and also to someone who could act on it. If you are being wronged, both are open to you.
+    If you are being wronged, both of Khawla’s ways are open to you. Tell Allah, and tell someone who can act on it.

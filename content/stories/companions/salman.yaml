@@ -11,4 +11,4 @@
 
     Then Salman told him, “Your Lord has a right over you, your own self has a right over you, and your family has a right over you. So give each one that has a right its due.” Abu ad-Darda went to the Prophet ﷺ and told him about all this. The Prophet ﷺ said, “Salman has spoken the truth.”
 
-    Salman held back his advice until he had shared his friend’s meal and got up to pray beside him. Of the three rights he named, which has had least from you lately?
+    Advice is easier to take from a friend who has shared your meal and prayed beside you. Of Salman’s three rights, which has had least from you lately?

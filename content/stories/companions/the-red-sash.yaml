@@ -11,4 +11,4 @@
 
     “By Allah,” she said, “I was still standing there with them when the kite came over and dropped it. It fell right among them. I said, ‘This is what you accused me of, and I am innocent of it. There it is!’” After that she came to the Messenger of Allah ﷺ and became a Muslim.
 
-    What was done to her was wrong, and she said so to their faces. Given time and a safe place to live, she could also tell that day as the one on which Allah brought her out.
+    You can call a wrong a wrong, as she does. With time and a safe place to live, you may also come to see where Allah has led you since.

@@ -11,4 +11,4 @@
 
     One of those who handed down the story of the cloak adds a detail. A woman of his own family told him that she had seen it herself, on Umm Khalid.
 
-    It takes very little time to admire what a child is wearing, or to learn one word from the place where someone used to live. Umm Khalid was still telling people about it when she was grown.
+    It takes very little time to admire what a child is wearing, or to learn one word from the place where someone used to live. They may still be telling people about it years later.

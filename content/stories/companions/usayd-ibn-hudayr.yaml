@@ -11,4 +11,4 @@
 
     “Do you know what that was?” the Prophet ﷺ asked. He said no. “Those were the angels. They had come close for your voice. If you had gone on reciting, they would have been there in the morning for people to look at, and would not have hidden from them.”
 
-    Usayd had no idea that he had listeners. Keep him in mind when you read a few verses with nobody else awake.
+    Keep Usayd in mind when you read a few verses with nobody else awake. You cannot always tell who is listening.

@@ -11,4 +11,4 @@
 
     Bilal went in and asked. “Who are they?” said the Prophet ﷺ. “A woman of the Ansar, and Zaynab,” said Bilal. “Which of the Zaynabs?” “Abdullah’s wife.” Then the Prophet ﷺ gave his answer: “They have two rewards: the reward of kinship and the reward of charity.”
 
-    What you spend on the people closest to you can feel too ordinary to count. Two women wondered the same, and it is our good fortune that they asked.
+    What you spend on the people closest to you can feel too ordinary to count. It is our good fortune that Zaynab’s question was asked, so that we know it does.

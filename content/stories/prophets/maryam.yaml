@@ -3,7 +3,7 @@
   summary: Alone and in labour, Maryam wishes she had been forgotten. She is answered with water and dates.
   source: Quran 19:16-34
   body: |-
-    Maryam, peace be upon her, had withdrawn from her family to a place in the east, and screened herself from them. Allah sent her the one He calls “Our Spirit”, understood to be the angel Jibril, peace be upon him, who appeared to her as a well-formed man. “I seek refuge from you with the Most Merciful,” she said, “if you fear Him.” He told her that he was only her Lord’s messenger, come to give her a pure son. She asked how she could have a son when no man had touched her. He said, “So it will be. Your Lord says: it is easy for Me.”
+    Maryam, peace be upon her, had withdrawn from her family to a place in the east, and screened herself from them. Allah sent her the one He calls “Our Spirit”, whom commentators identify as the angel Jibril, peace be upon him, who appeared to her as a well-formed man. “I seek refuge from you with the Most Merciful,” she said, “if you fear Him.” He told her that he was only her Lord’s messenger, come to give her a pure son. She asked how she could have a son when no man had touched her. He said, “So it will be. Your Lord says: it is easy for Me.”
 
     She conceived, and went away with the child to a distant place. The pains of labour drove her to the trunk of a palm tree. “If only I had died before this,” she said, “and been utterly forgotten.”
 

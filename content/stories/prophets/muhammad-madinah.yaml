@@ -56,4 +56,4 @@
 
     The Prophet ﷺ explained what was the matter. “It wept,” he said, “for the remembrance that it used to hear.”
 
-    If you have drifted from the remembrance of Allah and find that you miss it, be kind to that longing. The Prophet ﷺ came down from his pulpit to comfort it in a palm trunk.
+    If you have drifted from the remembrance of Allah and find that you miss it, be kind to that longing. Even in a palm trunk, it was worth comforting.

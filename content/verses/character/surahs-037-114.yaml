@@ -30,7 +30,7 @@
 - quran: 49:13
   title: Made to know one another
   meaning: >-
-    O people, We created you from a male and a female, and made you nations and tribes so that you may know one another. The most honoured of you with Allah is the most mindful of Him. Allah is All Knowing, All Aware.
+    O people, We created you from a male and a female, and made you nations and tribes so that you may know one another. The most honoured of you with Allah is the most mindful of Him. Allah is All-Knowing, All-Aware.
   reflection: >-
     If you have ever been made to feel small for your accent, colour or family name, this verse sets that ranking aside. Honour with Allah rests on something in the heart, which only He can see. That leaves us free to be curious about each other. Is there someone you often pass whose name you could learn?
 

@@ -30,9 +30,9 @@
 - quran: 42:49-50
   title: Households of every shape
   meaning: >-
-    The kingdom of the heavens and the earth belongs to Allah. He creates what He wills. He gives daughters to whom He wills and sons to whom He wills, or gives them both sons and daughters, and He leaves whom He wills without children. He is All Knowing, All Powerful.
+    The kingdom of the heavens and the earth belongs to Allah. He creates what He wills. He gives daughters to whom He wills and sons to whom He wills, or gives them both sons and daughters, and He leaves whom He wills without children. He is All-Knowing, All-Powerful.
   reflection: >-
-    Four kinds of household are named, with daughters first, and none is ranked above another. People may pass remarks about who has children and who has none, but these verses give no one the credit or the blame. If this is a tender subject for you, Allah knows it, and you can tell Him. If it is tender for someone else, spare them the questions.
+    Four kinds of household are named, with daughters first, and none is ranked above another. People may pass remarks about who has children and who has none, but these verses put it down to Allah’s will and blame no one. If this is a tender subject for you, Allah knows it, and you can tell Him. If it is tender for someone else, spare them the questions.
 
 - quran: 49:10
   title: Mending things between people
@@ -52,7 +52,7 @@
 - quran: 60:7
   title: Affection can return
   meaning: >-
-    It may be that Allah will place affection between you and those of them with whom you are at enmity. Allah is All Powerful, and Allah is Forgiving, Merciful.
+    It may be that Allah will place affection between you and those of them with whom you are at enmity. Allah is All-Powerful, and Allah is Forgiving, Merciful.
   reflection: >-
     This was said to believers cut off from their own relatives by open hostility. Even then, Allah told them that love might come. A rift in your life may be beyond you to mend, and some distance may be needed for now. You can keep that distance and still ask the One who has power over hearts.
 

@@ -59,7 +59,7 @@
 - quran: 92:12-13
   title: Guidance rests with Him
   meaning: >-
-    It is for Us to show the way, and to Us belong both the last life and the first.
+    It is for Us to show the way, and to Us belong both the life to come and this first life.
   reflection: >-
     You may worry that the right way is hidden, and that everything depends on your being clever enough to find it. Allah says that He has taken it upon Himself to make it known. Both this life and the next are His, so He knows the whole road. Ask Him to show you, and start with what He has already made plain.
 

@@ -78,14 +78,15 @@
     also suggests what people, and even animals, might hope to meet in someone who follows him.
 
 - quran: 23:62
-  title: He knows your measure
+  title: A record that speaks truly
   meaning: >-
     We ask of no soul more than it can manage. With Us is a record that speaks the truth, and they
     will not be wronged.
   reflection: >-
-    Other people see what you got done and can only guess at the effort. Allah’s record tells the truth,
-    including how much a small thing cost you. You may be demanding more of yourself than He is. Do the part
-    that is within reach, and ask for help with the remainder.
+    People’s accounts of you go wrong. Your work is credited to someone else, or a kindness is remembered as
+    a slight. Correct what you can. Some of it may never be put straight here, and for that there is the
+    second half of this verse: Allah keeps a record that has it as it really happened, and nobody will be
+    wronged by it.
 
 - quran: 33:43
   title: Blessed towards the light

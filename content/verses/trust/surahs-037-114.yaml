@@ -64,7 +64,7 @@
 - quran: 67:14
   title: Your Maker understands
   meaning: >-
-    Would the One who created not know, when He is the Most Subtle, the All Aware?
+    Would the One who created not know, when He is the Most Subtle, the All-Aware?
   reflection: >-
     It is tiring to be misunderstood, and more tiring when you cannot make sense of yourself either. The One who put you together knows why some things cost you so much more than they seem to cost others. You can bring Him a feeling that you have no name for, and He will know exactly what it is.
 
