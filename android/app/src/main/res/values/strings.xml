@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DailyDevotion</string>
+    <string name="app_name">Daily Devotion</string>
 </resources>
