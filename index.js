@@ -1,9 +1,8 @@
-/**
- * @format
- */
-
 import {AppRegistry} from 'react-native';
-import App from './App';
-import {name as appName} from './app.json';
+import createApp from './App';
+import {name} from './app.json';
+import {phoneServices} from './src/services/phone';
 
-AppRegistry.registerComponent(appName, () => App);
+// One store serves the process, even where Android makes the activity again.
+let App;
+AppRegistry.registerComponent(name, () => (App ??= createApp(phoneServices())));

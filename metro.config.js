@@ -1,11 +1,24 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// The development server needs this, and Node 20 lacks it.
+Promise.withResolvers ??= () => {
+  const parts = {};
+  parts.promise = new Promise((resolve, reject) =>
+    Object.assign(parts, {resolve, reject}),
+  );
+  return parts;
+};
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const defaults = getDefaultConfig(__dirname);
+const {assetExts, sourceExts} = defaults.resolver;
+
+module.exports = mergeConfig(defaults, {
+  transformer: {
+    babelTransformerPath:
+      require.resolve('react-native-svg-transformer/react-native'),
+  },
+  resolver: {
+    assetExts: assetExts.filter(ending => ending !== 'svg'),
+    sourceExts: [...sourceExts, 'svg'],
+  },
+});

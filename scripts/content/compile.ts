@@ -17,18 +17,49 @@ export interface Content {
   paths: Path[];
 }
 
-const BLANK = {arabic: null, transliteration: null, meaning: '', body: '', source: '', tags: [], premium: false};
+const BLANK = {
+  arabic: null,
+  transliteration: null,
+  meaning: '',
+  body: '',
+  source: '',
+  tags: [],
+  premium: false,
+};
 
-function scriptureOf({quran, words, arabic, source, meaning}: schema.Scripture): Partial<ContentItem> {
+function scriptureOf({
+  quran,
+  words,
+  arabic,
+  source,
+  meaning,
+}: schema.Scripture): Partial<ContentItem> {
   return {...(quran ? quote(quran, words) : {arabic, source}), meaning};
 }
 
-function duaOf(entry: z.infer<typeof schema.phrase>, tags: string[], body: string): ContentItem {
+function duaOf(
+  entry: z.infer<typeof schema.phrase>,
+  tags: string[],
+  body: string,
+): ContentItem {
   const {id, title, transliteration} = entry;
-  return {...BLANK, id, kind: 'dua', title, ...scriptureOf(entry), transliteration, body, tags};
+  return {
+    ...BLANK,
+    id,
+    kind: 'dua',
+    title,
+    ...scriptureOf(entry),
+    transliteration,
+    body,
+    tags,
+  };
 }
 
-function pathOf(entry: z.infer<typeof schema.path>): {order: number; path: Path; texts: ContentItem[]} {
+function pathOf(entry: z.infer<typeof schema.path>): {
+  order: number;
+  path: Path;
+  texts: ContentItem[];
+} {
   const {id, order, theme, intentions} = entry;
   const premium = !entry.free;
   const texts: ContentItem[] = [];
@@ -37,12 +68,39 @@ function pathOf(entry: z.infer<typeof schema.path>): {order: number; path: Path;
     const textId = `${id}-${i + 1}-text`;
     const readingId = `${id}-${i + 1}-reading`;
     texts.push(
-      {...BLANK, id: textId, kind: day.text.quran ? 'verse' : 'hadith', title, ...scriptureOf(day.text), premium},
-      {...BLANK, id: readingId, kind: 'reflection', title, body: day.reading, source: day.readingSource ?? '', premium},
+      {
+        ...BLANK,
+        id: textId,
+        kind: day.text.quran ? 'verse' : 'hadith',
+        title,
+        ...scriptureOf(day.text),
+        premium,
+      },
+      {
+        ...BLANK,
+        id: readingId,
+        kind: 'reflection',
+        title,
+        body: day.reading,
+        source: day.readingSource ?? '',
+        premium,
+      },
     );
-    return {dayIndex: i + 1, title, textId, readingId, duaId: day.supplication, task: day.task, eveningQuestion: day.question};
+    return {
+      dayIndex: i + 1,
+      title,
+      textId,
+      readingId,
+      duaId: day.supplication,
+      task: day.task,
+      eveningQuestion: day.question,
+    };
   });
-  return {order, texts, path: {id, title: entry.title, theme, premium, intentions, days}};
+  return {
+    order,
+    texts,
+    path: {id, title: entry.title, theme, premium, intentions, days},
+  };
 }
 
 export const allItems = (content: Content): ContentItem[] => [
@@ -71,29 +129,53 @@ function* linkFaults(content: Content): Generator<string> {
 }
 
 /** Turns the editors' files into the app's records, or throws with every fault found. */
-export function compileContent(folder: string = join(ROOT, 'content')): Content {
+export function compileContent(
+  folder: string = join(ROOT, 'content'),
+): Content {
   const files = new ContentFiles(folder);
-  const verses = files.read('verses', schema.verse, (entry, theme): ContentItem => ({
-    ...BLANK,
-    id: `verse-${entry.quran.split('-')[0].replace(':', '-')}`,
-    kind: 'verse',
-    title: entry.title,
-    ...scriptureOf(entry),
-    body: entry.reflection,
-    tags: [theme],
-  }));
+  const verses = files.read(
+    'verses',
+    schema.verse,
+    (entry, theme): ContentItem => ({
+      ...BLANK,
+      id: `verse-${entry.quran.split('-')[0].replace(':', '-')}`,
+      kind: 'verse',
+      title: entry.title,
+      ...scriptureOf(entry),
+      body: entry.reflection,
+      tags: [theme],
+    }),
+  );
   const shelf = (name: string, kind: 'story' | 'concept'): ContentItem[] =>
-    files.read(name, schema.libraryPiece, ({id, title, summary, body, source, free}, theme) => ({
-      ...BLANK, id, kind, title, meaning: summary, body, source, tags: [theme], premium: !free,
-    }));
-  const paths = files.read('paths', schema.path, pathOf).sort((a, b) => a.order - b.order);
+    files.read(
+      name,
+      schema.libraryPiece,
+      ({id, title, summary, body, source, free}, theme) => ({
+        ...BLANK,
+        id,
+        kind,
+        title,
+        meaning: summary,
+        body,
+        source,
+        tags: [theme],
+        premium: !free,
+      }),
+    );
+  const paths = files
+    .read('paths', schema.path, pathOf)
+    .sort((a, b) => a.order - b.order);
   const content: Content = {
     verses: scatter(verses, ({tags, quran}) => [...tags, quran?.surah ?? '']),
     duas: scatter(
-      files.read('supplications', schema.supplication, entry => duaOf(entry, entry.intentions, entry.note)),
+      files.read('supplications', schema.supplication, entry =>
+        duaOf(entry, entry.intentions, entry.note),
+      ),
       ({tags}) => tags.slice(0, 1),
     ),
-    phrases: files.read('dhikr', schema.phrase, entry => duaOf(entry, ['dhikr-phrase'], '')),
+    phrases: files.read('dhikr', schema.phrase, entry =>
+      duaOf(entry, ['dhikr-phrase'], ''),
+    ),
     library: [
       ...scatter(shelf('stories', 'story'), ({tags}) => tags),
       ...shelf('concepts', 'concept'),

@@ -20,12 +20,16 @@ export class ContentFiles {
       const file = join(folder, name);
       const theme = name.split(sep)[0].replace('.yaml', '');
       this.attempt(file, () => {
-        const entries = [parse(readFileSync(join(this.root, file), 'utf8'))].flat();
+        const entries = [
+          parse(readFileSync(join(this.root, file), 'utf8')),
+        ].flat();
         entries.forEach((entry, i) => {
           const place = `${file}, ${entry?.id ?? entry?.quran ?? `entry ${i + 1}`}`;
           const {data, error} = schema.safeParse(entry);
           for (const {path, message} of error?.issues ?? []) {
-            const field = path.map(step => (typeof step === 'number' ? step + 1 : step));
+            const field = path.map(step =>
+              typeof step === 'number' ? step + 1 : step,
+            );
             this.faults.push(`${place}: ${[...field, message].join(' ')}`);
           }
           if (data) {

@@ -1,24 +1,34 @@
 import {z} from 'zod';
 import {INTENTIONS, PATH_LENGTH} from '../../src/model/content';
 
-const required = {required_error: 'is missing', invalid_type_error: 'is empty or is not text'};
+const required = {
+  required_error: 'is missing',
+  invalid_type_error: 'is empty or is not text',
+};
 const line = z.string(required).trim().min(1, 'is empty');
 
 // What Sora draws, and ﷺ, which the app sets in Amiri Quran.
 const UNDRAWN = /[^\n -~āīūĀĪŪ‘’“”–…ﷺ]/u;
 const english = line.refine(
   text => !UNDRAWN.test(text),
-  text => ({message: `has "${UNDRAWN.exec(text)?.[0]}", which the app does not set`}),
+  text => ({
+    message: `has "${UNDRAWN.exec(text)?.[0]}", which the app does not set`,
+  }),
 );
 
 const countWords = (text: string): number => text.split(/\s+/).length;
 const prose = (least: number, most: number) =>
   english.refine(
     text => countWords(text) >= least && countWords(text) <= most,
-    text => ({message: `has ${countWords(text)} words and needs ${least} to ${most}`}),
+    text => ({
+      message: `has ${countWords(text)} words and needs ${least} to ${most}`,
+    }),
   );
 
-const id = line.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'takes small letters, digits and hyphens');
+const id = line.regex(
+  /^[a-z0-9]+(-[a-z0-9]+)*$/,
+  'takes small letters, digits and hyphens',
+);
 
 const QURAN = String.raw`Quran \d+:\d+(-\d+)?`;
 const TWO_SAHIHS = String.raw`Sahih (al-Bukhari|Muslim) \d+`;
@@ -38,7 +48,12 @@ const passage = {
 const scripture = z.object({
   quran: passage.quran.optional(),
   words: passage.words,
-  arabic: line.regex(/^[\u0621-\u0652\u0670 ،؟.:]+$/, 'takes Arabic letters, vowels and punctuation only').optional(),
+  arabic: line
+    .regex(
+      /^[\u0621-\u0652\u0670 ،؟.:]+$/,
+      'takes Arabic letters, vowels and punctuation only',
+    )
+    .optional(),
   source: source.optional(),
   meaning: english,
 });
@@ -55,14 +70,26 @@ function checkOrigin(text: Scripture, context: z.RefinementCtx): void {
     }
   }
   if (text.source?.includes('Quran')) {
-    complain('source', 'cannot be the Quran, whose text is never typed: use "quran"');
+    complain(
+      'source',
+      'cannot be the Quran, whose text is never typed: use "quran"',
+    );
   }
 }
 
-const recited = scripture.extend({id, title: english, transliteration: english});
+const recited = scripture.extend({
+  id,
+  title: english,
+  transliteration: english,
+});
 
 export const verse = z
-  .object({...passage, title: english, meaning: english, reflection: prose(30, 70)})
+  .object({
+    ...passage,
+    title: english,
+    meaning: english,
+    reflection: prose(30, 70),
+  })
   .strict();
 
 export const supplication = recited
@@ -101,7 +128,10 @@ export const path = z
             readingSource: source.optional(),
             supplication: id,
             task: english,
-            question: english.refine(text => text.endsWith('?'), 'must end with a question mark'),
+            question: english.refine(
+              text => text.endsWith('?'),
+              'must end with a question mark',
+            ),
           })
           .strict(),
       )

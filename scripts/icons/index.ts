@@ -1,7 +1,8 @@
 // Writes every icon from icon.svg: `npx tsx scripts/icons`.
 import {chromium, type Page} from '@playwright/test';
-import {existsSync, mkdirSync, writeFileSync} from 'node:fs';
-import {delimiter, dirname, join} from 'node:path';
+import {mkdirSync, writeFileSync} from 'node:fs';
+import {dirname, join} from 'node:path';
+import {systemChromium} from '../chromium';
 import {ROOT} from '../root';
 import {ANDROID_DRAWABLES, CORNERS, iconSvg} from './artwork';
 
@@ -46,13 +47,6 @@ async function render(page: Page, picture: Picture): Promise<void> {
   const omitBackground = corner !== CORNERS.square;
   write(file, await page.screenshot({omitBackground}));
 }
-
-/** Undefined where there is none, and Playwright then uses its own. */
-const systemChromium = (): string | undefined =>
-  (process.env.PATH ?? '')
-    .split(delimiter)
-    .map(folder => join(folder, 'chromium'))
-    .find(path => existsSync(path));
 
 async function main(): Promise<void> {
   write('web/public/icon.svg', iconSvg(CORNERS.rounded));

@@ -63,3 +63,11 @@ export function readPhrase(
   }
   return exceeds(phrase, limit) ? {fault: 'long'} : {phrase};
 }
+
+/** The start of a text on one line, with an ellipsis where it goes on. */
+export function openingOf(text: string, length: number): string {
+  const found = characters(text.trim(), length + 1);
+  return (
+    found.slice(0, length).join('') + (found.length > length ? '…' : '')
+  ).replace(/\s+/g, ' ');
+}

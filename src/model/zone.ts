@@ -20,11 +20,10 @@ const FORMER_NAMES: Record<string, string> = {
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-function formatterFor(zone: string): Intl.DateTimeFormat {
-  let formatter = formatters.get(zone);
-  if (!formatter) {
-    formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone: FORMER_NAMES[zone] ?? zone,
+function makeFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
+      timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
@@ -32,8 +31,17 @@ function formatterFor(zone: string): Intl.DateTimeFormat {
       minute: '2-digit',
       hourCycle: 'h23',
     });
-    formatters.set(zone, formatter);
+  } catch (error) {
+    if (FORMER_NAMES[timeZone]) {
+      return makeFormatter(FORMER_NAMES[timeZone]);
+    }
+    throw error;
   }
+}
+
+function formatterFor(zone: string): Intl.DateTimeFormat {
+  const formatter = formatters.get(zone) ?? makeFormatter(zone);
+  formatters.set(zone, formatter);
   return formatter;
 }
 

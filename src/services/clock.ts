@@ -1,12 +1,11 @@
 import {AppState} from 'react-native';
-import {getTimeZone, uses24HourClock} from 'react-native-localize';
+import {uses24Hours, zone} from './locale';
 import type {Clock} from './types';
 
 export const systemClock: Clock = {
   now: () => Date.now(),
-  // Hermes keeps the zone that it started in, so it is asked of the system each time.
-  zone: getTimeZone,
-  uses24Hours: uses24HourClock,
+  zone,
+  uses24Hours,
   onForeground(listener) {
     // iOS passes through "inactive" for every system prompt, which is no return.
     let away = AppState.currentState === 'background';

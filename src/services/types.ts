@@ -15,6 +15,7 @@ export interface KeyValueStore {
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   /** One transaction: all of the entries are written, or none. */
   setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
   clear(): Promise<void>;
 }

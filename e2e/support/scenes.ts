@@ -1,0 +1,211 @@
+import {CITIES} from '../../tests/support/records';
+import {launch, press} from './app';
+
+const WALKER = {
+  city: CITIES.berlin,
+  activePathId: 'inner-peace',
+  pathStartDate: '2027-01-13',
+};
+const walked = completedDays => ({
+  paths: {
+    'inner-peace': {
+      pathId: 'inner-peace',
+      startDate: '2027-01-13',
+      completedDays,
+      lastActiveDate: '2027-01-14',
+    },
+  },
+});
+const log = (date, gratitude = null) => ({
+  [`logs/${date}`]: {
+    date,
+    verseId: 'verse-2-152',
+    duaId: 'dua-you-are-peace',
+    storyId: 'gone',
+    pathTaskDone: true,
+    dhikrDone: false,
+    eveningQuestion:
+      gratitude &&
+      'What have you been waiting for before you let yourself rest?',
+    eveningAnswer:
+      gratitude && 'The letter about the flat. It may take another month.',
+    gratitude,
+  },
+});
+const session = (count, fields = {}) => ({
+  dhikr: {
+    id: 'a',
+    phrase: 'Subhānallāh',
+    phraseId: 'dhikr-subhanallah',
+    target: 33,
+    count,
+    startedAt: '2027-01-15T08:00:00.000Z',
+    completedAt: count >= 33 ? '2027-01-15T08:02:00.000Z' : null,
+    completedOn: count >= 33 ? '2027-01-15' : null,
+    ...fields,
+  },
+});
+
+const fresh = {profile: null};
+const usual = {profile: WALKER, records: {...walked([1, 2]), ...session(12)}};
+const finished = {
+  profile: WALKER,
+  records: {...walked([1, 2, 3]), ...session(35)},
+};
+const history = {
+  records: {
+    ...log('2027-01-14', 'Soup with my sister, and snow on the way home.'),
+    ...log('2027-01-13'),
+    ...log('2026-12-30'),
+  },
+};
+const midsummer = '2027-06-21T14:00+02:00';
+const skips = count => Array(count).fill('onboarding-skip');
+const type = (id, text) => page => page.getByTestId(id).fill(text);
+const reach = id => page => page.getByTestId(id).first().waitFor();
+const qada = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha', 'witr'].map(
+  (prayer, i) => ({prayer, count: [2191, 99999, 14, 0, 3, 0][i]}),
+);
+
+/** Every screen and state: how the app starts, then test ids to press or steps to run. */
+export const SCENES = {
+  'onboarding-intention': [fresh, 'intention-peace', 'intention-family'],
+  'onboarding-time': [fresh, ...skips(1), 'prefer-evening'],
+  'onboarding-city': [fresh, ...skips(2), reach('city-result')],
+  'onboarding-path': [fresh, ...skips(3), 'onboarding-path-inner-peace'],
+  'onboarding-notice': [fresh, ...skips(4)],
+  today: [usual],
+  'today-new': [
+    {
+      profile: {
+        intentions: ['forgiveness'],
+        onboardedAt: '2027-01-15T08:00:00.000Z',
+      },
+    },
+  ],
+  'today-evening': [
+    {
+      ...finished,
+      at: '2027-01-15T20:10+01:00',
+      profile: {...WALKER, preferredTime: 'evening'},
+    },
+    type('evening-gratitude', 'A long walk. '.repeat(50)),
+  ],
+  'today-path-over': [{...usual, at: '2027-02-20T09:30+01:00'}],
+  verse: [usual, 'today-verse'],
+  supplication: [usual, 'today-dua'],
+  story: [{premium: true}, 'today-story'],
+  'past-days': [history, 'open-past-days', reach('past-day')],
+  'past-days-empty': [
+    {},
+    'open-past-days',
+    page => page.getByText('Your days will gather').waitFor(),
+  ],
+  'past-day': [history, 'open-past-days', 'past-day'],
+  paths: [usual, 'tab-paths'],
+  'path-detail': [usual, 'today-path'],
+  'path-not-started': [{premium: true}, 'tab-paths', 'path-praying-on-time'],
+  'path-restart': [usual, 'today-path', 'path-start'],
+  library: [{}, 'tab-library'],
+  'library-no-match': [{}, 'tab-library', type('library-search', 'zzz')],
+  concept: [{}, 'tab-library', 'library-concept', 'library-item'],
+  prayer: [
+    {...usual, records: {qada}},
+    'tab-prayer',
+    'mark-fajr',
+    'qada-asr-minus',
+  ],
+  'prayer-no-city': [{}, 'tab-prayer'],
+  'prayer-no-twilight': [{...usual, at: midsummer}, 'tab-prayer'],
+  'prayer-estimates': [
+    {
+      at: midsummer,
+      profile: {city: CITIES.berlin, method: 'diyanet', europeCalendar: true},
+    },
+    'tab-prayer',
+  ],
+  'prayer-far-city-at-night': [{profile: {city: CITIES.newYork}}, 'tab-prayer'],
+  'qada-typing': [
+    usual,
+    'tab-prayer',
+    'qada-fajr-count',
+    type('number-input', '1.5'),
+    'dialog-confirm',
+  ],
+  'city-search': [
+    {},
+    'tab-prayer',
+    'prayer-city',
+    type('city-search', 'brad'),
+    reach('city-result'),
+  ],
+  'city-no-match': [
+    {},
+    'tab-prayer',
+    'prayer-city',
+    reach('city-result'),
+    type('city-search', 'qqqq'),
+  ],
+  calculation: [usual, 'tab-prayer', 'prayer-method'],
+  'calculation-europe': [
+    usual,
+    'tab-prayer',
+    'prayer-method',
+    'method-diyanet',
+  ],
+  dhikr: [usual, 'tab-dhikr'],
+  'dhikr-reached': [finished, 'tab-dhikr'],
+  'dhikr-long-phrase': [
+    usual,
+    'tab-dhikr',
+    'dhikr-phrase',
+    page => page.getByText('illallāhu wahdah').click(),
+  ],
+  'dhikr-own-phrase': [
+    {
+      records: session(1234, {
+        phrase: 'Yā Hayyu yā Qayyūm, bi-rahmatika astaghīth',
+        phraseId: null,
+        target: 9999,
+        completedAt: null,
+        completedOn: null,
+      }),
+    },
+    'tab-dhikr',
+  ],
+  'dhikr-phrases': [usual, 'tab-dhikr', 'dhikr-phrase'],
+  'dhikr-completions': [finished, 'tab-dhikr', 'dhikr-completions'],
+  paywall: [{}, 'tab-paths', 'path-forgiveness', 'plan-3m'],
+  settings: [usual, 'open-settings'],
+  reminders: [
+    usual,
+    'open-settings',
+    'settings-reminders',
+    'reminder-evening',
+    'reminder-maghrib',
+    'reminder-maghrib-offset-plus',
+  ],
+  'delete-all': [usual, 'open-settings', 'settings-delete'],
+  about: [{}, 'open-settings', 'settings-about'],
+  licence: [{}, 'open-settings', 'settings-about', 'about-licences', 'licence'],
+  'record-damaged': [
+    {records: {qada: '{"format":1,"da'}},
+    reach('storage-unreadable'),
+  ],
+  'settings-unreadable': [
+    {records: {profile: '{"format":9}'}},
+    reach('storage-unreadable'),
+  ],
+};
+
+export async function showScene(page, name, {theme, textScale}) {
+  const [start, ...steps] = SCENES[name];
+  await page.emulateMedia({colorScheme: theme, reducedMotion: 'reduce'});
+  const profile = start.profile === null ? {onboardedAt: null} : start.profile;
+  await launch(page, {...start, profile: {...profile, textScale}});
+  await page.getByRole('heading').first().waitFor();
+  for (const step of steps) {
+    await (typeof step === 'string' ? press(page, step) : step(page));
+  }
+  await page.evaluate(() => document.fonts.ready);
+}

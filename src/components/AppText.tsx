@@ -1,0 +1,54 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {themedStyles, useTheme, type Colour, type Variant} from '../theme';
+
+interface Props extends TextProps {
+  variant?: Variant;
+  tone?: Colour;
+  centred?: boolean;
+  /** Digits of one width, for numbers that change. */
+  tabular?: boolean;
+  /** Makes it a heading of this level. */
+  heading?: 1 | 2 | 3;
+}
+
+export default function AppText({
+  variant = 'body',
+  tone = 'body',
+  centred,
+  tabular,
+  heading,
+  style,
+  ...rest
+}: Props): ReactElement {
+  const {maxFontScale} = useTheme();
+  const variants = useVariants();
+  const tones = useTones();
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      {...(heading && {role: 'heading', 'aria-level': heading})}
+      {...rest}
+      style={[
+        variants[variant],
+        tones[tone],
+        centred && styles.centred,
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const useVariants = themedStyles(({type}) => ({...type}));
+
+const useTones = themedStyles(({colors}) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([tone, color]) => [tone, {color}]),
+  ),
+);
+
+const styles = StyleSheet.create({
+  centred: {textAlign: 'center'},
+  tabular: {fontVariant: ['tabular-nums']},
+});

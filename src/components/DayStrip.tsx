@@ -1,0 +1,115 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {GUTTER, radius, size, space, themedStyles} from '../theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Stack from './Stack';
+import Touch from './Touch';
+
+export interface StripDay {
+  key: string;
+  caption: string;
+  number: number;
+  /** What a screen reader says. */
+  label: string;
+  state: 'open' | 'done' | 'locked';
+  chosen: boolean;
+  onPress(): void;
+  testID: string;
+}
+
+interface Props {
+  label: string;
+  days: StripDay[];
+}
+
+// Seven cells share a phone's width, which leaves their text little room to grow.
+const MOST_FONT_SCALE = 1.15;
+
+export default function DayStrip({label, days}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Stack row role="radiogroup" aria-label={label} style={styles.strip}>
+      {days.map(
+        ({
+          key,
+          caption,
+          number,
+          label: spoken,
+          state,
+          chosen,
+          onPress,
+          testID,
+        }) => (
+          <Touch
+            key={key}
+            role="radio"
+            aria-checked={chosen}
+            aria-label={spoken}
+            disabled={state === 'locked'}
+            onPress={onPress}
+            testID={testID}
+            style={styles.day}>
+            <AppText
+              variant="tab"
+              tone={chosen ? 'brand' : 'muted'}
+              maxFontSizeMultiplier={MOST_FONT_SCALE}>
+              {caption}
+            </AppText>
+            <View
+              style={[styles.disc, styles[state], chosen && styles.chosenDisc]}>
+              <AppText
+                variant="smallStrong"
+                tone={
+                  chosen ? 'onBrand' : state === 'locked' ? 'muted' : 'heading'
+                }
+                maxFontSizeMultiplier={MOST_FONT_SCALE}>
+                {number}
+              </AppText>
+              {state === 'done' && (
+                <View style={styles.mark}>
+                  <Icon name="check" size={space.md} tone="doneText" />
+                </View>
+              )}
+            </View>
+          </Touch>
+        ),
+      )}
+    </Stack>
+  );
+}
+
+const DISC = 36;
+
+const useStyles = themedStyles(({colors}) => ({
+  // Seven full targets need more than a 320-wide page leaves between its gutters.
+  strip: {marginHorizontal: (320 - 7 * size.target) / 2 - GUTTER},
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.xs,
+  },
+  disc: {
+    width: DISC,
+    height: DISC,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+  },
+  open: {borderColor: colors.chip, backgroundColor: colors.chip},
+  done: {borderColor: colors.doneEdge, backgroundColor: colors.done},
+  locked: {borderColor: colors.border, borderStyle: 'dashed', borderWidth: 1},
+  chosenDisc: {borderColor: colors.brand, backgroundColor: colors.brand},
+  mark: {
+    position: 'absolute',
+    right: -space.xs - 1,
+    bottom: -space.xs - 1,
+    padding: 1,
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: colors.page,
+    backgroundColor: colors.done,
+  },
+}));

@@ -1,0 +1,41 @@
+import {Component, type ReactNode} from 'react';
+import {t} from '../i18n';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import Fallback from './Fallback';
+
+interface Props {
+  children: ReactNode;
+}
+
+interface State {
+  failed: boolean;
+}
+
+/** Going back mounts the navigator afresh, on Today. Records live outside it and are untouched. */
+export default class ErrorBoundary extends Component<Props, State> {
+  state: State = {failed: false};
+
+  static getDerivedStateFromError(): State {
+    return {failed: true};
+  }
+
+  render(): ReactNode {
+    return this.state.failed ? (
+      <Fallback>
+        <EmptyState
+          heading={1}
+          icon="leaf"
+          title={t('crash.title')}
+          text={t('crash.text')}>
+          <Button
+            label={t('crash.back')}
+            onPress={() => this.setState({failed: false})}
+          />
+        </EmptyState>
+      </Fallback>
+    ) : (
+      this.props.children
+    );
+  }
+}

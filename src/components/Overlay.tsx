@@ -1,0 +1,67 @@
+import type {ReactElement, ReactNode} from 'react';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useReducedMotion} from '../hooks/useReducedMotion';
+import {space, useTheme} from '../theme';
+
+interface Props {
+  title: string;
+  /** A sheet stands on the bottom edge, and a dialog at the centre. */
+  sheet?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+// The system's own fade replaces the library's animation, which runs on the JavaScript thread.
+const STILL = {from: {opacity: 1}, to: {opacity: 1}};
+
+/** Shown for as long as it is mounted, so that a closed one costs nothing and opens afresh. */
+export default function Overlay({
+  title,
+  sheet,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const {colors} = useTheme();
+  const {top} = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible
+      aria-label={title}
+      statusBarTranslucent
+      {...{animationType: useReducedMotion() ? 'none' : 'fade'}}
+      animationIn={STILL}
+      animationInTiming={1}
+      hasBackdrop={false}
+      onBackButtonPress={onClose}
+      style={styles.modal}>
+      <View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+        style={[StyleSheet.absoluteFill, {backgroundColor: colors.scrim}]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.frame,
+          sheet && styles.bottom,
+          {paddingTop: top + space.lg},
+        ]}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {margin: 0},
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  bottom: {justifyContent: 'flex-end'},
+});

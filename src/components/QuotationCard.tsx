@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {ContentItem} from '../model/content';
+import {size, space, themedStyles} from '../theme';
+import AppText from './AppText';
+import ArabicText from './ArabicText';
+import Card from './Card';
+import Eyebrow from './Eyebrow';
+import Icon from './Icon';
+import SourceLine from './SourceLine';
+import Stack from './Stack';
+
+interface Props {
+  /** A verse or a hadith. */
+  item: ContentItem;
+  label: string;
+  withReflection?: boolean;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export default function QuotationCard({
+  item,
+  label,
+  withReflection,
+  onPress,
+  testID,
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card fill="feature" onPress={onPress} testID={testID}>
+      <Eyebrow label={label} tone="onDeepSoft" icon={onPress && 'forward'} />
+      <ArabicText text={item.arabic ?? ''} tone="onDeep" />
+      <AppText variant="lead" tone="onDeep" centred>
+        {item.meaning}
+      </AppText>
+      <SourceLine item={item} tone="onDeepSoft" />
+      {withReflection && (
+        <>
+          <Stack row gap="md" style={styles.ornament}>
+            <View style={styles.rule} />
+            <Icon name="star" size={size.iconSmall} tone="onDeepSoft" />
+            <View style={styles.rule} />
+          </Stack>
+          <AppText variant="small" tone="onDeep">
+            {item.body}
+          </AppText>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  ornament: {marginVertical: space.xs},
+  rule: {flex: 1, height: 1, backgroundColor: colors.ruleOnDeep},
+}));

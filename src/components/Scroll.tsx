@@ -1,0 +1,36 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {GUTTER, space} from '../theme';
+import {OVERLAP} from './Hero';
+
+interface Props {
+  /** An illustrated header. The first child then hangs over its lower edge. */
+  hero?: ReactNode;
+  children: ReactNode;
+}
+
+export default function Scroll({hero, children}: Props): ReactElement {
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets>
+      {hero}
+      <View
+        style={[
+          styles.body,
+          hero ? styles.overlapping : null,
+          {paddingBottom: bottom + space.xxl},
+        ]}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {gap: space.lg, paddingTop: space.sm, paddingHorizontal: GUTTER},
+  overlapping: {marginTop: -OVERLAP, paddingTop: 0},
+});

@@ -1,0 +1,106 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {radius, size, space, themedStyles} from '../theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import Stack from './Stack';
+import Touch from './Touch';
+
+interface Props {
+  label: string;
+  value: number;
+  /** The value as it is written. */
+  shown: string;
+  least: number;
+  most: number;
+  onChange(value: number): void;
+  /** Makes the number itself a button, for typing it. */
+  onType?: () => void;
+  testID: string;
+}
+
+export default function Stepper({
+  label,
+  value,
+  shown,
+  least,
+  most,
+  onChange,
+  onType,
+  testID,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const number = (
+    <AppText
+      variant="section"
+      tone="heading"
+      centred
+      tabular
+      aria-live="polite"
+      testID={`${testID}-count`}>
+      {shown}
+    </AppText>
+  );
+  return (
+    <Stack row wrap gap="sm" style={styles.stepper}>
+      <AppText variant="label" tone="heading" style={styles.label}>
+        {label}
+      </AppText>
+      <Stack row gap="xs" style={styles.controls}>
+        <IconButton
+          kind="solid"
+          icon="minus"
+          label={t('common.less', {label})}
+          disabled={value <= least}
+          onPress={() => onChange(value - 1)}
+          testID={`${testID}-minus`}
+        />
+        {onType ? (
+          <Touch
+            aria-label={t('common.typeNumber', {label, shown})}
+            onPress={onType}
+            style={styles.value}>
+            <View style={styles.typeable}>{number}</View>
+          </Touch>
+        ) : (
+          <View style={styles.value}>{number}</View>
+        )}
+        <IconButton
+          kind="solid"
+          icon="plus"
+          label={t('common.more', {label})}
+          disabled={value >= most}
+          onPress={() => onChange(value + 1)}
+          testID={`${testID}-plus`}
+        />
+      </Stack>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  stepper: {
+    paddingVertical: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  label: {flexGrow: 1, flexShrink: 1},
+  controls: {marginLeft: 'auto'},
+  value: {
+    minWidth: size.button + space.sm,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  typeable: {
+    minWidth: size.tick,
+    borderBottomWidth: 2,
+    borderColor: colors.softEdge,
+  },
+}));

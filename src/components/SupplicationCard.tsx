@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import type {ContentItem} from '../model/content';
+import AppText from './AppText';
+import ArabicText from './ArabicText';
+import Card from './Card';
+import Eyebrow from './Eyebrow';
+import SourceLine from './SourceLine';
+import Stack from './Stack';
+
+interface Props {
+  item: ContentItem;
+  label: string;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export default function SupplicationCard({
+  item,
+  label,
+  onPress,
+  testID,
+}: Props): ReactElement {
+  return (
+    <Card fill="soft" onPress={onPress} testID={testID}>
+      <Stack gap="xs">
+        <Eyebrow label={label} icon={onPress && 'forward'} />
+        <AppText variant="section" tone="heading">
+          {item.title}
+        </AppText>
+      </Stack>
+      <ArabicText text={item.arabic ?? ''} tone="heading" />
+      <AppText variant="label" tone="brand" centred>
+        {item.transliteration}
+      </AppText>
+      <AppText centred>{item.meaning}</AppText>
+      <SourceLine item={item} tone="muted" />
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
+import {formatTime} from '../i18n/format';
+import {DAY, MINUTE, minutesOf, timeOf} from '../model/dates';
+import {useTheme} from '../theme';
+import Dialog from './Dialog';
+import Row from './Row';
+
+export interface TimeRowProps {
+  label: string;
+  /** Such as 07:30. */
+  time: string;
+  uses24Hours: boolean;
+  onChange(time: string): void;
+  testID: string;
+}
+
+// The picker runs in UTC, so that neither a stale zone nor a clock change can move the time.
+const SOME_MIDNIGHT = Date.UTC(2027, 0, 1);
+const timeIn = (date: Date): string =>
+  timeOf(Math.floor((date.getTime() % DAY) / MINUTE));
+
+export default function TimeRow({
+  label,
+  time,
+  uses24Hours,
+  onChange,
+  testID,
+}: TimeRowProps): ReactElement {
+  const {t} = useTranslation();
+  const {isDark} = useTheme();
+  const [draft, setDraft] = useState<Date | null>(null);
+  const close = (): void => setDraft(null);
+
+  function save(date: Date): void {
+    close();
+    onChange(timeIn(date));
+  }
+
+  return (
+    <>
+      <Row
+        icon="clock"
+        title={formatTime(minutesOf(time), uses24Hours)}
+        detail={label}
+        onPress={() =>
+          setDraft(new Date(SOME_MIDNIGHT + minutesOf(time) * MINUTE))
+        }
+        testID={testID}
+      />
+      {draft &&
+        (Platform.OS === 'android' ? (
+          <DateTimePicker
+            mode="time"
+            timeZoneName="UTC"
+            is24Hour={uses24Hours}
+            value={draft}
+            onValueChange={(_, date) => save(date)}
+            onDismiss={close}
+          />
+        ) : (
+          <Dialog
+            title={label}
+            confirm={t('common.save')}
+            onConfirm={() => save(draft)}
+            onClose={close}>
+            <DateTimePicker
+              mode="time"
+              timeZoneName="UTC"
+              display="spinner"
+              themeVariant={isDark ? 'dark' : 'light'}
+              value={draft}
+              onValueChange={(_, date) => setDraft(date)}
+            />
+          </Dialog>
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export {default as LICENCES} from './generated/licences.json';

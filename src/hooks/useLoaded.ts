@@ -1,0 +1,31 @@
+import {useEffect, useState} from 'react';
+
+interface Loaded<T> {
+  value: T | undefined;
+  failed: boolean;
+  retry(): void;
+}
+
+/** The result of `load`, which must keep its identity between renders. */
+export function useLoaded<T>(load: () => Promise<T>): Loaded<T> {
+  const [result, setResult] = useState<{value?: T; failed?: boolean}>({});
+  const [attempt, setAttempt] = useState(0);
+  useEffect(() => {
+    let wanted = true;
+    load().then(
+      value => wanted && setResult({value}),
+      () => wanted && setResult({failed: true}),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [load, attempt]);
+  return {
+    value: result.value,
+    failed: result.failed ?? false,
+    retry() {
+      setResult({});
+      setAttempt(attempt + 1);
+    },
+  };
+}

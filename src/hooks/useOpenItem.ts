@@ -1,0 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
+import type {ContentItem} from '../model/content';
+import {noteUsage} from '../store/actions/usage';
+import {useAppDispatch} from './store';
+import {useAccess} from './useAccess';
+
+/** Opens an item's page, or the Paywall where it is locked. */
+export function useOpenItem(): (item: ContentItem) => void {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const {enter} = useAccess();
+  return useCallback(
+    item =>
+      enter(item, () => {
+        navigation.navigate('Reading', {id: item.id});
+        if (item.kind === 'story' || item.kind === 'concept') {
+          dispatch(noteUsage('library_item_opened'));
+        }
+      }),
+    [dispatch, enter, navigation],
+  );
+}

@@ -1,0 +1,21 @@
+import {useSyncExternalStore} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+let reduced = false;
+const listeners = new Set<() => void>();
+
+function update(value: boolean): void {
+  reduced = value;
+  listeners.forEach(listener => listener());
+}
+
+AccessibilityInfo.isReduceMotionEnabled().then(update);
+AccessibilityInfo.addEventListener('reduceMotionChanged', update);
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useReducedMotion = (): boolean =>
+  useSyncExternalStore(subscribe, () => reduced);

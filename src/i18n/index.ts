@@ -1,0 +1,19 @@
+import i18next from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import en from './en.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+// Hermes has no Intl.PluralRules, so no string takes a `count`.
+i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: {en: {translation: en}},
+  initAsync: false,
+  interpolation: {escapeValue: false},
+});
+
+export const {t} = i18next;

@@ -1,0 +1,50 @@
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import EmptyState from '../components/EmptyState';
+import ErrorBoundary from '../components/ErrorBoundary';
+import Fallback from '../components/Fallback';
+import {useAppDispatch, useAppSelector} from '../hooks/store';
+import Paywall from '../screens/Paywall/Paywall';
+import StorageGate from '../screens/shared/StorageGate';
+import UnsavedBanner from '../screens/shared/UnsavedBanner';
+import {keepCurrent} from '../store/actions/lifecycle';
+import {selectStage} from '../store/selectors/records';
+import {ThemeProvider} from '../theme';
+import Navigator from './Navigator';
+
+/** Chooses what the app shows, from what could be read. */
+export default function Root(): ReactElement | null {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const stage = useAppSelector(selectStage);
+  const theme = useAppSelector(state => state.profile.theme);
+  const textScale = useAppSelector(state => state.profile.textScale);
+  const loaded = stage !== 'loading';
+
+  useEffect(
+    () => (loaded ? dispatch(keepCurrent()) : undefined),
+    [dispatch, loaded],
+  );
+
+  return loaded ? (
+    <ThemeProvider choice={theme} textScale={textScale}>
+      {stage === 'unreadable' ? (
+        <Fallback>
+          <EmptyState
+            heading={1}
+            icon="leaf"
+            title={t('storage.blockedTitle')}
+            text={t('storage.blockedText')}>
+            <StorageGate keys={['profile']} />
+          </EmptyState>
+        </Fallback>
+      ) : (
+        <ErrorBoundary>
+          <Navigator onboarded={stage === 'ready'} />
+          <Paywall />
+        </ErrorBoundary>
+      )}
+      <UnsavedBanner />
+    </ThemeProvider>
+  ) : null;
+}

@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import Paragraphs from '../../components/Paragraphs';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import SubPage from '../../components/SubPage';
+import FatwaNotice from '../shared/FatwaNotice';
+
+const CREDITS = {
+  tanzil: 'https://tanzil.net',
+  geonames: 'https://www.geonames.org',
+} as const;
+
+export default function AboutScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <SubPage title={t('about.title')}>
+      <FatwaNotice />
+      <Section title={t('about.textsTitle')}>
+        <Paragraphs text={t('about.texts')} />
+      </Section>
+      <Section title={t('settings.privacy')}>
+        <Paragraphs text={t('about.privacy')} />
+      </Section>
+      <Section title={t('about.credits')}>
+        {(['tanzil', 'geonames'] as const).map(name => (
+          <Row
+            key={name}
+            role="link"
+            title={t(`about.${name}`)}
+            detail={CREDITS[name].replace('https://', '')}
+            onPress={() => Linking.openURL(CREDITS[name]).catch(() => {})}
+          />
+        ))}
+        <Row
+          title={t('about.licences')}
+          detail={t('about.licencesDetail')}
+          onPress={() => navigation.navigate('Licences')}
+          testID="about-licences"
+        />
+      </Section>
+    </SubPage>
+  );
+}

@@ -1,0 +1,59 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Button from '../../components/Button';
+import Dialog from '../../components/Dialog';
+import Stack from '../../components/Stack';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {isMidCount, isUntouched} from '../../model/dhikr';
+import {newSession} from '../../store/actions/dhikr';
+import {tapUndone} from '../../store/slices/dhikr';
+
+export default function CountControls(): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const atZero = useAppSelector(state => state.dhikr.count === 0);
+  const untouched = useAppSelector(state => isUntouched(state.dhikr));
+  const midCount = useAppSelector(state => isMidCount(state.dhikr));
+  const [asking, setAsking] = useState(false);
+
+  function reset(): void {
+    setAsking(false);
+    dispatch(newSession({}));
+  }
+
+  return (
+    <Stack row gap="sm">
+      <Button
+        kind="quiet"
+        icon="undo"
+        label={t('dhikr.undo')}
+        disabled={atZero}
+        onPress={() => dispatch(tapUndone())}
+        testID="dhikr-undo"
+        style={styles.half}
+      />
+      <Button
+        kind="quiet"
+        icon="reset"
+        label={t('dhikr.reset')}
+        disabled={untouched}
+        onPress={midCount ? () => setAsking(true) : reset}
+        testID="dhikr-reset"
+        style={styles.half}
+      />
+      {asking && (
+        <Dialog
+          title={t('dhikr.resetTitle')}
+          message={t('dhikr.resetText')}
+          confirm={t('dhikr.reset')}
+          cancel={t('dhikr.keepCounting')}
+          onConfirm={reset}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({half: {flexGrow: 1, flexShrink: 1}});

@@ -1,0 +1,80 @@
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
+import AppText from '../../components/AppText';
+import ArabicText from '../../components/ArabicText';
+import {findItem} from '../../content';
+import {useAppSelector} from '../../hooks/store';
+import type {ContentItem} from '../../model/content';
+import {space, useTheme} from '../../theme';
+import CountSurface from './CountSurface';
+
+const LARGEST_RING = 280;
+const SMALLEST_RING_UNDER_WORDS = 170;
+
+/** Measures the tap area. The phrase's words give way where they would crowd out the ring. */
+export default function Counter(): ReactElement {
+  const {room} = useTheme();
+  const item = findItem(useAppSelector(state => state.dhikr.phraseId ?? ''));
+  const [area, setArea] = useState({width: 0, height: 0});
+  const [words, setWords] = useState({of: '', height: 0});
+  const setting = `${item?.id} ${room}`;
+  const wordsHeight = item && words.of === setting ? words.height : 0;
+  const showWords =
+    item &&
+    (area.height === 0 ||
+      area.height - wordsHeight >= SMALLEST_RING_UNDER_WORDS + 2 * space.lg);
+  const side =
+    Math.min(area.width, area.height - (showWords ? wordsHeight : 0)) -
+    2 * space.lg;
+
+  // A tab that is out of view measures as nothing.
+  const whenShown =
+    (keep: (box: {width: number; height: number}) => void) =>
+    ({nativeEvent: {layout}}: LayoutChangeEvent): void => {
+      if (layout.height > 0) {
+        keep(layout);
+      }
+    };
+
+  return (
+    <View style={styles.area} onLayout={whenShown(setArea)}>
+      <CountSurface ring={Math.max(0, Math.min(side, LARGEST_RING))}>
+        {showWords && (
+          <Words
+            key={setting}
+            item={item}
+            onLayout={whenShown(({height}) => setWords({of: setting, height}))}
+          />
+        )}
+      </CountSurface>
+    </View>
+  );
+}
+
+function Words({
+  item,
+  onLayout,
+}: {
+  item: ContentItem;
+  onLayout(event: LayoutChangeEvent): void;
+}): ReactElement {
+  return (
+    <View style={styles.words} onLayout={onLayout}>
+      <ArabicText
+        text={item.arabic ?? ''}
+        tone="heading"
+        small={item.meaning.length > SHORT_MEANING}
+      />
+      <AppText variant="small" centred>
+        {item.meaning}
+      </AppText>
+    </View>
+  );
+}
+
+const SHORT_MEANING = 60;
+
+const styles = StyleSheet.create({
+  area: {flex: 1},
+  words: {paddingTop: space.md, paddingHorizontal: space.lg},
+});

@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import Screen from '../../components/Screen';
+import Stack from '../../components/Stack';
+import {useAppSelector} from '../../hooks/store';
+import {selectDhikrKeys} from '../../store/selectors/dhikr';
+import {GUTTER, space} from '../../theme';
+import StorageGate from '../shared/StorageGate';
+import TabTitle from '../shared/TabTitle';
+import Completions from './Completions';
+import CountControls from './CountControls';
+import Counter from './Counter';
+import PhraseBar from './PhraseBar';
+import Targets from './Targets';
+
+/** Nothing here scrolls, so a finger that slides still counts. */
+export default function DhikrScreen(): ReactElement {
+  const {t} = useTranslation();
+  const keys = useAppSelector(selectDhikrKeys, shallowEqual);
+  return (
+    <Screen>
+      <TabTitle title={t('tabs.Dhikr')}>
+        <Completions />
+      </TabTitle>
+      <Stack fill gap="sm" style={styles.body}>
+        <StorageGate keys={keys}>
+          <PhraseBar />
+          <Targets />
+          <Counter />
+          <CountControls />
+        </StorageGate>
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {paddingHorizontal: GUTTER, paddingBottom: space.sm},
+});

@@ -1,0 +1,87 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import CheckRow from '../../components/CheckRow';
+import Field from '../../components/Field';
+import Sheet from '../../components/Sheet';
+import Stack from '../../components/Stack';
+import {PHRASE_IDS, getItem} from '../../content';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {LIMITS} from '../../model/records';
+import {readPhrase} from '../../model/text';
+import {chooseDhikr} from '../../store/actions/dhikr';
+
+export default function PhraseSheet({
+  onClose,
+}: {
+  onClose(): void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const current = useAppSelector(state => state.dhikr);
+  const recent = useAppSelector(state => state.phrases);
+  const [typed, setTyped] = useState('');
+  const [fault, setFault] = useState<'blank' | 'long' | null>(null);
+
+  function choose(phrase: string, phraseId: string | null): void {
+    dispatch(chooseDhikr({phrase, phraseId}));
+    onClose();
+  }
+
+  function submit(): void {
+    const reading = readPhrase(typed, LIMITS.phrase);
+    return 'fault' in reading
+      ? setFault(reading.fault)
+      : choose(reading.phrase, null);
+  }
+
+  return (
+    <Sheet title={t('dhikr.phrases')} onClose={onClose}>
+      <Field
+        label={t('dhikr.own')}
+        value={typed}
+        error={fault && t(`dhikr.fault.${fault}`, {limit: LIMITS.phrase})}
+        onChangeText={text => {
+          setTyped(text);
+          setFault(null);
+        }}
+        onSubmitEditing={submit}
+        enterKeyHint="done"
+        testID="dhikr-own-phrase"
+      />
+      <Button
+        kind="quiet"
+        label={t('dhikr.useOwn')}
+        onPress={submit}
+        testID="dhikr-use-phrase"
+      />
+      <Stack gap="sm" role="radiogroup" aria-label={t('dhikr.phrases')}>
+        {recent.map(phrase => (
+          <CheckRow
+            key={phrase}
+            role="radio"
+            title={phrase}
+            detail={t('dhikr.recent')}
+            checked={current.phraseId === null && current.phrase === phrase}
+            onPress={() => choose(phrase, null)}
+          />
+        ))}
+        {PHRASE_IDS.map(getItem).map(({id, title, meaning, source}) => (
+          <CheckRow
+            key={id}
+            role="radio"
+            title={title}
+            detail={meaning}
+            checked={current.phraseId === id}
+            onPress={() => choose(title, id)}
+            testID={id}>
+            <AppText variant="caption" tone="brand">
+              {source}
+            </AppText>
+          </CheckRow>
+        ))}
+      </Stack>
+    </Sheet>
+  );
+}

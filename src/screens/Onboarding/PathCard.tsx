@@ -1,0 +1,64 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import CheckRow from '../../components/CheckRow';
+import Stack from '../../components/Stack';
+import {PATHS} from '../../content';
+import {useAppSelector} from '../../hooks/store';
+import {useAccess} from '../../hooks/useAccess';
+import type {Path} from '../../model/content';
+import {bestFitFirst} from '../../model/paths';
+import LockMark from '../shared/LockMark';
+import {lookOf} from '../shared/pathLook';
+import RestartDialog from '../shared/RestartDialog';
+import type {CardProps} from './types';
+
+export default function PathCard({answers, onAnswer}: CardProps): ReactElement {
+  const {t} = useTranslation();
+  const {locked, enter} = useAccess();
+  const {intentions, activePathId} = useAppSelector(state => state.profile);
+  const progress = useAppSelector(state => state.paths);
+  const [asking, setAsking] = useState<Path | null>(null);
+  const ranked = bestFitFirst(PATHS, answers.intentions ?? intentions);
+  // The best fit leads, and what can be started at once follows it.
+  const paths = new Set([
+    ranked[0],
+    ...ranked.filter(path => !locked(path)),
+    ...ranked,
+  ]);
+
+  function choose(path: Path): void {
+    const wouldReset =
+      path.id !== activePathId && !!progress[path.id]?.completedDays.length;
+    return wouldReset ? setAsking(path) : onAnswer({pathId: path.id});
+  }
+
+  return (
+    <>
+      <Stack
+        gap="sm"
+        role="radiogroup"
+        aria-label={t('onboarding.pathId.title')}>
+        {[...paths].map(path => (
+          <CheckRow
+            key={path.id}
+            role="radio"
+            icon={lookOf(path.id).icon}
+            title={path.title}
+            detail={path.theme}
+            checked={answers.pathId === path.id}
+            {...(locked(path) && {end: <LockMark />})}
+            onPress={() => enter(path, () => choose(path))}
+            testID={`onboarding-path-${path.id}`}
+          />
+        ))}
+      </Stack>
+      {asking && (
+        <RestartDialog
+          path={asking}
+          onConfirm={() => onAnswer({pathId: asking.id})}
+          onClose={() => setAsking(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
+import IconButton from '../../components/IconButton';
+import Pill from '../../components/Pill';
+import Stack from '../../components/Stack';
+import {useAppDispatch} from '../../hooks/store';
+import {formatDate} from '../../i18n/format';
+import {monthOf, type DateKey} from '../../model/dates';
+import {loadLogs} from '../../store/actions/records';
+import {space} from '../../theme';
+import PastDayRow from './PastDayRow';
+
+/** One month at a time, so that ten years cost no more than one. `dates` has the latest first. */
+export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const months = useMemo(() => [...new Set(dates.map(monthOf))], [dates]);
+  const years = [...new Set(months.map(each => each.slice(0, 4)))];
+  const [month, setMonth] = useState(months[0]);
+  const shown = useMemo(
+    () => dates.filter(date => monthOf(date) === month),
+    [dates, month],
+  );
+  const [later, earlier] = [
+    months[months.indexOf(month) - 1],
+    months[months.indexOf(month) + 1],
+  ];
+
+  useEffect(() => {
+    dispatch(loadLogs(shown));
+  }, [dispatch, shown]);
+
+  return (
+    <>
+      {years.length > 1 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          role="radiogroup"
+          aria-label={t('past.year')}
+          contentContainerStyle={styles.years}>
+          {years.map(year => (
+            <Pill
+              key={year}
+              label={year}
+              chosen={month.startsWith(year)}
+              onPress={() =>
+                setMonth(months.find(each => each.startsWith(year)) ?? month)
+              }
+            />
+          ))}
+        </ScrollView>
+      )}
+      <Stack row gap="sm">
+        <IconButton
+          icon="back"
+          label={t('past.earlier')}
+          disabled={!earlier}
+          onPress={() => setMonth(earlier)}
+          testID="past-earlier"
+        />
+        <Stack fill>
+          <AppText
+            variant="section"
+            tone="brand"
+            centred
+            heading={2}
+            aria-live="polite">
+            {formatDate(month, 'month')}
+          </AppText>
+        </Stack>
+        <IconButton
+          icon="forward"
+          label={t('past.later')}
+          disabled={!later}
+          onPress={() => setMonth(later)}
+          testID="past-later"
+        />
+      </Stack>
+      <Stack gap="sm">
+        {shown.map((date, place) => (
+          <PastDayRow key={place} date={date} />
+        ))}
+      </Stack>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({years: {gap: space.sm}});

@@ -1,0 +1,75 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import CheckRow from '../../components/CheckRow';
+import Eyebrow from '../../components/Eyebrow';
+import Paragraphs from '../../components/Paragraphs';
+import QuotationCard from '../../components/QuotationCard';
+import SupplicationCard from '../../components/SupplicationCard';
+import {getItem} from '../../content';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import type {PathDay} from '../../model/content';
+import {markPathDay} from '../../store/actions/paths';
+
+interface Props {
+  pathId: string;
+  day: PathDay;
+}
+
+export default function PathDayView({pathId, day}: Props): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  // Undefined until the path is started.
+  const done = useAppSelector(state =>
+    state.paths[pathId]?.completedDays.includes(day.dayIndex),
+  );
+  const text = getItem(day.textId);
+  const reading = getItem(day.readingId);
+  return (
+    <>
+      <AppText variant="panelTitle" tone="heading" heading={2}>
+        {t('path.dayTitle', {day: day.dayIndex, title: day.title})}
+      </AppText>
+      <QuotationCard
+        item={text}
+        label={t(
+          text.kind === 'verse'
+            ? 'reading.kinds.verse'
+            : 'reading.kinds.hadith',
+        )}
+      />
+      <Paragraphs text={reading.body} />
+      {reading.source ? (
+        <AppText variant="caption" tone="muted">
+          {t('path.alsoFrom', {source: reading.source})}
+        </AppText>
+      ) : null}
+      <SupplicationCard
+        item={getItem(day.duaId)}
+        label={t('reading.kinds.dua')}
+      />
+      <Card fill="panel">
+        <Eyebrow label={t('path.task')} />
+        <AppText tone="heading">{day.task}</AppText>
+        {done !== undefined && (
+          <CheckRow
+            title={t(done ? 'common.done' : 'path.markDone')}
+            checked={done}
+            onPress={() => dispatch(markPathDay(pathId, day.dayIndex, !done))}
+            testID="path-task-done"
+          />
+        )}
+      </Card>
+      <Card fill="night">
+        <Eyebrow label={t('path.question')} tone="onDeepSoft" icon="isha" />
+        <AppText variant="lead" tone="onDeep">
+          {day.eveningQuestion}
+        </AppText>
+        <AppText variant="caption" tone="onDeepSoft">
+          {t('path.questionHint')}
+        </AppText>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from '../../components/AppText';
+import DayStrip, {type StripDay} from '../../components/DayStrip';
+import Section from '../../components/Section';
+import Stack from '../../components/Stack';
+import {useAppSelector} from '../../hooks/store';
+import {formatDate} from '../../i18n/format';
+import type {Path} from '../../model/content';
+import {addDays} from '../../model/dates';
+import {
+  isDayOpen,
+  isPathOver,
+  openingDate,
+  pathDayNumber,
+} from '../../model/paths';
+import {selectToday} from '../../store/selectors/records';
+import PathClosing from '../shared/PathClosing';
+import PathDayView from './PathDayView';
+
+export default function PathWeek({path}: {path: Path}): ReactElement {
+  const {t} = useTranslation();
+  const today = useAppSelector(selectToday);
+  const progress = useAppSelector(state => state.paths[path.id]);
+  const [picked, setPicked] = useState<number | null>(null);
+
+  // Before a path is started, its first day can be read.
+  const isOpen = (day: number): boolean =>
+    progress ? isDayOpen(progress, day, today) : day === 1;
+  const current = progress ? pathDayNumber(progress, today) : 1;
+  const shown = picked !== null && isOpen(picked) ? picked : current;
+  const ahead = path.days.filter(({dayIndex}) => !isOpen(dayIndex));
+
+  function opening(day: number): string {
+    if (!progress) {
+      return t('path.opensOnceStarted', {day});
+    }
+    const date = openingDate(progress, day);
+    return date === addDays(today, 1)
+      ? t('path.opensTomorrow', {day})
+      : t('path.opensOn', {day, date: formatDate(date)});
+  }
+
+  const days = path.days.map(({dayIndex: day, title}): StripDay => {
+    const state = !isOpen(day)
+      ? 'locked'
+      : progress?.completedDays.includes(day)
+        ? 'done'
+        : 'open';
+    return {
+      key: String(day),
+      caption: progress
+        ? formatDate(openingDate(progress, day), 'weekday')
+        : t('path.day'),
+      number: day,
+      label:
+        state === 'locked'
+          ? opening(day)
+          : t(state === 'done' ? 'path.dayDone' : 'path.dayTitle', {
+              day,
+              title,
+            }),
+      state,
+      chosen: day === shown,
+      onPress: () => setPicked(day),
+      testID: `path-day-${day}`,
+    };
+  });
+
+  return (
+    <>
+      <Stack gap="sm">
+        <DayStrip label={t('path.days')} days={days} />
+        {ahead.length > 0 && (
+          <AppText variant="caption" tone="muted" centred>
+            {progress ? opening(ahead[0].dayIndex) : t('path.preview')}
+          </AppText>
+        )}
+      </Stack>
+      <PathDayView pathId={path.id} day={path.days[shown - 1]} />
+      {progress && isPathOver(progress, today) && (
+        <PathClosing progress={progress} />
+      )}
+      {ahead.length > 0 && (
+        <Section title={t('path.ahead')}>
+          {ahead.map(({dayIndex, title}) => (
+            <Stack key={dayIndex}>
+              <AppText variant="label" tone="heading">
+                {title}
+              </AppText>
+              <AppText variant="caption" tone="muted">
+                {opening(dayIndex)}
+              </AppText>
+            </Stack>
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

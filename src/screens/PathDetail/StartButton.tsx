@@ -1,0 +1,51 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
+import Stack from '../../components/Stack';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import type {Path} from '../../model/content';
+import {isPathOver} from '../../model/paths';
+import {resumePath, startPath} from '../../store/actions/paths';
+import {selectToday} from '../../store/selectors/records';
+import RestartDialog from '../shared/RestartDialog';
+
+export default function StartButton({path}: {path: Path}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const progress = useAppSelector(state => state.paths[path.id]);
+  const active = useAppSelector(
+    state => state.profile.activePathId === path.id,
+  );
+  const [asking, setAsking] = useState(false);
+  const start = (): void => dispatch(startPath(path.id));
+  // Restarting also closes the days that have opened, so that too is asked about.
+  const hasProgress =
+    progress &&
+    (progress.completedDays.length > 0 ||
+      (active && progress.startDate !== today));
+  return (
+    <Stack gap="sm">
+      {progress && !active && !isPathOver(progress, today) && (
+        <Button
+          label={t('path.resume')}
+          onPress={() => dispatch(resumePath(path.id))}
+          testID="path-resume"
+        />
+      )}
+      <Button
+        kind={progress ? 'quiet' : 'main'}
+        label={t(progress ? 'path.restart' : 'path.start')}
+        onPress={hasProgress ? () => setAsking(true) : start}
+        testID="path-start"
+      />
+      {asking && (
+        <RestartDialog
+          path={path}
+          onConfirm={start}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import Stack from '../../components/Stack';
+import {useAppSelector} from '../../hooks/store';
+import {useAccess} from '../../hooks/useAccess';
+import type {Path} from '../../model/content';
+import {radius, space, themedStyles} from '../../theme';
+import LockMark from '../shared/LockMark';
+import PathMeter from '../shared/PathMeter';
+import {lookOf} from '../shared/pathLook';
+
+export default function PathTile({path}: {path: Path}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {locked, enter} = useAccess();
+  const active = useAppSelector(
+    state => state.profile.activePathId === path.id,
+  );
+  const {icon, fill} = lookOf(path.id);
+  return (
+    <Card
+      fill={fill}
+      onPress={() =>
+        enter(path, () => navigation.navigate('PathDetail', {id: path.id}))
+      }
+      testID={`path-${path.id}`}
+      style={[styles.tile, active && styles.active]}>
+      <Stack row style={styles.top}>
+        <Badge icon={icon} />
+        {locked(path) ? (
+          <LockMark />
+        ) : (
+          active && (
+            <AppText variant="eyebrow" tone="brand">
+              {t('paths.active')}
+            </AppText>
+          )
+        )}
+      </Stack>
+      <Stack gap="xs" style={styles.words}>
+        <AppText variant="strong" tone="heading">
+          {path.title}
+        </AppText>
+        <AppText variant="caption">{path.theme}</AppText>
+      </Stack>
+      <PathMeter pathId={path.id} />
+    </Card>
+  );
+}
+
+const ROOM_FOR_TWO = 315;
+
+const useStyles = themedStyles(({colors, room}) => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: room < ROOM_FOR_TWO ? '100%' : '40%',
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  active: {borderColor: colors.accent},
+  top: {alignItems: 'flex-start', justifyContent: 'space-between'},
+  words: {flexGrow: 1},
+}));

@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import Scroll from '../../components/Scroll';
+import {useAppSelector} from '../../hooks/store';
+import {selectPrayerDate, selectTimesOn} from '../../store/selectors/prayer';
+import DayHero, {useSky} from '../shared/DayHero';
+import LastNightsIsha from './LastNightsIsha';
+import Marks from './Marks';
+import NextPrayerCard from './NextPrayerCard';
+import Qada from './Qada';
+import TimeNotes from './TimeNotes';
+import TimeStrip from './TimeStrip';
+
+export default function PrayerScreen(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const date = useAppSelector(selectPrayerDate);
+  const day = useAppSelector(state => selectTimesOn(state, date));
+  const city = useAppSelector(state => state.profile.place?.name);
+  return (
+    <Screen sky={useSky()}>
+      <Scroll
+        hero={
+          <DayHero
+            title={t('prayer.title')}
+            date={date}
+            cityTestID={day && 'prayer-city'}
+          />
+        }>
+        {day ? (
+          <>
+            <TimeStrip day={day} />
+            <NextPrayerCard />
+          </>
+        ) : (
+          <Card fill="panel" lifted>
+            <EmptyState
+              icon="pin"
+              title={t('prayer.noCity')}
+              text={
+                city ? t('city.unknownZone', {city}) : t('prayer.noCityText')
+              }>
+              <Button
+                label={t('city.find')}
+                onPress={() => navigation.navigate('CityPicker')}
+                testID="prayer-city"
+              />
+            </EmptyState>
+          </Card>
+        )}
+        <LastNightsIsha />
+        {day && <TimeNotes day={day} />}
+        <Marks />
+        <Qada />
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import {usePrayerTime} from '../../hooks/usePrayerTime';
+import type {DayTimes, TimeName} from '../../model/prayers';
+
+/** A time with what must be known about it: that it is an estimate, or why there is none. */
+export function useTimeWords(): (day: DayTimes, name: TimeName) => string {
+  const {t} = useTranslation();
+  const writeTime = usePrayerTime();
+  return ({times, estimated}, name) => {
+    const instant = times[name];
+    if (instant === null) {
+      return t('prayer.absent');
+    }
+    const time = writeTime(instant);
+    return estimated.includes(name) ? t('prayer.estimatedTime', {time}) : time;
+  };
+}

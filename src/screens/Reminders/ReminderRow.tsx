@@ -1,0 +1,73 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Stepper from '../../components/Stepper';
+import SwitchRow from '../../components/SwitchRow';
+import TimeRow from '../../components/TimeRow';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {LIMITS, type Reminder} from '../../model/records';
+import {switchReminder} from '../../store/actions/reminders';
+import {reminderChanged} from '../../store/slices/reminders';
+
+export default function ReminderRow({
+  reminder: {id, prayer, time, offsetMin, enabled},
+}: {
+  reminder: Reminder;
+}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const uses24Hours = useAppSelector(state => state.clock.uses24Hours);
+  const suggested = useAppSelector(state => state.profile.preferredTime === id);
+  const refused = useAppSelector(state => state.ui.remindersRefused);
+  const [tried, setTried] = useState(false);
+  const name = t(`reminders.names.${id}`);
+
+  function detail(): string | null {
+    if (refused && (enabled || tried)) {
+      return t('reminders.refused');
+    }
+    if (enabled && prayer) {
+      return t(offsetMin === 0 ? 'reminders.onTime' : 'reminders.before', {
+        minutes: offsetMin,
+      });
+    }
+    return suggested && !enabled ? t('reminders.suggested') : null;
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon={prayer ?? (id === 'morning' ? 'sunrise' : 'isha')}
+        title={name}
+        detail={detail()}
+        on={enabled}
+        onSwitch={on => {
+          setTried(true);
+          dispatch(switchReminder(id, on));
+        }}
+        testID={`reminder-${id}`}
+      />
+      {enabled && time && (
+        <TimeRow
+          label={t('reminders.time', {name})}
+          time={time}
+          uses24Hours={uses24Hours}
+          onChange={next => dispatch(reminderChanged({id, time: next}))}
+          testID={`reminder-${id}-time`}
+        />
+      )}
+      {enabled && prayer && (
+        <Stepper
+          label={t('reminders.minutesBefore')}
+          value={offsetMin}
+          shown={String(offsetMin)}
+          least={0}
+          most={LIMITS.reminderOffset}
+          onChange={minutes =>
+            dispatch(reminderChanged({id, offsetMin: minutes}))
+          }
+          testID={`reminder-${id}-offset`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import ProgressBar from '../../components/ProgressBar';
+import Row from '../../components/Row';
+import Tick from '../../components/Tick';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
+import {formatNumber} from '../../i18n/format';
+import {selectCompletions} from '../../store/selectors/dhikr';
+import {space} from '../../theme';
+
+export default function DhikrStep(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const done = useFocusedSelector(
+    state => state.logs[state.clock.today]?.dhikrDone ?? false,
+  );
+  // Once the task is done, the row keeps to the round that did it.
+  const {phrase, count, target} = useFocusedSelector(
+    state => selectCompletions(state).at(-1) ?? state.dhikr,
+  );
+  const numbers = {
+    counted: formatNumber(done ? Math.max(count, target) : count),
+    target: formatNumber(target),
+  };
+  return (
+    <Row
+      icon="dhikr"
+      title={phrase}
+      detail={t(done ? 'today.dhikrDone' : 'today.dhikr', numbers)}
+      done={done}
+      end={done ? <Tick checked /> : undefined}
+      onPress={() => navigation.navigate('Tabs', {screen: 'Dhikr'})}
+      testID="today-dhikr">
+      {!done && (
+        <View style={styles.bar}>
+          <ProgressBar share={count / target} />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({bar: {marginTop: space.sm}});

@@ -1,0 +1,97 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import CheckRow from '../../components/CheckRow';
+import Row from '../../components/Row';
+import {PATHS} from '../../content';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useAccess} from '../../hooks/useAccess';
+import type {Path} from '../../model/content';
+import {bestFitFirst, isPathOver} from '../../model/paths';
+import {markPathDay} from '../../store/actions/paths';
+import {
+  selectActivePath,
+  selectActiveProgress,
+  selectToday,
+} from '../../store/selectors/records';
+import {selectStepOn} from '../../store/selectors/today';
+import LockMark from '../shared/LockMark';
+import PathClosing from '../shared/PathClosing';
+import {lookOf} from '../shared/pathLook';
+
+export default function PathStep(): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const {locked, enter} = useAccess();
+  const today = useAppSelector(selectToday);
+  const intentions = useAppSelector(state => state.profile.intentions);
+  const active = useAppSelector(selectActivePath);
+  const progress = useAppSelector(selectActiveProgress);
+  const step = useAppSelector(state => selectStepOn(state, today));
+
+  const rowFor = (
+    path: Path,
+    title: string,
+    detail: string,
+    testID?: string,
+  ): ReactElement => (
+    <Row
+      icon={lookOf(path.id).icon}
+      title={title}
+      detail={detail}
+      end={locked(path) ? <LockMark /> : undefined}
+      onPress={() =>
+        enter(path, () => navigation.navigate('PathDetail', {id: path.id}))
+      }
+      testID={testID}
+    />
+  );
+
+  if (!active || !progress) {
+    const ranked = bestFitFirst(PATHS, intentions);
+    const [best] = ranked;
+    const open = locked(best) && ranked.find(path => !locked(path));
+    return (
+      <>
+        {rowFor(
+          best,
+          t('today.tryPath', {path: best.title}),
+          best.theme,
+          'today-path',
+        )}
+        {open &&
+          rowFor(open, t('today.tryFreePath', {path: open.title}), open.theme)}
+      </>
+    );
+  }
+
+  const done = !!step && progress.completedDays.includes(step.dayIndex);
+  return (
+    <>
+      {step
+        ? rowFor(
+            active,
+            step.title,
+            t('today.pathDay', {path: active.title, day: step.dayIndex}),
+            'today-path',
+          )
+        : rowFor(
+            active,
+            active.title,
+            t('paths.daysDone', {done: progress.completedDays.length}),
+            'today-path',
+          )}
+      {step && (
+        <CheckRow
+          title={step.task}
+          detail={t(done ? 'common.done' : 'path.markDone')}
+          checked={done}
+          onPress={() => dispatch(markPathDay(active.id, step.dayIndex, !done))}
+          testID="today-path-done"
+        />
+      )}
+      {isPathOver(progress, today) && <PathClosing progress={progress} />}
+    </>
+  );
+}

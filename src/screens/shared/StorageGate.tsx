@@ -1,0 +1,86 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
+import Button from '../../components/Button';
+import Dialog from '../../components/Dialog';
+import Notice from '../../components/Notice';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {openDay} from '../../store/actions/day';
+import {setAside} from '../../store/actions/records';
+import {splitKey, type RecordKey} from '../../store/persistence/keys';
+import {selectUnreadable} from '../../store/selectors/records';
+
+interface Props {
+  keys: RecordKey[];
+  children?: ReactNode;
+}
+
+/** Shows its children only while these records can be saved, and otherwise says why not. */
+export default function StorageGate({keys, children}: Props): ReactElement {
+  const unreadable = useAppSelector(
+    state => selectUnreadable(state, keys),
+    shallowEqual,
+  );
+  return unreadable.length === 0 ? (
+    <>{children}</>
+  ) : (
+    <Unreadable keys={unreadable} />
+  );
+}
+
+function Unreadable({keys}: {keys: RecordKey[]}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const statuses = useAppSelector(state => state.storage.keys);
+  const [asking, setAsking] = useState(false);
+  const [failed, setFailed] = useState(false);
+  const damaged = keys.filter(key => statuses[key] === 'damaged');
+  const namesOf = (list: RecordKey[]): string =>
+    [...new Set(list.map(key => t(`storage.names.${splitKey(key)[0]}`)))].join(
+      ', ',
+    );
+  const cause = keys.some(key => statuses[key] === 'newer')
+    ? 'newer'
+    : 'unreadable';
+
+  function beginAgain(): void {
+    setAsking(false);
+    dispatch(setAside(damaged)).then(
+      () => dispatch(openDay()),
+      () => setFailed(true),
+    );
+  }
+
+  return (
+    <Notice
+      alert
+      testID="storage-unreadable"
+      text={
+        failed
+          ? t('storage.setAsideFailed')
+          : t(`storage.${cause}`, {names: namesOf(keys)})
+      }>
+      <Button
+        kind="quiet"
+        label={t('common.retry')}
+        onPress={() => dispatch(openDay(keys))}
+      />
+      {damaged.length > 0 && (
+        <Button
+          kind="link"
+          label={t('storage.setAside')}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      {asking && (
+        <Dialog
+          title={t('storage.setAsideTitle')}
+          message={t('storage.setAsideText', {names: namesOf(damaged)})}
+          confirm={t('storage.setAside')}
+          onConfirm={beginAgain}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../hooks/store';
+import {selectUsesEuropeCalendar} from '../../store/selectors/prayer';
+
+/** The method and every option in force, in a line. */
+export function useMethodSummary(): string {
+  const {t} = useTranslation();
+  const {method, hanafiAsr, adjustments} = useAppSelector(
+    state => state.profile,
+  );
+  const europe = useAppSelector(selectUsesEuropeCalendar);
+  return [
+    t(`options.methods.${method}.name`),
+    europe && t('options.summary.europe'),
+    hanafiAsr && t('options.hanafi'),
+    Object.values(adjustments).some(Boolean) && t('options.summary.adjusted'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

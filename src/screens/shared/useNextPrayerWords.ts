@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../hooks/store';
+import {usePrayerTime} from '../../hooks/usePrayerTime';
+import type {NextPrayer} from '../../model/times';
+import {wallClock} from '../../model/zone';
+import {
+  selectPrayerDate,
+  selectPrayerZone,
+  selectTimesOn,
+} from '../../store/selectors/prayer';
+
+/** "Asr at 15:39", or "Fajr tomorrow at 06:08". */
+export function useNextPrayerWords(next: NextPrayer | null): string | null {
+  const {t} = useTranslation();
+  const writeTime = usePrayerTime();
+  const zone = useAppSelector(selectPrayerZone);
+  const today = useAppSelector(selectPrayerDate);
+  const estimated = useAppSelector(
+    state =>
+      next && selectTimesOn(state, next.date)?.estimated.includes(next.prayer),
+  );
+  if (!next) {
+    return null;
+  }
+  // An isha after midnight is still tonight's.
+  const tomorrow = next.date > today && wallClock(next.at, zone).date > today;
+  const time = writeTime(next.at);
+  return t(tomorrow ? 'prayer.tomorrowAt' : 'prayer.at', {
+    prayer: t(`prayers.${next.prayer}`),
+    time: estimated ? t('prayer.estimatedTime', {time}) : time,
+  });
+}

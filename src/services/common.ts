@@ -1,0 +1,16 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import build from '../content/generated/build.json';
+import {analyticsFor} from './analytics';
+import {systemClock} from './clock';
+import {deviceHaptics} from './haptics';
+import {deviceLocator} from './location';
+import type {Services} from './types';
+
+/** What a phone and a browser choose alike. */
+export const commonServices = (): Omit<Services, 'billing' | 'reminders'> => ({
+  clock: systemClock,
+  storage: createAsyncStorage('records'),
+  haptics: deviceHaptics,
+  locator: deviceLocator,
+  analytics: analyticsFor(build.usageAddress),
+});

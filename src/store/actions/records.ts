@@ -1,0 +1,70 @@
+import type {DateKey} from '../../model/dates';
+import {recordsErased, recordsRead} from '../events';
+import type {RecordKey} from '../persistence/keys';
+import {readKeys} from '../persistence/reader';
+import {areOpen} from '../selectors/records';
+import type {AppThunk} from '../types';
+
+/** Reads those of the keys that are not open yet. Call it only within a storage turn. */
+export const readMissing =
+  (keys: RecordKey[]): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {storage}) => {
+    const missing = keys.filter(key => !areOpen(getState(), key));
+    if (missing.length > 0) {
+      dispatch(recordsRead(await readKeys(storage, missing)));
+    }
+  };
+
+export const loadLogs =
+  (dates: DateKey[]): AppThunk<Promise<void>> =>
+  (dispatch, _, {storageTurn}) =>
+    storageTurn(() =>
+      dispatch(readMissing(dates.map((date): RecordKey => `logs/${date}`))),
+    );
+
+/** Every date with a log, latest first. */
+export const listLoggedDates =
+  (): AppThunk<Promise<DateKey[]>> =>
+  async (_, getState, {storage}) => {
+    const stored = (await storage.getAllKeys())
+      .filter(key => key.startsWith('logs/'))
+      .map(key => key.slice('logs/'.length));
+    const {logs} = getState();
+    return [
+      ...new Set([...stored, ...Object.keys(logs).filter(date => logs[date])]),
+    ]
+      .sort()
+      .reverse();
+  };
+
+/** Keeps a copy of each damaged record under another key, and lets the record begin again. */
+export const setAside =
+  (keys: RecordKey[]): AppThunk<Promise<void>> =>
+  (dispatch, getState, {storage, storageTurn, clock}) =>
+    storageTurn(async () => {
+      const damaged = keys.filter(
+        key => getState().storage.keys[key] === 'damaged',
+      );
+      const stored = await storage.getMany(damaged);
+      await storage.setMany(
+        Object.fromEntries(
+          damaged.map(key => [
+            `damaged/${clock.now()}/${key}`,
+            stored[key] ?? '',
+          ]),
+        ),
+      );
+      await storage.removeMany(damaged);
+      await dispatch(readMissing(damaged));
+    });
+
+export const saveNow =
+  (): AppThunk<Promise<void>> =>
+  (_, __, {writer}) =>
+    writer.flush();
+
+/** Rejects where the storage could not be emptied, and then nothing has changed. */
+export const eraseEverything =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _, {writer, storageTurn}) =>
+    storageTurn(() => writer.erase(() => dispatch(recordsErased())));

@@ -1,0 +1,70 @@
+import {t} from '../i18n';
+import {formatTime} from '../i18n/format';
+import {MINUTE, type Instant} from '../model/dates';
+import type {Reminder} from '../model/records';
+import type {PlannedReminder} from '../model/reminderPlan';
+import {wallClock} from '../model/zone';
+import type {ReminderMessage} from '../services/types';
+import type {RootState} from './types';
+
+interface Notification {
+  reminder: Reminder;
+  fireAt: Instant;
+  message: ReminderMessage;
+}
+
+/** The words for each reminder, and a last notice that the plan has run out. */
+export function notificationsFor(
+  plan: PlannedReminder[],
+  {profile, clock}: RootState,
+  cityZone: string,
+): Notification[] {
+  // Naming the clock time keeps a reminder true when it arrives late.
+  function messageFor({
+    reminder: {prayer, kind},
+    eventAt,
+    estimated,
+  }: PlannedReminder): ReminderMessage {
+    if (!prayer) {
+      const part = kind === 'evening' ? 'evening' : 'morning';
+      return {
+        title: t(`notification.${part}.title`),
+        body: t(`notification.${part}.body`),
+        tab: 'Today',
+      };
+    }
+    const words = {
+      prayer: t(`prayers.${prayer}`),
+      time: formatTime(wallClock(eventAt, cityZone).minutes, clock.uses24Hours),
+      city: profile.place?.name,
+    };
+    return {
+      title: words.prayer,
+      body: t(
+        estimated ? 'notification.estimate' : 'notification.prayer',
+        words,
+      ),
+      tab: 'Prayer',
+    };
+  }
+
+  const notifications = plan.map(planned => ({
+    ...planned,
+    message: messageFor(planned),
+  }));
+  const last = plan.at(-1);
+  return last
+    ? [
+        ...notifications,
+        {
+          reminder: last.reminder,
+          fireAt: last.fireAt + MINUTE,
+          message: {
+            title: t('notification.last.title'),
+            body: t('notification.last.body'),
+            tab: 'Today',
+          },
+        },
+      ]
+    : [];
+}

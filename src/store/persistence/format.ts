@@ -1,0 +1,40 @@
+import {z} from 'zod';
+import {schemaOf, type RecordKey} from './keys';
+
+/** Takes one record from a format to the next. */
+export type Migration = (key: RecordKey, data: unknown) => unknown;
+
+/** The first turns format 1 into 2, and so on. docs/storage.md has the steps for adding one. */
+const MIGRATIONS: Migration[] = [];
+
+export type ReadFault = 'failed' | 'damaged' | 'newer';
+
+/** `value` is undefined where nothing has been stored. */
+export type Reading = {status: 'open'; value: unknown} | {status: ReadFault};
+
+const envelope = z.object({format: z.number().int().min(1), data: z.unknown()});
+
+export const encode = (data: unknown): string =>
+  JSON.stringify({format: MIGRATIONS.length + 1, data});
+
+export function decode(
+  key: RecordKey,
+  stored: string | null,
+  migrations: Migration[] = MIGRATIONS,
+): Reading {
+  if (stored === null) {
+    return {status: 'open', value: undefined};
+  }
+  try {
+    const {format, data} = envelope.parse(JSON.parse(stored));
+    if (format > migrations.length + 1) {
+      return {status: 'newer'};
+    }
+    const current = migrations
+      .slice(format - 1)
+      .reduce((older, migrate) => migrate(key, older), data);
+    return {status: 'open', value: schemaOf(key).parse(current)};
+  } catch {
+    return {status: 'damaged'};
+  }
+}

@@ -1,0 +1,19 @@
+import {filingDate} from '../../model/dhikr';
+import type {DhikrSession} from '../../model/records';
+import type {RecordKey} from '../persistence/keys';
+import type {RootState} from '../types';
+
+/** What must be readable for the running session to be counted and then kept. */
+export const selectDhikrKeys = ({dhikr, clock}: RootState): RecordKey[] => [
+  'dhikr',
+  `sessions/${filingDate(dhikr, clock.today)}`,
+];
+
+export const selectCompletions = ({
+  dhikr,
+  sessions,
+  clock: {today},
+}: RootState): DhikrSession[] =>
+  [...(sessions[today] ?? []), dhikr].filter(
+    ({completedOn}) => completedOn === today,
+  );

@@ -1,0 +1,40 @@
+import {findPath} from '../../content';
+import {hasPremium} from '../../model/access';
+import type {Path} from '../../model/content';
+import type {DateKey} from '../../model/dates';
+import type {PathProgress} from '../../model/records';
+import type {RecordKey} from '../persistence/keys';
+import type {RootState} from '../types';
+
+export const selectToday = (state: RootState): DateKey => state.clock.today;
+
+export const selectPremium = (state: RootState): boolean =>
+  hasPremium(state.entitlement, state.clock.now);
+
+export const selectActivePath = (state: RootState): Path | undefined =>
+  findPath(state.profile.activePathId);
+
+export const selectActiveProgress = (
+  state: RootState,
+): PathProgress | undefined => state.paths[state.profile.activePathId ?? ''];
+
+export const areOpen = (state: RootState, ...keys: RecordKey[]): boolean =>
+  keys.every(key => state.storage.keys[key] === 'open');
+
+export const selectUnreadable = (
+  state: RootState,
+  keys: RecordKey[],
+): RecordKey[] =>
+  keys.filter(key => (state.storage.keys[key] ?? 'open') !== 'open');
+
+export type Stage = 'loading' | 'unreadable' | 'onboarding' | 'ready';
+
+export function selectStage(state: RootState): Stage {
+  if (state.clock.today === '') {
+    return 'loading';
+  }
+  if (!areOpen(state, 'profile')) {
+    return 'unreadable';
+  }
+  return state.profile.onboardedAt ? 'ready' : 'onboarding';
+}

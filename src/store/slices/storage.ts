@@ -1,0 +1,30 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {recordsRead} from '../events';
+import type {Reading} from '../persistence/format';
+import type {RecordKey} from '../persistence/keys';
+
+export interface StorageState {
+  /** Only an open key is ever written. One not listed has not been read. */
+  keys: Partial<Record<RecordKey, Reading['status']>>;
+  unsaved: boolean;
+}
+
+const initialState: StorageState = {keys: {}, unsaved: false};
+
+export const storage = createSlice({
+  name: 'storage',
+  initialState,
+  reducers: {
+    writeEnded(state, {payload: saved}: PayloadAction<boolean>) {
+      state.unsaved = !saved;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(recordsRead, (state, {payload}) => {
+      for (const [key, {status}] of payload) {
+        state.keys[key] = status;
+      }
+    }),
+});
+
+export const {writeEnded} = storage.actions;

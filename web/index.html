@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Daily Devotion</title>
+    <link rel="icon" href="/icon.svg" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/fonts/Sora-Regular.ttf" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/fonts/Sora-Medium.ttf" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/fonts/Sora-SemiBold.ttf" />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../src/assets/fonts/AmiriQuran-Regular.ttf" />
+    <link rel="stylesheet" href="./page.css" />
+  </head>
+  <body>
+    <main id="root"></main>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

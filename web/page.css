@@ -1,0 +1,49 @@
+@font-face {
+  font-family: Sora-Regular;
+  src: url('../src/assets/fonts/Sora-Regular.ttf');
+}
+@font-face {
+  font-family: Sora-Medium;
+  src: url('../src/assets/fonts/Sora-Medium.ttf');
+}
+@font-face {
+  font-family: Sora-SemiBold;
+  src: url('../src/assets/fonts/Sora-SemiBold.ttf');
+}
+@font-face {
+  font-family: AmiriQuran-Regular;
+  src: url('../src/assets/fonts/AmiriQuran-Regular.ttf');
+}
+@font-face {
+  font-family: Honorific;
+  src: url('../src/assets/fonts/AmiriQuran-Regular.ttf');
+  unicode-range: U+FDFA;
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+body {
+  background: #12301a;
+  -webkit-tap-highlight-color: transparent;
+}
+
+/* The width matches `size.column` in src/theme/metrics.ts. */
+#root {
+  display: flex;
+  height: 100%;
+  max-width: 440px;
+  margin: 0 auto;
+  overflow: hidden;
+  background: light-dark(#ffffff, #0f1711);
+  color-scheme: light dark;
+}
+
+#root *,
+[role='dialog'] * {
+  scrollbar-width: none;
+}
