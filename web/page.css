@@ -29,6 +29,7 @@ body {
 
 body {
   background: #12301a;
+  text-rendering: geometricPrecision;
   -webkit-tap-highlight-color: transparent;
 }
 
@@ -46,4 +47,10 @@ body {
 #root *,
 [role='dialog'] * {
   scrollbar-width: none;
+}
+
+button,
+input,
+textarea {
+  text-rendering: inherit;
 }

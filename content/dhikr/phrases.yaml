@@ -31,7 +31,7 @@
 - id: dhikr-la-ilaha-illallah
   title: Lā ilāha illallāh
   arabic: >-
-    لاَ إِلَهَ إِلاَّ اللَّهُ
+    لَا إِلَهَ إِلَّا اللَّهُ
   source: Jami at-Tirmidhi 3383 (hasan, al-Albani)
   transliteration: >-
     Lā ilāha illallāh.
@@ -71,7 +71,7 @@
 - id: dhikr-la-hawla
   title: Lā hawla wa lā quwwata illā billāh
   arabic: >-
-    لاَ حَوْلَ وَلاَ قُوَّةَ إِلاَّ بِاللَّهِ
+    لَا حَوْلَ وَلَا قُوَّةَ إِلَّا بِاللَّهِ
   source: Sahih al-Bukhari 6384
   transliteration: >-
     Lā hawla wa lā quwwata illā billāh.
@@ -101,7 +101,7 @@
 - id: dhikr-la-ilaha-illallahu-wahdah
   title: Lā ilāha illallāhu wahdah
   arabic: >-
-    لاَ إِلَهَ إِلاَّ اللَّهُ وَحْدَهُ لاَ شَرِيكَ لَهُ لَهُ الْمُلْكُ وَلَهُ الْحَمْدُ وَهُوَ عَلَى كُلِّ شَىْءٍ قَدِيرٌ
+    لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ لَهُ الْمُلْكُ وَلَهُ الْحَمْدُ وَهُوَ عَلَى كُلِّ شَيْءٍ قَدِيرٌ
   source: Sahih Muslim 597
   transliteration: >-
     Lā ilāha illallāhu wahdahū lā sharīka lah, lahul-mulku wa lahul-hamd, wa huwa ‘alā kulli shay’in qadīr.

@@ -6,7 +6,7 @@ intentions: [patience, family]
 days:
   - title: One piece of advice
     text:
-      arabic: لاَ تَغْضَبْ
+      arabic: لَا تَغْضَبْ
       source: Sahih al-Bukhari 6116
       meaning: >-
         Do not get angry.
@@ -40,7 +40,7 @@ days:
       What is the first thought you have when anger starts?
   - title: Sit down
     text:
-      arabic: إِذَا غَضِبَ أَحَدُكُمْ وَهُوَ قَائِمٌ فَلْيَجْلِسْ فَإِنْ ذَهَبَ عَنْهُ الْغَضَبُ وَإِلاَّ فَلْيَضْطَجِعْ
+      arabic: إِذَا غَضِبَ أَحَدُكُمْ وَهُوَ قَائِمٌ فَلْيَجْلِسْ فَإِنْ ذَهَبَ عَنْهُ الْغَضَبُ وَإِلَّا فَلْيَضْطَجِعْ
       source: Sunan Abu Dawud 4782 (sahih, al-Albani)
       meaning: >-
         When one of you becomes angry while standing, let him sit. If the anger leaves him, good; if not, let him lie down.
@@ -90,7 +90,7 @@ days:
       Which of your recent quarrels could have done without you?
   - title: Saying it with gentleness
     text:
-      arabic: إِنَّ الرِّفْقَ لاَ يَكُونُ فِي شَىْءٍ إِلاَّ زَانَهُ وَلاَ يُنْزَعُ مِنْ شَىْءٍ إِلاَّ شَانَهُ
+      arabic: إِنَّ الرِّفْقَ لَا يَكُونُ فِي شَيْءٍ إِلَّا زَانَهُ وَلَا يُنْزَعُ مِنْ شَيْءٍ إِلَّا شَانَهُ
       source: Sahih Muslim 2594
       meaning: >-
         Gentleness is never in anything without making it beautiful, and is never taken out of anything without spoiling it.

@@ -23,7 +23,7 @@ days:
       If you were handed back half an hour a day, what would you want to spend it on?
   - title: Not your concern
     text:
-      arabic: مِنْ حُسْنِ إِسْلاَمِ الْمَرْءِ تَرْكُهُ مَا لاَ يَعْنِيهِ
+      arabic: مِنْ حُسْنِ إِسْلَامِ الْمَرْءِ تَرْكُهُ مَا لَا يَعْنِيهِ
       source: Jami at-Tirmidhi 2317 (sahih, al-Albani)
       meaning: >-
         Part of the beauty of a person’s Islam is that he leaves alone what does not concern him.
@@ -56,7 +56,7 @@ days:
       Which kind of story are you quickest to believe?
   - title: The patterned cloak
     text:
-      arabic: اذْهَبُوا بِخَمِيصَتِي هَذِهِ إِلَى أَبِي جَهْمٍ وَائْتُونِي بِأَنْبِجَانِيَّةِ أَبِي جَهْمٍ، فَإِنَّهَا أَلْهَتْنِي آنِفًا عَنْ صَلاَتِي
+      arabic: اذْهَبُوا بِخَمِيصَتِي هَذِهِ إِلَى أَبِي جَهْمٍ وَائْتُونِي بِأَنْبِجَانِيَّةِ أَبِي جَهْمٍ، فَإِنَّهَا أَلْهَتْنِي آنِفًا عَنْ صَلَاتِي
       source: Sahih al-Bukhari 373
       meaning: >-
         Take this patterned cloak of mine to Abu Jahm, and bring me Abu Jahm’s plain one, for it distracted me from my prayer just now.

@@ -6,7 +6,7 @@ intentions: [forgiveness, family]
 days:
   - title: As high as the clouds
     text:
-      arabic: يَا ابْنَ آدَمَ لَوْ بَلَغَتْ ذُنُوبُكَ عَنَانَ السَّمَاءِ ثُمَّ اسْتَغْفَرْتَنِي غَفَرْتُ لَكَ وَلاَ أُبَالِي
+      arabic: يَا ابْنَ آدَمَ لَوْ بَلَغَتْ ذُنُوبُكَ عَنَانَ السَّمَاءِ ثُمَّ اسْتَغْفَرْتَنِي غَفَرْتُ لَكَ وَلَا أُبَالِي
       source: Jami at-Tirmidhi 3540 (sahih, al-Albani)
       meaning: >-
         Child of Adam, if your sins reached the clouds of the sky and then you asked Me to forgive you, I would forgive you, and I would not mind.
@@ -40,7 +40,7 @@ days:
       Which explanation do you reach for most often when you are in the wrong?
   - title: The apology you owe
     text:
-      arabic: مَنْ كَانَتْ لَهُ مَظْلَمَةٌ لأَحَدٍ مِنْ عِرْضِهِ أَوْ شَىْءٍ فَلْيَتَحَلَّلْهُ مِنْهُ الْيَوْمَ
+      arabic: مَنْ كَانَتْ لَهُ مَظْلَمَةٌ لأَحَدٍ مِنْ عِرْضِهِ أَوْ شَيْءٍ فَلْيَتَحَلَّلْهُ مِنْهُ الْيَوْمَ
       source: Sahih al-Bukhari 2449
       meaning: >-
         Whoever has wronged someone, in their honour or in anything else, should seek release from them today.
@@ -92,7 +92,7 @@ days:
       What have you been withholding since you were hurt, and what does it cost you to keep it back?
   - title: You will not be smaller
     text:
-      arabic: مَا نَقَصَتْ صَدَقَةٌ مِنْ مَالٍ وَمَا زَادَ اللَّهُ عَبْدًا بِعَفْوٍ إِلاَّ عِزًّا وَمَا تَوَاضَعَ أَحَدٌ لِلَّهِ إِلاَّ رَفَعَهُ اللَّهُ
+      arabic: مَا نَقَصَتْ صَدَقَةٌ مِنْ مَالٍ وَمَا زَادَ اللَّهُ عَبْدًا بِعَفْوٍ إِلَّا عِزًّا وَمَا تَوَاضَعَ أَحَدٌ لِلَّهِ إِلَّا رَفَعَهُ اللَّهُ
       source: Sahih Muslim 2588
       meaning: >-
         Charity never makes wealth less. When a servant pardons, Allah only adds to his dignity. And no one humbles himself for Allah without Allah raising him.

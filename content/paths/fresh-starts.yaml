@@ -22,7 +22,7 @@ days:
       What have you decided about yourself that this verse calls into question?
   - title: How you will be received
     text:
-      arabic: اللَّهُ أَفْرَحُ بِتَوْبَةِ عَبْدِهِ مِنْ أَحَدِكُمْ سَقَطَ عَلَى بَعِيرِهِ، وَقَدْ أَضَلَّهُ فِي أَرْضِ فَلاَةٍ
+      arabic: اللَّهُ أَفْرَحُ بِتَوْبَةِ عَبْدِهِ مِنْ أَحَدِكُمْ سَقَطَ عَلَى بَعِيرِهِ، وَقَدْ أَضَلَّهُ فِي أَرْضِ فَلَاةٍ
       source: Sahih al-Bukhari 6309
       meaning: >-
         Allah is more joyful at His servant’s turning back than one of you who comes upon his camel after losing it in an empty desert.

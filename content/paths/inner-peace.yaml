@@ -40,7 +40,7 @@ days:
       Which part of your worry was hardest to put into words?
   - title: The part that is yours
     text:
-      arabic: احْرِصْ عَلَى مَا يَنْفَعُكَ وَاسْتَعِنْ بِاللَّهِ وَلاَ تَعْجِزْ
+      arabic: احْرِصْ عَلَى مَا يَنْفَعُكَ وَاسْتَعِنْ بِاللَّهِ وَلَا تَعْجِزْ
       source: Sahih Muslim 2664
       meaning: >-
         Be eager for what will do you good, ask Allah for help, and do not give in to helplessness.
@@ -57,7 +57,7 @@ days:
       How did doing a small thing compare with thinking about it?
   - title: The part that is not
     text:
-      arabic: وَاعْلَمْ أَنَّ الأُمَّةَ لَوِ اجْتَمَعَتْ عَلَى أَنْ يَنْفَعُوكَ بِشَيْءٍ لَمْ يَنْفَعُوكَ إِلاَّ بِشَيْءٍ قَدْ كَتَبَهُ اللَّهُ لَكَ وَلَوِ اجْتَمَعُوا عَلَى أَنْ يَضُرُّوكَ بِشَيْءٍ لَمْ يَضُرُّوكَ إِلاَّ بِشَيْءٍ قَدْ كَتَبَهُ اللَّهُ عَلَيْكَ
+      arabic: وَاعْلَمْ أَنَّ الأُمَّةَ لَوِ اجْتَمَعَتْ عَلَى أَنْ يَنْفَعُوكَ بِشَيْءٍ لَمْ يَنْفَعُوكَ إِلَّا بِشَيْءٍ قَدْ كَتَبَهُ اللَّهُ لَكَ وَلَوِ اجْتَمَعُوا عَلَى أَنْ يَضُرُّوكَ بِشَيْءٍ لَمْ يَضُرُّوكَ إِلَّا بِشَيْءٍ قَدْ كَتَبَهُ اللَّهُ عَلَيْكَ
       source: Jami at-Tirmidhi 2516 (sahih, al-Albani)
       meaning: >-
         Know that if all the people joined together to do you some good, they could do you only the good that Allah had already written for you. And if they joined together to do you some harm, they could do you only the harm that Allah had already written for you.
@@ -74,7 +74,7 @@ days:
       Whose decision or opinion has grown too large in your mind?
   - title: When the feeling stays
     text:
-      arabic: مَا يُصِيبُ الْمُسْلِمَ مِنْ نَصَبٍ وَلاَ وَصَبٍ وَلاَ هَمٍّ وَلاَ حُزْنٍ وَلاَ أَذًى وَلاَ غَمٍّ حَتَّى الشَّوْكَةِ يُشَاكُهَا، إِلاَّ كَفَّرَ اللَّهُ بِهَا مِنْ خَطَايَاهُ
+      arabic: مَا يُصِيبُ الْمُسْلِمَ مِنْ نَصَبٍ وَلَا وَصَبٍ وَلَا هَمٍّ وَلَا حُزْنٍ وَلَا أَذًى وَلَا غَمٍّ حَتَّى الشَّوْكَةِ يُشَاكُهَا، إِلَّا كَفَّرَ اللَّهُ بِهَا مِنْ خَطَايَاهُ
       source: Sahih al-Bukhari 5641
       meaning: >-
         Whatever tiredness, illness, worry, sadness, hurt or anguish comes to a Muslim, even a thorn that pricks him, Allah wipes away some of his wrongs through it.

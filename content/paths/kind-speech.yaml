@@ -76,7 +76,7 @@ days:
       In whose company do you find it hardest to speak well of others, and why?
   - title: Thank the person
     text:
-      arabic: لاَ يَشْكُرُ اللَّهَ مَنْ لاَ يَشْكُرُ النَّاسَ
+      arabic: لَا يَشْكُرُ اللَّهَ مَنْ لَا يَشْكُرُ النَّاسَ
       source: Sunan Abu Dawud 4811 (sahih, al-Albani)
       meaning: >-
         Whoever does not thank people does not thank Allah.

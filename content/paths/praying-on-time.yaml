@@ -6,7 +6,7 @@ intentions: [peace, gratitude]
 days:
   - title: The deed He loves most
     text:
-      arabic: أَىُّ الْعَمَلِ أَحَبُّ إِلَى اللَّهِ؟ قَالَ الصَّلاَةُ عَلَى وَقْتِهَا
+      arabic: أَيُّ الْعَمَلِ أَحَبُّ إِلَى اللَّهِ؟ قَالَ الصَّلَاةُ عَلَى وَقْتِهَا
       source: Sahih al-Bukhari 527
       meaning: >-
         “Which deed is most loved by Allah?” The Prophet ﷺ answered, “The prayer at its time.”
@@ -40,7 +40,7 @@ days:
       What do you tend to have forgotten by the time that prayer comes round?
   - title: Leave it unfinished
     text:
-      arabic: كَانَ فِي مِهْنَةِ أَهْلِهِ، فَإِذَا حَضَرَتِ الصَّلاَةُ قَامَ إِلَى الصَّلاَةِ
+      arabic: كَانَ فِي مِهْنَةِ أَهْلِهِ، فَإِذَا حَضَرَتِ الصَّلَاةُ قَامَ إِلَى الصَّلَاةِ
       source: Sahih al-Bukhari 6039
       meaning: >-
         He would be busy with the work of his household, and when the time for prayer came, he would get up for the prayer.
@@ -74,7 +74,7 @@ days:
       How do you feel after a prayer that you did not feel like starting?
   - title: When you miss one
     text:
-      arabic: مَنْ نَسِيَ صَلاَةً أَوْ نَامَ عَنْهَا فَكَفَّارَتُهَا أَنْ يُصَلِّيَهَا إِذَا ذَكَرَهَا
+      arabic: مَنْ نَسِيَ صَلَاةً أَوْ نَامَ عَنْهَا فَكَفَّارَتُهَا أَنْ يُصَلِّيَهَا إِذَا ذَكَرَهَا
       source: Sahih Muslim 684
       meaning: >-
         Whoever forgets a prayer or sleeps through it makes amends by praying it when he remembers.
@@ -92,7 +92,7 @@ days:
       What do you say to yourself after missing a prayer, and where does that lead?
   - title: Give us rest with it
     text:
-      arabic: يَا بِلاَلُ أَقِمِ الصَّلاَةَ أَرِحْنَا بِهَا
+      arabic: يَا بِلَالُ أَقِمِ الصَّلَاةَ أَرِحْنَا بِهَا
       source: Sunan Abu Dawud 4985 (sahih, al-Albani)
       meaning: >-
         Bilal, give the call for the prayer to begin. Give us rest with it.

@@ -109,7 +109,7 @@
   title: Protection for children
   intentions: [family, health]
   arabic: >-
-    أَعُوذُ بِكَلِمَاتِ اللَّهِ التَّامَّةِ مِنْ كُلِّ شَيْطَانٍ وَهَامَّةٍ، وَمِنْ كُلِّ عَيْنٍ لاَمَّةٍ
+    أَعُوذُ بِكَلِمَاتِ اللَّهِ التَّامَّةِ مِنْ كُلِّ شَيْطَانٍ وَهَامَّةٍ، وَمِنْ كُلِّ عَيْنٍ لَامَّةٍ
   source: Sahih al-Bukhari 3371
   transliteration: >-
     A‘ūdhu bikalimātillāhit-tāmmah, min kulli shaytānin wa hāmmah, wa min kulli ‘aynin lāmmah.
@@ -137,7 +137,7 @@
   title: When someone you love leaves
   intentions: [family]
   arabic: >-
-    أَسْتَوْدِعُكَ اللَّهَ الَّذِي لاَ تَضِيعُ وَدَائِعُهُ
+    أَسْتَوْدِعُكَ اللَّهَ الَّذِي لَا تَضِيعُ وَدَائِعُهُ
   source: Sunan Ibn Majah 2825 (sahih, al-Albani)
   transliteration: >-
     Astawdi‘ukallāhal-ladhī lā tadī‘u wadā’i‘uh.

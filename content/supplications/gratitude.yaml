@@ -60,7 +60,7 @@
   title: For food and shelter
   intentions: [gratitude]
   arabic: >-
-    الْحَمْدُ لِلَّهِ الَّذِي أَطْعَمَنَا وَسَقَانَا وَكَفَانَا وَآوَانَا فَكَمْ مِمَّنْ لاَ كَافِيَ لَهُ وَلاَ مُئْوِيَ
+    الْحَمْدُ لِلَّهِ الَّذِي أَطْعَمَنَا وَسَقَانَا وَكَفَانَا وَآوَانَا فَكَمْ مِمَّنْ لَا كَافِيَ لَهُ وَلَا مُئْوِيَ
   source: Sahih Muslim 2715
   transliteration: >-
     Alhamdu lillāhil-ladhī at‘amanā wa saqānā wa kafānā wa āwānā, fakam mimman lā kāfiya lahū wa lā mu’wī.
@@ -75,7 +75,7 @@
   title: After a meal
   intentions: [gratitude]
   arabic: >-
-    الْحَمْدُ لِلَّهِ الَّذِي أَطْعَمَنِي هَذَا وَرَزَقَنِيهِ مِنْ غَيْرِ حَوْلٍ مِنِّي وَلاَ قُوَّةٍ
+    الْحَمْدُ لِلَّهِ الَّذِي أَطْعَمَنِي هَذَا وَرَزَقَنِيهِ مِنْ غَيْرِ حَوْلٍ مِنِّي وَلَا قُوَّةٍ
   source: Jami at-Tirmidhi 3458 (hasan, al-Albani)
   transliteration: >-
     Alhamdu lillāhil-ladhī at‘amanī hādhā wa razaqanīhi min ghayri hawlin minnī wa lā quwwah.
@@ -119,7 +119,7 @@
   title: For enough
   intentions: [gratitude, peace]
   arabic: >-
-    اللَّهُمَّ اكْفِنِي بِحَلاَلِكَ عَنْ حَرَامِكَ وَأَغْنِنِي بِفَضْلِكَ عَمَّنْ سِوَاكَ
+    اللَّهُمَّ اكْفِنِي بِحَلَالِكَ عَنْ حَرَامِكَ وَأَغْنِنِي بِفَضْلِكَ عَمَّنْ سِوَاكَ
   source: Jami at-Tirmidhi 3563 (hasan, al-Albani)
   transliteration: >-
     Allāhummakfinī bihalālika ‘an harāmik, wa aghninī bifadlika ‘amman siwāk.

@@ -32,7 +32,7 @@
   title: In a time of distress
   intentions: [peace, patience]
   arabic: >-
-    لاَ إِلَهَ إِلاَّ اللَّهُ الْعَظِيمُ الْحَلِيمُ، لاَ إِلَهَ إِلاَّ اللَّهُ رَبُّ الْعَرْشِ الْعَظِيمِ، لاَ إِلَهَ إِلاَّ اللَّهُ رَبُّ السَّمَوَاتِ، وَرَبُّ الأَرْضِ، وَرَبُّ الْعَرْشِ الْكَرِيمِ
+    لَا إِلَهَ إِلَّا اللَّهُ الْعَظِيمُ الْحَلِيمُ، لَا إِلَهَ إِلَّا اللَّهُ رَبُّ الْعَرْشِ الْعَظِيمِ، لَا إِلَهَ إِلَّا اللَّهُ رَبُّ السَّمَوَاتِ، وَرَبُّ الأَرْضِ، وَرَبُّ الْعَرْشِ الْكَرِيمِ
   source: Sahih al-Bukhari 6346
   transliteration: >-
     Lā ilāha illallāhul-‘azīmul-halīm, lā ilāha illallāhu rabbul-‘arshil-‘azīm, lā ilāha illallāhu rabbus-samāwāti
@@ -47,7 +47,7 @@
   title: Do not leave me to myself
   intentions: [peace]
   arabic: >-
-    اللَّهُمَّ رَحْمَتَكَ أَرْجُو فَلاَ تَكِلْنِي إِلَى نَفْسِي طَرْفَةَ عَيْنٍ وَأَصْلِحْ لِي شَأْنِي كُلَّهُ لاَ إِلَهَ إِلاَّ أَنْتَ
+    اللَّهُمَّ رَحْمَتَكَ أَرْجُو فَلَا تَكِلْنِي إِلَى نَفْسِي طَرْفَةَ عَيْنٍ وَأَصْلِحْ لِي شَأْنِي كُلَّهُ لَا إِلَهَ إِلَّا أَنْتَ
   source: Sunan Abu Dawud 5090 (hasan, al-Albani)
   transliteration: >-
     Allāhumma rahmataka arjū, falā takilnī ilā nafsī tarfata ‘ayn, wa aslih lī sha’nī kullah, lā ilāha illā ant.
@@ -62,7 +62,7 @@
   title: You are Peace
   intentions: [peace]
   arabic: >-
-    اللَّهُمَّ أَنْتَ السَّلاَمُ وَمِنْكَ السَّلاَمُ تَبَارَكْتَ ذَا الْجَلاَلِ وَالإِكْرَامِ
+    اللَّهُمَّ أَنْتَ السَّلَامُ وَمِنْكَ السَّلَامُ تَبَارَكْتَ ذَا الْجَلَالِ وَالإِكْرَامِ
   source: Sahih Muslim 591
   transliteration: >-
     Allāhumma antas-salāmu wa minkas-salām, tabārakta dhal-jalāli wal-ikrām.
@@ -75,7 +75,7 @@
   title: A short call for help
   intentions: [peace]
   arabic: >-
-    يَا حَىُّ يَا قَيُّومُ بِرَحْمَتِكَ أَسْتَغِيثُ
+    يَا حَيُّ يَا قَيُّومُ بِرَحْمَتِكَ أَسْتَغِيثُ
   source: Jami at-Tirmidhi 3524 (hasan, al-Albani)
   transliteration: >-
     Yā Hayyu yā Qayyūm, birahmatika astaghīth.
@@ -128,7 +128,7 @@
   title: For faith and life put right
   intentions: [peace]
   arabic: >-
-    اللَّهُمَّ أَصْلِحْ لِي دِينِيَ الَّذِي هُوَ عِصْمَةُ أَمْرِي وَأَصْلِحْ لِي دُنْيَاىَ الَّتِي فِيهَا مَعَاشِي وَأَصْلِحْ لِي آخِرَتِي الَّتِي فِيهَا مَعَادِي وَاجْعَلِ الْحَيَاةَ زِيَادَةً لِي فِي كُلِّ خَيْرٍ وَاجْعَلِ الْمَوْتَ رَاحَةً لِي مِنْ كُلِّ شَرٍّ
+    اللَّهُمَّ أَصْلِحْ لِي دِينِيَ الَّذِي هُوَ عِصْمَةُ أَمْرِي وَأَصْلِحْ لِي دُنْيَايَ الَّتِي فِيهَا مَعَاشِي وَأَصْلِحْ لِي آخِرَتِي الَّتِي فِيهَا مَعَادِي وَاجْعَلِ الْحَيَاةَ زِيَادَةً لِي فِي كُلِّ خَيْرٍ وَاجْعَلِ الْمَوْتَ رَاحَةً لِي مِنْ كُلِّ شَرٍّ
   source: Sahih Muslim 2720
   transliteration: >-
     Allāhumma aslih lī dīniyal-ladhī huwa ‘ismatu amrī, wa aslih lī dunyāyal-latī fīhā ma‘āshī, wa aslih lī
@@ -146,7 +146,7 @@
   title: Stepping out in trust
   intentions: [peace]
   arabic: >-
-    بِسْمِ اللَّهِ تَوَكَّلْتُ عَلَى اللَّهِ لاَ حَوْلَ وَلاَ قُوَّةَ إِلاَّ بِاللَّهِ
+    بِسْمِ اللَّهِ تَوَكَّلْتُ عَلَى اللَّهِ لَا حَوْلَ وَلَا قُوَّةَ إِلَّا بِاللَّهِ
   source: Sunan Abu Dawud 5095 (sahih, al-Albani)
   transliteration: >-
     Bismillāh, tawakkaltu ‘alallāh, lā hawla wa lā quwwata illā billāh.

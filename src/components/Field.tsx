@@ -10,7 +10,7 @@ interface Props extends TextInputProps {
   /** A search field shows a lens, and its label as the placeholder. */
   search?: boolean;
   error?: string | null;
-  /** It stands on a deep ground. */
+  /** It stands on the night card, where nothing is ever red. */
   onDeep?: boolean;
 }
 
@@ -38,13 +38,18 @@ export default function Field({
         style={[
           styles.box,
           search && styles.search,
-          focused && styles.focused,
-          error ? styles.wrong : null,
+          onDeep
+            ? [styles.night, focused && styles.nightFocused]
+            : [focused && styles.focused, !!error && styles.wrong],
         ]}>
         {search && <Icon name="search" tone="muted" />}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.muted}
+          {...(onDeep && {
+            cursorColor: colors.onDeep,
+            selectionColor: colors.nightEdge,
+          })}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={maxFontScale}
           {...(search && {
@@ -62,7 +67,11 @@ export default function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, rest.multiline && styles.lines]}
+          style={[
+            styles.input,
+            rest.multiline && styles.lines,
+            onDeep && styles.nightInput,
+          ]}
         />
       </Stack>
       {error ? (
@@ -91,6 +100,12 @@ const useStyles = themedStyles(({colors, type}) => ({
     boxShadow: `0 0 0 1px ${colors.accent}`,
   },
   wrong: {borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}`},
+  night: {borderColor: colors.nightEdge, backgroundColor: colors.nightField},
+  nightFocused: {
+    borderColor: colors.onDeepSoft,
+    boxShadow: `0 0 0 1px ${colors.onDeepSoft}`,
+  },
+  nightInput: {color: colors.onDeep},
   input: {
     flex: 1,
     minWidth: 0,

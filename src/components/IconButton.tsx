@@ -5,7 +5,7 @@ import Touch, {type TouchProps} from './Touch';
 
 const INKS = {
   plain: 'heading',
-  solid: 'onBrand',
+  soft: 'brand',
   onDeep: 'onDeep',
 } satisfies Record<string, Colour>;
 
@@ -45,7 +45,11 @@ const useStyles = themedStyles(({colors}) => ({
     borderRadius: radius.round,
   },
   plain: {backgroundColor: colors.chip},
-  solid: {backgroundColor: colors.brand},
+  soft: {
+    backgroundColor: colors.panel,
+    borderWidth: 1,
+    borderColor: colors.softEdge,
+  },
   onDeep: {backgroundColor: colors.shadeOnDeep},
   disabled: {opacity: 0.55},
 }));

@@ -50,7 +50,7 @@ export default function Stepper({
       </AppText>
       <Stack row gap="xs" style={styles.controls}>
         <IconButton
-          kind="solid"
+          kind="soft"
           icon="minus"
           label={t('common.less', {label})}
           disabled={value <= least}
@@ -68,7 +68,7 @@ export default function Stepper({
           <View style={styles.value}>{number}</View>
         )}
         <IconButton
-          kind="solid"
+          kind="soft"
           icon="plus"
           label={t('common.more', {label})}
           disabled={value >= most}

@@ -2,12 +2,14 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import AppText from '../../components/AppText';
 import ArabicText from '../../components/ArabicText';
+import SourceLine from '../../components/SourceLine';
 import {findItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import type {ContentItem} from '../../model/content';
 import {space, useTheme} from '../../theme';
 import CountSurface from './CountSurface';
 
+const LONGEST_TITLE = 40;
 const LARGEST_RING = 280;
 const SMALLEST_RING_UNDER_WORDS = 170;
 
@@ -58,21 +60,18 @@ function Words({
   item: ContentItem;
   onLayout(event: LayoutChangeEvent): void;
 }): ReactElement {
+  // The bar above names a long phrase by its first words only, so here it is spelled out.
+  const long = (item.transliteration ?? '').length > LONGEST_TITLE;
   return (
     <View style={styles.words} onLayout={onLayout}>
-      <ArabicText
-        text={item.arabic ?? ''}
-        tone="heading"
-        small={item.meaning.length > SHORT_MEANING}
-      />
+      <ArabicText text={item.arabic ?? ''} tone="heading" small={long} />
       <AppText variant="small" centred>
-        {item.meaning}
+        {long ? item.transliteration : item.meaning}
       </AppText>
+      <SourceLine item={item} tone="muted" />
     </View>
   );
 }
-
-const SHORT_MEANING = 60;
 
 const styles = StyleSheet.create({
   area: {flex: 1},

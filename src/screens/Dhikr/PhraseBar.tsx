@@ -11,6 +11,8 @@ import {useOpenItem} from '../../hooks/useOpenItem';
 import {radius, size, space, themedStyles} from '../../theme';
 import PhraseSheet from './PhraseSheet';
 
+const LONG_PHRASE = 24;
+
 export default function PhraseBar(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -26,9 +28,8 @@ export default function PhraseBar(): ReactElement {
         testID="dhikr-phrase"
         style={styles.phrase}>
         <AppText
-          variant="strong"
+          variant={phrase.length > LONG_PHRASE ? 'smallStrong' : 'strong'}
           tone="heading"
-          numberOfLines={3}
           style={styles.words}>
           {phrase}
         </AppText>

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
@@ -7,6 +8,7 @@ import type {Path} from '../../model/content';
 import {isPathOver} from '../../model/paths';
 import {resumePath, startPath} from '../../store/actions/paths';
 import {selectToday} from '../../store/selectors/records';
+import {space} from '../../theme';
 import RestartDialog from '../shared/RestartDialog';
 
 export default function StartButton({path}: {path: Path}): ReactElement {
@@ -25,7 +27,7 @@ export default function StartButton({path}: {path: Path}): ReactElement {
     (progress.completedDays.length > 0 ||
       (active && progress.startDate !== today));
   return (
-    <Stack gap="sm">
+    <Stack gap="xs" style={progress && styles.tucked}>
       {progress && !active && !isPathOver(progress, today) && (
         <Button
           label={t('path.resume')}
@@ -34,7 +36,7 @@ export default function StartButton({path}: {path: Path}): ReactElement {
         />
       )}
       <Button
-        kind={progress ? 'quiet' : 'main'}
+        kind={progress ? 'link' : 'main'}
         label={t(progress ? 'path.restart' : 'path.start')}
         onPress={hasProgress ? () => setAsking(true) : start}
         testID="path-start"
@@ -49,3 +51,5 @@ export default function StartButton({path}: {path: Path}): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({tucked: {marginBottom: -space.md}});

@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
+import Touch from '../../components/Touch';
 import {useAppSelector} from '../../hooks/store';
 import {TIME_NAMES, type DayTimes} from '../../model/prayers';
 import {
@@ -62,14 +64,20 @@ export default function TimeNotes({day}: {day: DayTimes}): ReactElement {
       {estimates.length > 0 && (
         <Notice text={estimates.join(' ')} testID="prayer-estimates" />
       )}
-      <Row
-        icon="dhuhr"
-        title={method}
-        detail={t('prayer.mosqueMayDiffer')}
+      <Touch
         onPress={() => navigation.navigate('PrayerOptions')}
         testID="prayer-method"
-      />
+        style={styles.method}>
+        <AppText variant="smallStrong" tone="brand" centred>
+          {method}
+        </AppText>
+        <AppText variant="caption" tone="muted" centred>
+          {t('prayer.mosqueMayDiffer')}
+        </AppText>
+      </Touch>
       {asking && <EuropeCalendarDialog onClose={() => setAsking(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({method: {justifyContent: 'center'}});

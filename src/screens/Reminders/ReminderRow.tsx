@@ -57,7 +57,7 @@ export default function ReminderRow({
       )}
       {enabled && prayer && (
         <Stepper
-          label={t('reminders.minutesBefore')}
+          label={t('reminders.minutesBefore', {name})}
           value={offsetMin}
           shown={String(offsetMin)}
           least={0}
