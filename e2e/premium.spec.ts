@@ -1,0 +1,125 @@
+import {expect, test} from '@playwright/test';
+import {POOLS, getItem} from '../src/content';
+import {t} from '../src/i18n';
+import {launch, moveClock, press} from './support/app';
+import {goBack, reopen, selection, shown, skipOnboarding} from './support/user';
+
+const STORY = POOLS.stories.map(getItem).find(({premium}) => premium);
+
+const lockIn = (page, id) => page.getByTestId(id).getByLabel(t('locked.mark'));
+
+test('a locked story of the day leads to the Paywall, and buying opens that same story', async ({
+  page,
+}) => {
+  await launch(page, {
+    records: {
+      'logs/2027-01-15': {
+        date: '2027-01-15',
+        verseId: 'verse-2-152',
+        duaId: 'dua-you-are-peace',
+        storyId: STORY.id,
+        pathTaskDone: false,
+        dhikrDone: false,
+        eveningQuestion: null,
+        eveningAnswer: null,
+        gratitude: null,
+      },
+    },
+  });
+  const cards = await selection(page);
+  await expect(lockIn(page, 'today-story')).toBeVisible();
+  await press(page, 'today-story', 'paywall-buy');
+  await expect(lockIn(page, 'today-story')).toBeHidden();
+  expect(await selection(page)).toEqual(cards);
+
+  await press(page, 'today-story');
+  await expect(page.getByRole('heading', {name: STORY.title})).toBeVisible();
+});
+
+test('expiry while the app is open locks the page, and keeps notes and progress', async ({
+  page,
+}) => {
+  await launch(page, {at: '2027-01-15T20:00+01:00'});
+  await press(
+    page,
+    'tab-paths',
+    'path-forgiveness',
+    'plan-1m',
+    'paywall-buy',
+    'path-forgiveness',
+    'path-start',
+    'path-task-done',
+  );
+  await goBack(page);
+  await press(page, 'tab-today');
+  await page.getByTestId('evening-answer').fill('My own words');
+  await press(page, 'today-path');
+
+  await moveClock(page, '2027-02-15T19:30+01:00');
+  await expect(page.getByTestId('path-day-7')).toBeEnabled();
+  await moveClock(page, '2027-02-15T20:30+01:00');
+  await expect(shown(page, t('locked.title'))).toBeVisible();
+  await expect(page.getByTestId('path-day-7')).toBeHidden();
+  await expect(shown(page, '1/7')).toBeVisible();
+
+  await goBack(page);
+  await expect(lockIn(page, 'today-path')).toBeVisible();
+  await press(page, 'open-past-days', 'past-day');
+  await expect(page.getByTestId('past-answer')).toHaveText('My own words');
+});
+
+test('Restore still finds the purchase after Delete all', async ({page}) => {
+  await launch(page);
+  await press(
+    page,
+    'open-settings',
+    'settings-subscription',
+    'plan-6m',
+    'paywall-buy',
+    'settings-delete',
+    'dialog-confirm',
+  );
+  await page.getByTestId('onboarding-skip').waitFor();
+  await reopen(page);
+  await skipOnboarding(page);
+  await press(page, 'open-settings', 'settings-restore');
+  await expect(page.getByRole('alert')).toHaveText(
+    t('premium.outcomes.restored'),
+  );
+  await expect(page.getByTestId('settings-subscription')).toContainText(
+    '6 months',
+  );
+});
+
+test('Restore with nothing bought says so and unlocks nothing', async ({
+  page,
+}) => {
+  await launch(page);
+  await press(page, 'tab-paths', 'path-forgiveness', 'paywall-restore');
+  await expect(page.getByRole('alert')).toHaveText(
+    t('premium.outcomes.nothing'),
+  );
+  await expect(page.getByRole('dialog')).toContainText('sample prices');
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(lockIn(page, /^path-/)).toHaveCount(7);
+});
+
+test('expiry in mid-sentence leaves the answer and its question in place', async ({
+  page,
+}) => {
+  const answer = page.getByTestId('evening-answer');
+  await launch(page, {at: '2027-01-15T20:00+01:00'});
+  await press(page, 'tab-paths', 'path-forgiveness', 'plan-1m', 'paywall-buy');
+  await reopen(page, '2027-02-15T19:45+01:00');
+  await press(page, 'tab-paths', 'path-forgiveness', 'path-start');
+  await goBack(page);
+  await press(page, 'tab-today');
+  await answer.pressSequentially('I was about');
+
+  await moveClock(page, '2027-02-15T20:30+01:00');
+  await expect(lockIn(page, 'today-path')).toBeVisible();
+  await expect(page.getByTestId('today-path-done')).toBeHidden();
+  await page.keyboard.type(' to say more.');
+  await expect(answer).toHaveValue('I was about to say more.');
+});

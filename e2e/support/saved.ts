@@ -1,0 +1,29 @@
+/** A path under way, as options for `launch`. */
+export const walking = (
+  startDate,
+  completedDays = [],
+  pathId = 'inner-peace',
+) => ({
+  profile: {activePathId: pathId, pathStartDate: startDate},
+  records: {
+    paths: {
+      [pathId]: {pathId, startDate, completedDays, lastActiveDate: startDate},
+    },
+  },
+});
+
+/** An unfinished count towards 33, as options for `launch`. */
+export const counting = count => ({
+  records: {
+    dhikr: {
+      id: 'a',
+      phrase: 'Subhānallāh',
+      phraseId: 'dhikr-subhanallah',
+      target: 33,
+      count,
+      startedAt: '2027-01-15T08:00:00.000Z',
+      completedAt: null,
+      completedOn: null,
+    },
+  },
+});
