@@ -1,0 +1,149 @@
+import {act, screen, within} from '@testing-library/react-native';
+import {ActivityIndicator} from 'react-native';
+import {t} from '../../src/i18n';
+import {PREMIUM} from '../support/records';
+import {
+  button,
+  comeBack,
+  failNext,
+  holdNext,
+  open,
+  phoneWith,
+  press,
+} from './support/app';
+
+const FAILED = t('premium.outcomes.failed');
+const isOpen = () => screen.queryByTestId('paywall-close') !== null;
+const spinners = () => screen.UNSAFE_queryAllByType(ActivityIndicator);
+const isLocked = () =>
+  within(screen.getByTestId('path-forgiveness')).queryByLabelText(
+    t('locked.mark'),
+  ) !== null;
+
+let phone;
+let billing;
+
+beforeEach(() => {
+  phone = phoneWith();
+  ({billing} = phone);
+});
+
+async function openPaywall() {
+  await open(phone);
+  await press('tab-paths', 'path-forgiveness');
+}
+
+describe('with a slow store', () => {
+  test('a spinner stands in for the plans, and Close works meanwhile', async () => {
+    const answer = holdNext(billing, 'getPlans');
+    await openPaywall();
+    expect(spinners()).toHaveLength(1);
+    expect(screen.queryByTestId('paywall-buy')).toBeNull();
+
+    await press('paywall-close');
+    await answer();
+    expect(isOpen()).toBe(false);
+  });
+
+  test('the plans show the store’s own prices once they come', async () => {
+    const answer = holdNext(billing, 'getPlans');
+    await openPaywall();
+    await answer([
+      {id: '1m', price: '₺49,99'},
+      {id: '3m', price: '₺129,99'},
+      {id: '6m', price: '₺229,99'},
+    ]);
+    await press('plan-6m');
+    expect(spinners()).toHaveLength(0);
+    expect(screen.getByTestId('paywall-buy')).toHaveTextContent(/₺229,99/);
+  });
+
+  test('a purchase shows a spinner and cannot be started twice', async () => {
+    const purchase = jest
+      .spyOn(billing, 'purchase')
+      .mockReturnValue(new Promise(() => {}));
+    await openPaywall();
+    await press('plan-3m', 'paywall-buy', 'paywall-buy');
+    expect(spinners()).toHaveLength(1);
+    expect(screen.getByTestId('paywall-restore')).toBeDisabled();
+    expect(purchase.mock.calls).toEqual([['3m']]);
+  });
+
+  test('a purchase that ends after Close still unlocks', async () => {
+    const answer = holdNext(billing, 'purchase');
+    await openPaywall();
+    await press('paywall-buy', 'paywall-close');
+    expect([isOpen(), isLocked()]).toEqual([false, true]);
+    await answer();
+    expect(isLocked()).toBe(false);
+  });
+});
+
+describe('with a failing store', () => {
+  test('plans that do not come give a calm message, and Try again brings them', async () => {
+    failNext(billing, 'getPlans');
+    await openPaywall();
+    expect(screen.getByRole('alert')).toHaveTextContent(FAILED);
+    await press(button(t('common.retry')));
+    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.getAllByTestId(/^plan-/)).toHaveLength(3);
+  });
+
+  test.each([
+    ['purchase', 'paywall-buy'],
+    ['restore', 'paywall-restore'],
+  ])(
+    'a failed %s gives a calm message, and buying works afterwards',
+    async (call, id) => {
+      failNext(billing, call);
+      await openPaywall();
+      await press(id);
+      expect(screen.getByRole('alert')).toHaveTextContent(FAILED);
+      expect(spinners()).toHaveLength(0);
+      await press('paywall-buy');
+      expect([isOpen(), isLocked()]).toEqual([false, false]);
+    },
+  );
+
+  test('the last known entitlement holds until it expires', async () => {
+    phone = phoneWith({
+      records: {
+        entitlement: {...PREMIUM, expiresAt: '2027-01-20T00:00:00.000Z'},
+      },
+    });
+    jest
+      .spyOn(phone.billing, 'getEntitlement')
+      .mockRejectedValue(new Error('Unreachable'));
+    await open(phone);
+    await press('tab-paths');
+    expect(isLocked()).toBe(false);
+    phone.clock.set('2027-01-20T00:01Z');
+    await comeBack(phone);
+    expect(isLocked()).toBe(true);
+  });
+});
+
+test('a cancelled purchase changes nothing and says nothing', async () => {
+  jest.spyOn(billing, 'purchase').mockResolvedValue({status: 'cancelled'});
+  await openPaywall();
+  await press('paywall-buy');
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.getByTestId('paywall-buy')).toBeEnabled();
+  await press('paywall-close');
+  expect(isLocked()).toBe(true);
+});
+
+test('a pending purchase says so, and unlocks only when the store confirms it', async () => {
+  jest.spyOn(billing, 'purchase').mockResolvedValue({status: 'pending'});
+  const listening = jest.spyOn(billing, 'onEntitlement');
+  await openPaywall();
+  await press('paywall-buy');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    t('premium.outcomes.pending'),
+  );
+  expect([isOpen(), isLocked()]).toEqual([true, true]);
+
+  const [[confirm]] = listening.mock.calls;
+  await act(async () => confirm(PREMIUM));
+  expect([isOpen(), isLocked()]).toEqual([false, false]);
+});

@@ -1,0 +1,66 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
+import {t} from '../../src/i18n';
+import {open, pass, press} from './support/app';
+import {HERE, land, tapDhikr} from './support/input';
+
+const ELSEWHERE = HERE + 1;
+const area = () => screen.getByTestId('dhikr-tap');
+const count = () => screen.getByTestId('dhikr-count');
+
+let haptics;
+
+beforeEach(async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  ({haptics} = await open());
+  await press('tab-dhikr');
+});
+
+test.each([
+  ['one finger counts one', [HERE], 1],
+  ['two fingers that land together count two', [HERE, HERE], 2],
+  [
+    'a finger that lands elsewhere at the same moment is not counted',
+    [ELSEWHERE, HERE],
+    1,
+  ],
+])('%s', async (_, targets, counted) => {
+  land(area(), ...targets);
+  await pass();
+  expect(count()).toHaveTextContent(String(counted));
+  expect(haptics.light).toHaveBeenCalledTimes(counted);
+});
+
+test.each([
+  ['VoiceOver', 'accessibilityTap', undefined],
+  ['TalkBack', 'accessibilityAction', {nativeEvent: {actionName: 'activate'}}],
+])(
+  'a double tap in %s counts one and speaks “12 of 33”',
+  async (_, name, event) => {
+    await tapDhikr(11);
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+
+    fireEvent(area(), name, event);
+    await pass();
+    expect(screen.getByRole('button', {name: '12 of 33'})).toBeVisible();
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ['12 of 33'],
+    ]);
+  },
+);
+
+test('Past the target: undoing below it and tapping again completes nothing more', async () => {
+  await tapDhikr(38);
+  await press(...Array(6).fill('dhikr-undo'));
+  expect(count()).toHaveTextContent('32');
+  await press('tab-today');
+  expect(
+    screen.getByText(t('today.dhikrDone', {counted: 33, target: 33})),
+  ).toBeVisible();
+
+  await press('tab-dhikr');
+  await tapDhikr();
+  expect(haptics.strong).toHaveBeenCalledTimes(1);
+  await press('dhikr-completions');
+  expect(screen.getAllByTestId('dhikr-completion')).toHaveLength(1);
+});
