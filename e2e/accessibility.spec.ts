@@ -47,13 +47,16 @@ test('a dialog fades in, unless the device asks for reduced motion', async ({
   const fades = async reducedMotion => {
     await page.emulateMedia({reducedMotion});
     await launch(page);
-    await page.evaluate(() =>
-      addEventListener('animationstart', () => (window.faded = true), true),
-    );
     await page.getByTestId('tab-paths').click();
     await page.getByTestId('path-forgiveness').click();
     await page.getByRole('dialog').waitFor();
-    return page.evaluate(() => window.faded ?? false);
+    return page.evaluate(() =>
+      [...document.querySelectorAll('div')].some(
+        each =>
+          getComputedStyle(each).animationName !== 'none' &&
+          each.querySelector('[role=dialog]'),
+      ),
+    );
   };
   expect(await fades('no-preference')).toBe(true);
   expect(await fades('reduce')).toBe(false);

@@ -25,6 +25,7 @@ test('Clipped Arabic: at text size 4 and 320 wide, every mark of every word stay
     const px = name => parseFloat(style[name]);
     const canvas = document.createElement('canvas').getContext('2d');
     canvas.font = `${style.fontSize} ${style.fontFamily}`;
+    Object.assign(canvas, {direction: 'rtl', textAlign: 'left'});
     return all.filter(word => {
       const ink = canvas.measureText(word);
       const leading =

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {space, type Colour} from '../theme';
+import type {Colour} from '../theme';
 import AppText from './AppText';
 
 interface Props {
@@ -26,12 +26,4 @@ export default function ArabicText({text, tone, small}: Props): ReactElement {
   );
 }
 
-// Padding of its own, since a phone clips the ink that leaves a text's box.
-const styles = StyleSheet.create({
-  arabic: {
-    writingDirection: 'rtl',
-    paddingHorizontal: space.sm,
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
-  },
-});
+const styles = StyleSheet.create({arabic: {writingDirection: 'rtl'}});

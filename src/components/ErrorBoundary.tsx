@@ -5,6 +5,8 @@ import EmptyState from './EmptyState';
 import Fallback from './Fallback';
 
 interface Props {
+  /** Puts away whatever would be shown again at once. */
+  onFailure(): void;
   children: ReactNode;
 }
 
@@ -18,6 +20,10 @@ export default class ErrorBoundary extends Component<Props, State> {
 
   static getDerivedStateFromError(): State {
     return {failed: true};
+  }
+
+  componentDidCatch(): void {
+    this.props.onFailure();
   }
 
   render(): ReactNode {

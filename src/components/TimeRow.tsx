@@ -1,4 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
@@ -39,43 +41,47 @@ export default function TimeRow({
     onChange(timeIn(date));
   }
 
+  function open(): void {
+    const value = new Date(SOME_MIDNIGHT + minutesOf(time) * MINUTE);
+    if (Platform.OS === 'android') {
+      // As a component it would reopen, and reset its hands, whenever this row redraws.
+      DateTimePickerAndroid.open({
+        mode: 'time',
+        timeZoneName: 'UTC',
+        is24Hour: uses24Hours,
+        value,
+        onValueChange: (_, date) => save(date),
+      });
+    } else {
+      setDraft(value);
+    }
+  }
+
   return (
     <>
       <Row
         icon="clock"
         title={formatTime(minutesOf(time), uses24Hours)}
         detail={label}
-        onPress={() =>
-          setDraft(new Date(SOME_MIDNIGHT + minutesOf(time) * MINUTE))
-        }
+        onPress={open}
         testID={testID}
       />
-      {draft &&
-        (Platform.OS === 'android' ? (
+      {draft && (
+        <Dialog
+          title={label}
+          confirm={t('common.save')}
+          onConfirm={() => save(draft)}
+          onClose={close}>
           <DateTimePicker
             mode="time"
             timeZoneName="UTC"
-            is24Hour={uses24Hours}
+            display="spinner"
+            themeVariant={isDark ? 'dark' : 'light'}
             value={draft}
-            onValueChange={(_, date) => save(date)}
-            onDismiss={close}
+            onValueChange={(_, date) => setDraft(date)}
           />
-        ) : (
-          <Dialog
-            title={label}
-            confirm={t('common.save')}
-            onConfirm={() => save(draft)}
-            onClose={close}>
-            <DateTimePicker
-              mode="time"
-              timeZoneName="UTC"
-              display="spinner"
-              themeVariant={isDark ? 'dark' : 'light'}
-              value={draft}
-              onValueChange={(_, date) => setDraft(date)}
-            />
-          </Dialog>
-        ))}
+        </Dialog>
+      )}
     </>
   );
 }

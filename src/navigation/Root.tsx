@@ -9,6 +9,7 @@ import StorageGate from '../screens/shared/StorageGate';
 import UnsavedBanner from '../screens/shared/UnsavedBanner';
 import {keepCurrent} from '../store/actions/lifecycle';
 import {selectStage} from '../store/selectors/records';
+import {uiChanged} from '../store/slices/ui';
 import {ThemeProvider} from '../theme';
 import Navigator from './Navigator';
 
@@ -39,7 +40,8 @@ export default function Root(): ReactElement | null {
           </EmptyState>
         </Fallback>
       ) : (
-        <ErrorBoundary>
+        <ErrorBoundary
+          onFailure={() => dispatch(uiChanged({paywallOpen: false}))}>
           <Navigator onboarded={stage === 'ready'} />
           <Paywall />
         </ErrorBoundary>

@@ -39,6 +39,16 @@ export type Typography = Record<
   TextStyle & {fontSize: number; lineHeight: number}
 >;
 
+/** A phone clips ink that leaves a text's box, so the box is padded, and the margins take some back. */
+const roomForMarks = (em: number): TextStyle => ({
+  paddingTop: 0.3 * em,
+  paddingBottom: 0.45 * em,
+  paddingHorizontal: 0.4 * em,
+  marginTop: -0.2 * em,
+  marginBottom: -0.2 * em,
+  marginHorizontal: -0.2 * em,
+});
+
 export function typographyFor(scale: TextScale): Typography {
   const entries = Object.entries(PRESETS).map(
     ([variant, [fontFamily, base, leading, share]]) => {
@@ -55,6 +65,7 @@ export function typographyFor(scale: TextScale): Typography {
           fontSize,
           lineHeight: Math.round(fontSize * leading),
           ...capitals,
+          ...(fontFamily === ARABIC && roomForMarks(fontSize)),
         },
       ];
     },
