@@ -12,6 +12,8 @@ interface Props {
   title: string;
   onClose(): void;
   closeTestID?: string;
+  /** Its main action, which stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -19,6 +21,7 @@ export default function Sheet({
   title,
   onClose,
   closeTestID = 'sheet-close',
+  footer,
   children,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -26,7 +29,7 @@ export default function Sheet({
   const {bottom} = useSafeAreaInsets();
   return (
     <Overlay sheet title={title} onClose={onClose}>
-      <View style={styles.sheet}>
+      <View style={[styles.sheet, {paddingBottom: bottom}]}>
         <Stack row gap="md" style={styles.band}>
           <Stack fill>
             <AppText variant="panelTitle" tone="onDeep" heading={2}>
@@ -44,12 +47,10 @@ export default function Sheet({
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            styles.content,
-            {paddingBottom: bottom + space.xl},
-          ]}>
+          contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </Overlay>
   );
@@ -70,6 +71,13 @@ const useStyles = themedStyles(({colors}) => ({
     paddingLeft: space.xl,
     paddingRight: GUTTER,
     backgroundColor: colors.band,
+  },
+  footer: {
+    gap: space.sm,
+    paddingVertical: space.md,
+    paddingHorizontal: GUTTER,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
   },
   content: {gap: space.md, padding: GUTTER},
 }));

@@ -61,7 +61,7 @@ export default function Stepper({
           <Touch
             aria-label={t('common.typeNumber', {label, shown})}
             onPress={onType}
-            style={styles.value}>
+            style={[styles.value, styles.wide]}>
             <View style={styles.typeable}>{number}</View>
           </Touch>
         ) : (
@@ -80,7 +80,9 @@ export default function Stepper({
   );
 }
 
-const useStyles = themedStyles(({colors}) => ({
+const ROOM_FOR_FIVE_DIGITS = 315;
+
+const useStyles = themedStyles(({colors, room}) => ({
   stepper: {
     paddingVertical: space.sm,
     paddingLeft: space.lg,
@@ -98,6 +100,8 @@ const useStyles = themedStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // Room for five digits, where there is some, keeps a column of steppers in line.
+  wide: room < ROOM_FOR_FIVE_DIGITS ? {} : {minWidth: 2 * size.target},
   typeable: {
     minWidth: size.tick,
     borderBottomWidth: 2,

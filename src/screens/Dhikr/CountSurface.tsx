@@ -20,7 +20,7 @@ const ROOM_FOR_HINT = 190;
 export default function CountSurface({ring, children}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {colors} = useTheme();
+  const {colors, isDark} = useTheme();
   const dispatch = useAppDispatch();
   const counted = useAppSelector(state => state.dhikr.count);
   const target = useAppSelector(state => state.dhikr.target);
@@ -54,7 +54,7 @@ export default function CountSurface({ring, children}: Props): ReactElement {
               strokeCap="round"
               borderWidth={0}
               color={colors.accent}
-              unfilledColor={colors.card}
+              unfilledColor={isDark ? colors.track : colors.card}
               animated={false}
             />
           </View>

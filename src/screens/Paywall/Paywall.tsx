@@ -47,8 +47,24 @@ function PaywallSheet(): ReactElement {
     }
   }, [close, premium]);
 
+  const footer = (plan || message) && (
+    <>
+      {message && <Notice alert text={message} />}
+      {plan && (
+        <Button
+          label={t('premium.buy', {price: plan.price})}
+          busy={busy === 'buy'}
+          disabled={busy === 'restore'}
+          onPress={() => run('buy', dispatch(buyPlan(plan.id)))}
+          testID="paywall-buy"
+        />
+      )}
+    </>
+  );
+
   return (
     <Sheet
+      footer={footer}
       title={t('premium.title')}
       onClose={close}
       closeTestID="paywall-close">
@@ -86,16 +102,8 @@ function PaywallSheet(): ReactElement {
             ))}
           </Stack>
           {billing.isSample && <Notice text={t('premium.sample')} />}
-          <Button
-            label={t('premium.buy', {price: plan.price})}
-            busy={busy === 'buy'}
-            disabled={busy === 'restore'}
-            onPress={() => run('buy', dispatch(buyPlan(plan.id)))}
-            testID="paywall-buy"
-          />
         </>
       )}
-      {message && <Notice alert text={message} />}
       <Button
         kind="link"
         label={t('premium.restore')}
