@@ -1,31 +1,37 @@
-import {existsSync, readdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {GENERATED, ROOT} from './root';
 
-// Packages that reach the app's bundles without being its direct dependencies.
-const INDIRECT: string[] = JSON.parse(
-  readFileSync(join(ROOT, 'licences/bundled-packages.json'), 'utf8'),
-);
+/** Folders within node_modules. `npm run test:bundles` holds the list to the bundles. */
+export const PACKAGE_LIST = join(ROOT, 'licences/bundled-packages.json');
+
+export const listedPackages = (): string[] =>
+  JSON.parse(readFileSync(PACKAGE_LIST, 'utf8'));
+
+export const nameOf = (folder: string): string =>
+  folder.replace(/.*node_modules\//, '');
 
 const read = (...path: string[]): string =>
   readFileSync(join(ROOT, ...path), 'utf8');
 
-export const licensedPackages = (): string[] =>
-  [
-    ...new Set([
-      ...Object.keys(JSON.parse(read('package.json')).dependencies),
-      ...INDIRECT,
-    ]),
-  ].sort();
+// Packages that are published without their project's licence file.
+const KEPT_ELSEWHERE: [RegExp, string][] = [
+  [/^(@react-native\/|metro-)/, 'node_modules/react-native/LICENSE'],
+  [/^@react-native-async-storage\//, 'licences/async-storage.txt'],
+];
 
-function licenceOf(name: string): string {
-  const folder = join('node_modules', name);
-  const file =
-    existsSync(join(ROOT, folder)) &&
-    readdirSync(join(ROOT, folder)).find(each => /^licen[cs]e/i.test(each));
-  return file
-    ? read(folder, file)
-    : `${JSON.parse(read(folder, 'package.json')).license} licence`;
+function licenceOf(folder: string): string {
+  const home = join('node_modules', folder);
+  const own = readdirSync(join(ROOT, home)).find(each =>
+    /^licen[cs]e/i.test(each),
+  );
+  const file = own
+    ? join(home, own)
+    : KEPT_ELSEWHERE.find(([names]) => names.test(nameOf(folder)))?.[1];
+  if (!file) {
+    throw new Error(`${folder} has no licence file. Add it to KEPT_ELSEWHERE.`);
+  }
+  return read(file);
 }
 
 /** Plain paragraphs in ASCII, which Hermes stores at half the size. */
@@ -51,7 +57,9 @@ export function buildLicences(): void {
       'Amiri Quran',
       read('node_modules/@expo-google-fonts/amiri-quran/LICENSE_FONT'),
     ],
-    ...licensedPackages().map(name => [name, licenceOf(name)]),
+    ...listedPackages().map(folder => [nameOf(folder), licenceOf(folder)]),
+    // Packages under it carry only its short notice, and it asks for a whole copy.
+    ['Apache License 2.0', read('licences/apache-2.0.txt')],
   ].map(([name, text]) => ({name, paragraphs: paragraphsOf(text)}));
   writeFileSync(join(GENERATED, 'licences.json'), JSON.stringify(notices));
 }
