@@ -3,15 +3,26 @@ import {graphemeSegments} from 'unicode-segmenter/grapheme';
 // A letter can carry marks without end. Counting a long run as several keeps notes bounded.
 const LONGEST_CHARACTER = 32;
 
+function piecesOf(run: string): string[] {
+  const pieces = [''];
+  for (const point of run) {
+    if (pieces[pieces.length - 1].length + point.length > LONGEST_CHARACTER) {
+      pieces.push('');
+    }
+    pieces[pieces.length - 1] += point;
+  }
+  return pieces;
+}
+
 /** Characters as people see them: an emoji or a letter with its marks is one. Stops at `most`. */
 function characters(text: string, most: number = Infinity): string[] {
   const found: string[] = [];
   for (const {segment} of graphemeSegments(
-    text.slice(0, most * LONGEST_CHARACTER + 1),
+    text.slice(0, most * LONGEST_CHARACTER + 2),
   )) {
-    for (let at = 0; at < segment.length; at += LONGEST_CHARACTER) {
-      found.push(segment.slice(at, at + LONGEST_CHARACTER));
-    }
+    found.push(
+      ...(segment.length > LONGEST_CHARACTER ? piecesOf(segment) : [segment]),
+    );
     if (found.length >= most) {
       return found.slice(0, most);
     }
@@ -25,33 +36,53 @@ export const countCharacters = (text: string): number =>
 export const exceeds = (text: string, limit: number): boolean =>
   text.length > limit && characters(text, limit + 1).length > limit;
 
+/** How many characters of `old` stand before a paste that could have gone in anywhere from `first` to `last`. */
+function likeliestPlace(old: string[], first: number, last: number): number {
+  if (last === old.length) {
+    return last;
+  }
+  if (first === 0) {
+    return first;
+  }
+  for (let place = last; place >= first; place--) {
+    if (/\s/.test(old[place - 1] + old[place])) {
+      return place;
+    }
+  }
+  return last;
+}
+
 /** An edit held to the limit. Only the new part is shortened, so what was already written stays. */
 export function fitEdit(before: string, after: string, limit: number): string {
   if (!exceeds(after, limit)) {
     return after;
   }
   const old = characters(before);
-  let start = 0;
-  let kept = 0;
-  while (kept < old.length && after.startsWith(old[kept], start)) {
-    start += old[kept++].length;
+  const opening = characters(after, old.length);
+  let head = 0;
+  while (head < old.length && old[head] === opening[head]) {
+    head++;
   }
-  let end = after.length;
-  for (const character of old.slice(kept).reverse()) {
-    if (end - character.length < start || !after.endsWith(character, end)) {
+  let tail = old.length;
+  for (let end = after.length; tail > 0; end -= old[--tail].length) {
+    if (!after.endsWith(old[tail - 1], end)) {
       break;
     }
-    end -= character.length;
-    kept++;
   }
-  const added =
-    kept < limit
-      ? characters(after.slice(start, end), limit - kept).join('')
-      : '';
-  return after.slice(0, start) + added + after.slice(end);
+  // A paste that begins or ends like its surroundings matches from both sides.
+  if (tail < head) {
+    head = tail = likeliestPlace(old, tail, head);
+  }
+  const [start, end] = [old.slice(0, head).join(''), old.slice(tail).join('')];
+  if (start.length + end.length > after.length) {
+    return after;
+  }
+  const room = Math.max(0, limit - head - (old.length - tail));
+  const added = after.slice(start.length, after.length - end.length);
+  return start + characters(added, room).join('') + end;
 }
 
-const INVISIBLE = /[\s\u200B-\u200F\u2060\u061C]/g;
+const INVISIBLE = /[\s\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
 
 export function readPhrase(
   typed: string,
