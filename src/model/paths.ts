@@ -46,7 +46,7 @@ export function markDay(
   done: boolean,
   today: DateKey,
 ): PathProgress {
-  if (!isDayOpen(progress, day, today)) {
+  if (!Number.isInteger(day) || day < 1 || !isDayOpen(progress, day, today)) {
     return progress;
   }
   const others = progress.completedDays.filter(each => each !== day);

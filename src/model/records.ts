@@ -111,8 +111,10 @@ export const dhikrSessionSchema = z.object({
 });
 export type DhikrSession = z.infer<typeof dhikrSessionSchema>;
 
+const REMINDER_IDS = [...DAY_PARTS, ...PRAYERS] as const;
+
 export const reminderSchema = z.object({
-  id: z.enum([...DAY_PARTS, ...PRAYERS]),
+  id: z.enum(REMINDER_IDS),
   kind: z.enum([...DAY_PARTS, 'prayer']),
   prayer: prayer.nullable(),
   time: z
@@ -125,6 +127,10 @@ export const reminderSchema = z.object({
   osNotificationId: z.string().nullable(),
 });
 export type Reminder = z.infer<typeof reminderSchema>;
+
+export const remindersSchema = z
+  .array(reminderSchema)
+  .refine(all => all.map(({id}) => id).join() === REMINDER_IDS.join());
 
 export const entitlementSchema = z.object({
   premium: z.boolean(),

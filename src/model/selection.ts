@@ -52,13 +52,13 @@ export function selectForDay(
   return {
     shown,
     log: {
-      date,
       pathTaskDone: false,
       dhikrDone: false,
       eveningQuestion: null,
       eveningAnswer: null,
       gratitude: null,
       ...logged,
+      date,
       verseId: keepOrPick(logged?.verseId, pools.verses),
       storyId: keepOrPick(logged?.storyId, pools.stories),
       duaId,

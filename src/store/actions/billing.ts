@@ -42,13 +42,18 @@ export const buyPlan =
 
 export const restorePurchase =
   (): AppThunk<Promise<BillingOutcome>> =>
-  async (dispatch, _, {billing, clock}) => {
+  async (dispatch, getState, {billing, clock}) => {
+    const known = getState().entitlement;
     const restored = await billing.restore().catch(() => null);
     if (!restored) {
       return 'failed';
     }
-    dispatch(entitlementChecked(restored));
-    if (!hasPremium(restored, clock.now())) {
+    const found = hasPremium(restored, clock.now());
+    // A slow "nothing" must not undo a purchase that overtook it.
+    if (found || getState().entitlement === known) {
+      dispatch(entitlementChecked(restored));
+    }
+    if (!found) {
       return 'nothing';
     }
     dispatch(noteUsage('purchase_restored'));

@@ -2,7 +2,7 @@ import {POOLS} from '../../content';
 import {MINUTE} from '../../model/dates';
 import {hasHadItsDay} from '../../model/dhikr';
 import {selectForDay} from '../../model/selection';
-import {wallClock} from '../../model/zone';
+import {isKnownZone, wallClock} from '../../model/zone';
 import type {Clock} from '../../services/types';
 import {dayPrepared} from '../events';
 import {keysFor, type RecordKey} from '../persistence/keys';
@@ -16,9 +16,19 @@ import {readMissing} from './records';
 const thisMinute = (clock: Clock): number =>
   Math.floor(clock.now() / MINUTE) * MINUTE;
 
+/** The system can name a zone that the engine lacks, and the app must still open. */
+function zoneOf(clock: Clock): string {
+  const named = clock.zone();
+  if (isKnownZone(named)) {
+    return named;
+  }
+  const own = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  return isKnownZone(own) ? own : 'UTC';
+}
+
 function readClock(clock: Clock): ClockState {
   const now = thisMinute(clock);
-  const zone = clock.zone();
+  const zone = zoneOf(clock);
   const {date, minutes} = wallClock(now, zone);
   return {now, zone, today: date, minutes, uses24Hours: clock.uses24Hours()};
 }
@@ -68,7 +78,7 @@ export const followClock =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, {clock}) => {
     const shown = getState().clock;
-    if (thisMinute(clock) === shown.now && clock.zone() === shown.zone) {
+    if (thisMinute(clock) === shown.now && zoneOf(clock) === shown.zone) {
       return;
     }
     const reading = readClock(clock);

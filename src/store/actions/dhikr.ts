@@ -1,5 +1,6 @@
 import {nanoid} from '@reduxjs/toolkit';
 import {beginSession, filingDate, type DhikrChoice} from '../../model/dhikr';
+import {dhikrSessionSchema} from '../../model/records';
 import {sessionReplaced} from '../events';
 import {selectDhikrKeys} from '../selectors/dhikr';
 import {areOpen} from '../selectors/records';
@@ -23,16 +24,20 @@ export const newSession =
   (choice: Partial<DhikrChoice>): AppThunk =>
   (dispatch, getState, {clock}) => {
     const state = getState();
-    if (areOpen(state, ...selectDhikrKeys(state))) {
+    const next = beginSession(
+      {...state.dhikr, ...choice},
+      nanoid(),
+      clock.now(),
+    );
+    if (
+      areOpen(state, ...selectDhikrKeys(state)) &&
+      dhikrSessionSchema.safeParse(next).success
+    ) {
       dispatch(
         sessionReplaced({
           previous: state.dhikr,
           filedUnder: filingDate(state.dhikr, state.clock.today),
-          next: beginSession(
-            {...state.dhikr, ...choice},
-            nanoid(),
-            clock.now(),
-          ),
+          next,
         }),
       );
     }

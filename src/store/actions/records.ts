@@ -3,6 +3,7 @@ import {recordsErased, recordsRead} from '../events';
 import type {RecordKey} from '../persistence/keys';
 import {readKeys} from '../persistence/reader';
 import {areOpen} from '../selectors/records';
+import {entitlement, entitlementChecked} from '../slices/entitlement';
 import type {AppThunk} from '../types';
 
 /** Reads those of the keys that are not open yet. Call it only within a storage turn. */
@@ -10,8 +11,15 @@ export const readMissing =
   (keys: RecordKey[]): AppThunk<Promise<void>> =>
   async (dispatch, getState, {storage}) => {
     const missing = keys.filter(key => !areOpen(getState(), key));
-    if (missing.length > 0) {
-      dispatch(recordsRead(await readKeys(storage, missing)));
+    if (missing.length === 0) {
+      return;
+    }
+    const readings = await readKeys(storage, missing);
+    const heard = getState().entitlement;
+    dispatch(recordsRead(readings));
+    // What billing said in this run is newer than a stored entitlement that is read late.
+    if (heard !== entitlement.getInitialState()) {
+      dispatch(entitlementChecked(heard));
     }
   };
 

@@ -9,7 +9,7 @@ import {
   prayerMarkSchema,
   profileSchema,
   qadaCountsSchema,
-  reminderSchema,
+  remindersSchema,
 } from '../../model/records';
 
 /** Each is stored under its own name, which is also its place in the state. */
@@ -20,7 +20,7 @@ const CURRENT = {
   qada: qadaCountsSchema,
   dhikr: dhikrSessionSchema,
   phrases: z.array(z.string()),
-  reminders: z.array(reminderSchema),
+  reminders: remindersSchema,
   entitlement: entitlementSchema,
 };
 

@@ -3,6 +3,7 @@ import {encode} from './format';
 import type {RecordKey} from './keys';
 
 const RETRY_DELAY = 3000;
+const LONGEST_WAIT = 10_000;
 
 /**
  * Writes one batch at a time. What changes meanwhile waits as its latest value, and whatever
@@ -65,6 +66,8 @@ export class Writer {
   }
 
   private async write(batch: [RecordKey, unknown][]): Promise<boolean> {
+    // A write that hangs is told like one that fails, but not repeated: it could still land.
+    const stalled = setTimeout(() => this.report(false), LONGEST_WAIT);
     try {
       await this.storage.setMany(
         Object.fromEntries(batch.map(([key, value]) => [key, encode(value)])),
@@ -72,6 +75,8 @@ export class Writer {
       return true;
     } catch {
       return false;
+    } finally {
+      clearTimeout(stalled);
     }
   }
 }

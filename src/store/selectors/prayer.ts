@@ -20,6 +20,8 @@ export interface PrayerTimesCache extends DayTimes {
 }
 
 const select = createSelector.withTypes<RootState>();
+// The default memoiser would keep a result for every minute that the app has been open.
+const LATEST_ONLY = {memoize: lruMemoize};
 const selectNow = (state: RootState): number => state.clock.now;
 
 /** Null with no city, or where the phone does not know the city's zone. */
@@ -60,7 +62,11 @@ export const selectTimeSettings = select(
 export const selectPrayerZone = (state: RootState): string =>
   selectTimeSettings(state)?.tz ?? state.clock.zone;
 
-const selectPrayerClock = select([selectNow, selectPrayerZone], wallClock);
+const selectPrayerClock = select(
+  [selectNow, selectPrayerZone],
+  wallClock,
+  LATEST_ONLY,
+);
 
 export const selectPrayerDate = (state: RootState): DateKey =>
   selectPrayerClock(state).date;
@@ -68,6 +74,7 @@ export const selectPrayerDate = (state: RootState): DateKey =>
 export const selectClocksDiffer = select(
   [selectNow, selectPrayerZone, state => state.clock.zone],
   (now, city, phone) => offsetAt(now, city) !== offsetAt(now, phone),
+  LATEST_ONLY,
 );
 
 /** The editable week, today and 30 days ahead. It is rebuilt when anything that the times depend on changes. */
@@ -81,7 +88,7 @@ export const selectTimes = select(
           EDITABLE_DAYS + CACHED_DAYS,
         ).map(day => ({...day, cityId, sourced: 'computed'}))
       : [],
-  {memoize: lruMemoize},
+  LATEST_ONLY,
 );
 
 export const selectTimesOn = (

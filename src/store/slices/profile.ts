@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {City, Method} from '../../model/prayers';
 import {NEW_PROFILE, withCity} from '../../model/profile';
-import type {Profile} from '../../model/records';
+import {profileSchema, type Profile} from '../../model/records';
 import {pathActivated} from '../events';
 
 export type Preferences = Pick<
@@ -22,7 +22,10 @@ export const profile = createSlice({
   initialState: NEW_PROFILE,
   reducers: {
     preferencesChanged(state, {payload}: PayloadAction<Partial<Preferences>>) {
-      Object.assign(state, payload);
+      // A value that the next launch would refuse must never reach storage.
+      if (profileSchema.safeParse({...state, ...payload}).success) {
+        Object.assign(state, payload);
+      }
     },
     cityChosen: (state, {payload}: PayloadAction<City>) =>
       withCity(state, payload),

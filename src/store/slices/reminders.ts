@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {PRAYERS} from '../../model/prayers';
-import type {Reminder} from '../../model/records';
+import {reminderSchema, type Reminder} from '../../model/records';
 
 export type ReminderChange = Pick<Reminder, 'id'> &
   Partial<Pick<Reminder, 'enabled' | 'time' | 'offsetMin'>>;
@@ -29,7 +29,13 @@ export const reminders = createSlice({
   initialState,
   reducers: {
     reminderChanged(state, {payload}: PayloadAction<ReminderChange>) {
-      Object.assign(state.find(({id}) => id === payload.id) ?? {}, payload);
+      const reminder = state.find(({id}) => id === payload.id);
+      if (
+        reminder &&
+        reminderSchema.safeParse({...reminder, ...payload}).success
+      ) {
+        Object.assign(reminder, payload);
+      }
     },
     remindersScheduled(
       state,
