@@ -69,6 +69,9 @@ function checkOrigin(text: Scripture, context: z.RefinementCtx): void {
       complain(field, 'is missing');
     }
   }
+  if (text.words && !text.quran) {
+    complain('words', 'goes only with "quran"');
+  }
   if (text.source?.includes('Quran')) {
     complain(
       'source',

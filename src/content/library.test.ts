@@ -1,0 +1,59 @@
+import {fold} from '../model/folding';
+import {CONCEPT_IDS, POOLS, getItem} from '.';
+import {searchShelf} from './library';
+
+const asFree = ({premium}) => premium;
+const asSubscriber = () => false;
+const found = (shelf, query, isLocked = asSubscriber) =>
+  searchShelf(shelf, query, isLocked).map(({id}) => id);
+
+test('an empty search lists a whole shelf, open pieces first', () => {
+  expect(found('story', '').sort()).toEqual(POOLS.stories.toSorted());
+  expect(found('concept', '  ').sort()).toEqual(CONCEPT_IDS.toSorted());
+  const locks = searchShelf('story', '', asFree).map(asFree);
+  expect(locks).toEqual(locks.toSorted());
+});
+
+test.each(['IBRAHIM', 'Ibrāhīm', 'İbrahim', 'ıbrahım', ' ibrahim, '])(
+  '%p finds what "ibrahim" finds',
+  query => {
+    expect(found('story', query)).not.toEqual([]);
+    expect(found('story', query)).toEqual(found('story', 'ibrahim'));
+  },
+);
+
+test('every word must be there, in any order, and no character is a pattern', () => {
+  expect(found('story', 'yusuf brothers')).not.toEqual([]);
+  expect(found('story', 'brothers yusuf')).toEqual(
+    found('story', 'yusuf brothers'),
+  );
+  expect(found('story', 'yusuf zzzz')).toEqual([]);
+  expect(found('story', '(z.*z')).toEqual(found('story', 'z'));
+});
+
+test('a match on the card comes before one in the text', () => {
+  const onCard = searchShelf('concept', 'trust', asSubscriber).map(
+    ({title, meaning}) => /trust/i.test(title + meaning),
+  );
+  expect(new Set(onCard).size).toBe(2);
+  expect(onCard).toEqual(onCard.toSorted().reverse());
+});
+
+test('a locked piece is found by its title, and never by its text', () => {
+  for (const {id, kind, title, meaning, body} of [
+    ...POOLS.stories,
+    ...CONCEPT_IDS,
+  ]
+    .map(getItem)
+    .filter(asFree)) {
+    const hidden = fold(body)
+      .split(' ')
+      .find(
+        word => word.length > 5 && !fold(`${title} ${meaning}`).includes(word),
+      );
+    expect(found(kind, hidden)).toContain(id);
+    expect(found(kind, hidden, asFree)).not.toContain(id);
+    expect(found(kind, `${title} ${hidden}`, asFree)).not.toContain(id);
+    expect(found(kind, title, asFree)).toContain(id);
+  }
+});
