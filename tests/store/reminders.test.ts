@@ -116,7 +116,7 @@ test.each(['comeBack', 'moveTo'])(
 test('all seven reminders stay within Android’s 50, the last being the notice to open the app', async () => {
   const app = await reminding(ALL, {at: '2027-03-24T12:00+01:00'});
   // The short day puts an eighth evening within seven times 24 hours.
-  await app.comeBack('2027-03-24T20:30+01:00');
+  await app.comeBack('2027-03-24T20:55+01:00');
   expect(waiting(app)).toHaveLength(50);
   expect(waiting(app).at(-1).title).toBe(t('notification.last.title'));
   expect(instants(app).at(-1) - app.phone.clock.now()).toBeGreaterThan(
