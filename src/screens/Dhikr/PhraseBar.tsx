@@ -20,6 +20,7 @@ export default function PhraseBar(): ReactElement {
   const phrase = useAppSelector(state => state.dhikr.phrase);
   const item = findItem(useAppSelector(state => state.dhikr.phraseId ?? ''));
   const [choosing, setChoosing] = useState(false);
+  const [typed, setTyped] = useState('');
   return (
     <Stack row gap="sm">
       <Touch
@@ -43,7 +44,13 @@ export default function PhraseBar(): ReactElement {
           testID="dhikr-about"
         />
       )}
-      {choosing && <PhraseSheet onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <PhraseSheet
+          typed={typed}
+          onType={setTyped}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </Stack>
   );
 }

@@ -12,16 +12,22 @@ import {LIMITS} from '../../model/records';
 import {readPhrase} from '../../model/text';
 import {chooseDhikr} from '../../store/actions/dhikr';
 
-export default function PhraseSheet({
-  onClose,
-}: {
+interface Props {
+  /** Held by the caller, so that closing the sheet loses nothing. */
+  typed: string;
+  onType(text: string): void;
   onClose(): void;
-}): ReactElement {
+}
+
+export default function PhraseSheet({
+  typed,
+  onType,
+  onClose,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const current = useAppSelector(state => state.dhikr);
   const recent = useAppSelector(state => state.phrases);
-  const [typed, setTyped] = useState('');
   const [fault, setFault] = useState<'blank' | 'long' | null>(null);
 
   function choose(phrase: string, phraseId: string | null): void {
@@ -31,9 +37,12 @@ export default function PhraseSheet({
 
   function submit(): void {
     const reading = readPhrase(typed, LIMITS.phrase);
-    return 'fault' in reading
-      ? setFault(reading.fault)
-      : choose(reading.phrase, null);
+    if ('fault' in reading) {
+      setFault(reading.fault);
+    } else {
+      onType('');
+      choose(reading.phrase, null);
+    }
   }
 
   return (
@@ -43,7 +52,7 @@ export default function PhraseSheet({
         value={typed}
         error={fault && t(`dhikr.fault.${fault}`, {limit: LIMITS.phrase})}
         onChangeText={text => {
-          setTyped(text);
+          onType(text);
           setFault(null);
         }}
         onSubmitEditing={submit}

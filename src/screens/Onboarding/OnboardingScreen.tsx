@@ -10,6 +10,7 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useBackButton} from '../../hooks/useBackButton';
 import {finishOnboarding, type Answers} from '../../store/actions/onboarding';
 import FatwaNotice from '../shared/FatwaNotice';
 import CityCard from './CityCard';
@@ -47,6 +48,9 @@ export default function OnboardingScreen(): ReactElement {
   const name = card?.answer ?? 'notice';
   const answer = (given: Answers): void => setAnswers({...answers, ...given});
 
+  const previous = step > 0 ? () => setStep(step - 1) : null;
+  useBackButton(previous);
+
   function skip(question: keyof Answers): void {
     answer({[question]: undefined});
     setStep(step + 1);
@@ -66,7 +70,7 @@ export default function OnboardingScreen(): ReactElement {
           kind="onDeep"
           icon="back"
           label={t('common.back')}
-          onPress={() => (step > 0 ? setStep(step - 1) : navigation.goBack())}
+          onPress={previous ?? (() => navigation.goBack())}
           testID="onboarding-back"
         />
       ) : (
