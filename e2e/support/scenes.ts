@@ -174,7 +174,14 @@ export const SCENES = {
     'tab-dhikr',
   ],
   'dhikr-phrases': [usual, 'tab-dhikr', 'dhikr-phrase'],
-  'dhikr-completions': [finished, 'tab-dhikr', 'dhikr-completions'],
+  'dhikr-completions': [
+    finished,
+    'tab-dhikr',
+    'dhikr-target-99',
+    'dhikr-tap',
+    'dhikr-target-33',
+    'dhikr-completions',
+  ],
   paywall: [{}, 'tab-paths', 'path-forgiveness', 'plan-3m'],
   settings: [usual, 'open-settings'],
   reminders: [

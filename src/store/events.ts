@@ -20,5 +20,5 @@ export const pathActivated = createAction<PathProgress>('pathActivated');
 export const sessionReplaced = createAction<{
   next: DhikrSession;
   previous: DhikrSession;
-  filedUnder: DateKey;
+  today: DateKey;
 }>('sessionReplaced');

@@ -85,7 +85,14 @@ export function rootReducer(
     const keys = Object.fromEntries(
       Object.keys(state.storage.keys).map(key => [key, 'open' as const]),
     );
-    return {...EMPTY, clock: state.clock, storage: {...EMPTY.storage, keys}};
+    // Someone who has refused usage events is not opted back in.
+    const {shareUsage} = state.profile;
+    return {
+      ...EMPTY,
+      clock: state.clock,
+      storage: {...EMPTY.storage, keys},
+      profile: {...EMPTY.profile, shareUsage},
+    };
   }
   const next = slices(state, action);
   return recordsRead.match(action)

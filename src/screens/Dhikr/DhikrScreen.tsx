@@ -9,7 +9,7 @@ import {selectDhikrKeys} from '../../store/selectors/dhikr';
 import {GUTTER, space} from '../../theme';
 import StorageGate from '../shared/StorageGate';
 import TabTitle from '../shared/TabTitle';
-import Completions from './Completions';
+import Rounds from './Rounds';
 import CountControls from './CountControls';
 import Counter from './Counter';
 import PhraseBar from './PhraseBar';
@@ -22,7 +22,7 @@ export default function DhikrScreen(): ReactElement {
   return (
     <Screen>
       <TabTitle title={t('tabs.Dhikr')}>
-        <Completions />
+        <Rounds />
       </TabTitle>
       <Stack fill gap="sm" style={styles.body}>
         <StorageGate keys={keys}>

@@ -12,6 +12,7 @@ import type {StackRoutes} from '../../types/routes';
 import LockedState from '../shared/LockedState';
 import PathMeter from '../shared/PathMeter';
 import {lookOf} from '../shared/pathLook';
+import StorageGate from '../shared/StorageGate';
 import PathWeek from './PathWeek';
 import StartButton from './StartButton';
 
@@ -29,23 +30,25 @@ export default function PathDetailScreen({
   const {icon, fill} = lookOf(path.id);
   return (
     <SubPage title={path.title}>
-      <Card fill={fill}>
-        <Stack row gap="md">
-          <Badge icon={icon} />
-          <Stack fill>
-            <AppText variant="label" tone="heading">
-              {path.theme}
-            </AppText>
+      <StorageGate keys={['paths']}>
+        <Card fill={fill}>
+          <Stack row gap="md">
+            <Badge icon={icon} />
+            <Stack fill>
+              <AppText variant="label" tone="heading">
+                {path.theme}
+              </AppText>
+            </Stack>
           </Stack>
-        </Stack>
-        <PathMeter pathId={path.id} />
-        {!locked(path) && <StartButton path={path} />}
-      </Card>
-      {locked(path) ? (
-        <LockedState />
-      ) : (
-        <PathWeek key={startDate} path={path} />
-      )}
+          <PathMeter pathId={path.id} />
+          {!locked(path) && <StartButton path={path} />}
+        </Card>
+        {locked(path) ? (
+          <LockedState />
+        ) : (
+          <PathWeek key={startDate} path={path} />
+        )}
+      </StorageGate>
     </SubPage>
   );
 }

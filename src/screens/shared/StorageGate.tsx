@@ -75,7 +75,12 @@ function Unreadable({keys}: {keys: RecordKey[]}): ReactElement {
       {asking && (
         <Dialog
           title={t('storage.setAsideTitle')}
-          message={t('storage.setAsideText', {names: namesOf(damaged)})}
+          message={t(
+            damaged.includes('profile')
+              ? 'storage.setAsideProfile'
+              : 'storage.setAsideText',
+            {names: namesOf(damaged)},
+          )}
           confirm={t('storage.setAside')}
           onConfirm={beginAgain}
           onClose={() => setAsking(false)}

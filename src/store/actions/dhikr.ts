@@ -1,8 +1,8 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {beginSession, filingDate, type DhikrChoice} from '../../model/dhikr';
-import {dhikrSessionSchema} from '../../model/records';
+import {beginSession, type DhikrChoice} from '../../model/dhikr';
+import {dhikrSessionSchema, type DhikrSession} from '../../model/records';
 import {sessionReplaced} from '../events';
-import {selectDhikrKeys} from '../selectors/dhikr';
+import {selectDhikrKeys, selectUnfinished} from '../selectors/dhikr';
 import {areOpen} from '../selectors/records';
 import {tapCounted} from '../slices/dhikr';
 import type {AppThunk} from '../types';
@@ -19,16 +19,10 @@ export const countDhikr =
     }
   };
 
-/** Keeps the running session and starts another, like it except for `choice`. */
-export const newSession =
-  (choice: Partial<DhikrChoice>): AppThunk =>
-  (dispatch, getState, {clock}) => {
+const replaceSession =
+  (next: DhikrSession): AppThunk =>
+  (dispatch, getState) => {
     const state = getState();
-    const next = beginSession(
-      {...state.dhikr, ...choice},
-      nanoid(),
-      clock.now(),
-    );
     if (
       areOpen(state, ...selectDhikrKeys(state)) &&
       dhikrSessionSchema.safeParse(next).success
@@ -36,12 +30,22 @@ export const newSession =
       dispatch(
         sessionReplaced({
           previous: state.dhikr,
-          filedUnder: filingDate(state.dhikr, state.clock.today),
           next,
+          today: state.clock.today,
         }),
       );
     }
   };
+
+/** Keeps the running session and starts another, like it except for `choice`. */
+export const newSession =
+  (choice: Partial<DhikrChoice>): AppThunk =>
+  (dispatch, getState, {clock}) =>
+    dispatch(
+      replaceSession(
+        beginSession({...getState().dhikr, ...choice}, nanoid(), clock.now()),
+      ),
+    );
 
 /** Choosing what is already chosen leaves the count alone. */
 export const chooseDhikr =
@@ -55,5 +59,15 @@ export const chooseDhikr =
       chosen.target !== dhikr.target
     ) {
       dispatch(newSession(choice));
+    }
+  };
+
+/** Takes up a session that was left unfinished today, and keeps the running one in its turn. */
+export const resumeSession =
+  (id: string): AppThunk =>
+  (dispatch, getState) => {
+    const next = selectUnfinished(getState()).find(each => each.id === id);
+    if (next) {
+      dispatch(replaceSession(next));
     }
   };

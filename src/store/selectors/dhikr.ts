@@ -17,3 +17,10 @@ export const selectCompletions = ({
   [...(sessions[today] ?? []), dhikr].filter(
     ({completedOn}) => completedOn === today,
   );
+
+/** Today's sessions that gave way to another before their target. */
+export const selectUnfinished = ({
+  sessions,
+  clock,
+}: RootState): DhikrSession[] =>
+  (sessions[clock.today] ?? []).filter(({completedAt}) => completedAt === null);

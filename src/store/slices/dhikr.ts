@@ -1,10 +1,16 @@
-import {createReducer, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createReducer,
+  createSlice,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import {PHRASE_IDS, getItem} from '../../content';
 import type {DateKey, Instant} from '../../model/dates';
 import {
   TARGET_PRESETS,
   beginSession,
   countTap,
+  filingDate,
   isUntouched,
   undoTap,
 } from '../../model/dhikr';
@@ -39,9 +45,14 @@ export const sessions = createReducer<Partial<Record<DateKey, DhikrSession[]>>>(
   builder =>
     builder.addCase(
       sessionReplaced,
-      (state, {payload: {previous, filedUnder}}) => {
+      (state, {payload: {previous, next, today}}) => {
+        // A session that is taken up again leaves the list. A new one was never in it.
+        const resumed = original(state)?.[today]?.indexOf(next) ?? -1;
+        if (resumed >= 0) {
+          state[today]?.splice(resumed, 1);
+        }
         if (!isUntouched(previous)) {
-          (state[filedUnder] ??= []).push(previous);
+          (state[filingDate(previous, today)] ??= []).push(previous);
         }
       },
     ),

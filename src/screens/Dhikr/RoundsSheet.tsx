@@ -1,40 +1,29 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
+import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import Stack from '../../components/Stack';
 import Tick from '../../components/Tick';
-import {useAppSelector} from '../../hooks/store';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatNumber, formatTime} from '../../i18n/format';
 import {wallClock} from '../../model/zone';
-import {selectCompletions} from '../../store/selectors/dhikr';
+import {resumeSession} from '../../store/actions/dhikr';
+import {selectCompletions, selectUnfinished} from '../../store/selectors/dhikr';
 
-export default function Completions(): ReactElement | null {
+export default function RoundsSheet({
+  onClose,
+}: {
+  onClose(): void;
+}): ReactElement {
   const {t} = useTranslation();
-  const rounds = useAppSelector(state => selectCompletions(state).length);
-  const [open, setOpen] = useState(false);
-  return rounds > 0 ? (
-    <>
-      <Button
-        kind="link"
-        icon="check"
-        label={t('dhikr.rounds', {rounds})}
-        onPress={() => setOpen(true)}
-        testID="dhikr-completions"
-      />
-      {open && <CompletionList onClose={() => setOpen(false)} />}
-    </>
-  ) : null;
-}
-
-function CompletionList({onClose}: {onClose(): void}): ReactElement {
-  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const completions = useAppSelector(selectCompletions, shallowEqual);
+  const unfinished = useAppSelector(selectUnfinished, shallowEqual);
   const {zone, uses24Hours} = useAppSelector(state => state.clock);
   return (
-    <Sheet title={t('dhikr.completedToday')} onClose={onClose}>
+    <Sheet title={t('dhikr.today')} onClose={onClose}>
       {completions.map(({id, phrase, target, completedAt}) => (
         <Stack key={id} row gap="md" testID="dhikr-completion">
           <Tick checked />
@@ -53,6 +42,21 @@ function CompletionList({onClose}: {onClose(): void}): ReactElement {
             </AppText>
           </Stack>
         </Stack>
+      ))}
+      {unfinished.map(({id, phrase, count, target}) => (
+        <Row
+          key={id}
+          title={phrase}
+          detail={t('dhikr.resume', {
+            counted: formatNumber(count),
+            target: formatNumber(target),
+          })}
+          onPress={() => {
+            dispatch(resumeSession(id));
+            onClose();
+          }}
+          testID="dhikr-unfinished"
+        />
       ))}
     </Sheet>
   );
