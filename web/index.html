@@ -27,6 +27,10 @@
       as="font"
       crossorigin
       href="../src/assets/fonts/AmiriQuran-Regular.ttf" />
+    <script>
+      // The first formatter is slow, since it loads the zone data. Make it while the app downloads.
+      setTimeout(() => new Intl.DateTimeFormat());
+    </script>
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
