@@ -4,6 +4,7 @@ import {
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {StringsProvider} from './src/i18n/strings';
 import Root from './src/navigation/Root';
 import type {Services} from './src/services/types';
 import {createAppStore} from './src/store';
@@ -17,7 +18,9 @@ export default function createApp(services: Services): () => ReactElement {
     return (
       <Provider store={store}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <Root />
+          <StringsProvider>
+            <Root />
+          </StringsProvider>
         </SafeAreaProvider>
       </Provider>
     );

@@ -54,3 +54,20 @@ input,
 textarea {
   text-rendering: inherit;
 }
+
+/*
+ * In a browser, React Navigation throws away the layout of a screen behind the stack's top one,
+ * and goes on painting tabs that are out of view. These keep the layout and skip the painting.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+#root [style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}
+/* Contained all along, so that hiding one does not lay it out again. */
+#root [style*='display: flex'],
+#root [style*='z-index'] > div {
+  contain: strict;
+}

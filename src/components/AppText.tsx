@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {themedStyles, useTheme, type Colour, type Variant} from '../theme';
+import {useTheme, type Colour, type Variant} from '../theme';
 
 interface Props extends TextProps {
   variant?: Variant;
@@ -21,17 +21,14 @@ export default function AppText({
   style,
   ...rest
 }: Props): ReactElement {
-  const {maxFontScale} = useTheme();
-  const variants = useVariants();
-  const tones = useTones();
+  const theme = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={theme.maxFontScale}
       {...(heading && {role: 'heading', 'aria-level': heading})}
       {...rest}
       style={[
-        variants[variant],
-        tones[tone],
+        theme.text(variant, tone),
         centred && styles.centred,
         tabular && styles.tabular,
         style,
@@ -39,14 +36,6 @@ export default function AppText({
     />
   );
 }
-
-const useVariants = themedStyles(({type}) => ({...type}));
-
-const useTones = themedStyles(({colors}) =>
-  Object.fromEntries(
-    Object.entries(colors).map(([tone, color]) => [tone, {color}]),
-  ),
-);
 
 const styles = StyleSheet.create({
   centred: {textAlign: 'center'},

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import * as drawings from '../assets/icons';
 import {size as sizes, useTheme, type Colour} from '../theme';
 
@@ -11,6 +10,8 @@ interface Props {
   tone?: Colour;
 }
 
+const FIRM = {flexShrink: 0};
+
 export default function Icon({
   name,
   size = sizes.icon,
@@ -19,8 +20,12 @@ export default function Icon({
   const Drawing = drawings[name];
   const {colors} = useTheme();
   return (
-    <View aria-hidden>
-      <Drawing width={size} height={size} color={colors[tone]} />
-    </View>
+    <Drawing
+      aria-hidden
+      width={size}
+      height={size}
+      color={colors[tone]}
+      style={FIRM}
+    />
   );
 }

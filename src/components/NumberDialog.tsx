@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {formatNumber} from '../i18n/format';
+import {useStrings} from '../i18n/strings';
 import {readWholeNumber, type NumberFault} from '../model/numbers';
 import Dialog from './Dialog';
 import Field from './Field';
@@ -22,7 +22,7 @@ export default function NumberDialog({
   onSave,
   onClose,
 }: Props): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const [typed, setTyped] = useState(String(value));
   const [fault, setFault] = useState<NumberFault | null>(null);
   const range = {least: formatNumber(least), most: formatNumber(most)};

@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStrings} from '../i18n/strings';
 import {GUTTER, radius, size, space, themedStyles} from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -24,7 +24,7 @@ export default function Sheet({
   footer,
   children,
 }: Props): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   return (

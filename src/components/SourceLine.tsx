@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useStrings} from '../i18n/strings';
 import type {ContentItem} from '../model/content';
 import type {Colour} from '../theme';
 import AppText from './AppText';
@@ -13,7 +13,7 @@ export default function SourceLine({
   item: {source, quran},
   tone,
 }: Props): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   return (
     <AppText variant="caption" tone={tone} centred>
       {quran

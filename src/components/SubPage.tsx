@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useStrings} from '../i18n/strings';
 import {GUTTER, space} from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -16,7 +16,7 @@ interface Props {
 
 /** A scrolling page under a title and a way back. */
 export default function SubPage({title, children}: Props): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const navigation = useNavigation();
   return (
     <Screen>

@@ -10,6 +10,8 @@ import Stack from './Stack';
 interface Props {
   item: ContentItem;
   label: string;
+  /** Says who prayed it and when, so that words for an occasion do not come as a shock. */
+  withNote?: boolean;
   onPress?: () => void;
   testID?: string;
 }
@@ -17,6 +19,7 @@ interface Props {
 export default function SupplicationCard({
   item,
   label,
+  withNote,
   onPress,
   testID,
 }: Props): ReactElement {
@@ -27,6 +30,11 @@ export default function SupplicationCard({
         <AppText variant="section" tone="heading">
           {item.title}
         </AppText>
+        {withNote && (
+          <AppText variant="caption" tone="muted">
+            {item.body}
+          </AppText>
+        )}
       </Stack>
       <ArabicText text={item.arabic ?? ''} tone="heading" />
       <AppText variant="label" tone="brand" centred>

@@ -57,3 +57,14 @@ test('a locked piece is found by its title, and never by its text', () => {
     expect(found(kind, title, asFree)).toContain(id);
   }
 });
+
+test('a word is matched from its beginning, and a prophet by his English name too', () => {
+  const titles = query =>
+    searchShelf('story', query, () => true).map(
+      ({title, meaning}) => `${title} ${meaning}`,
+    );
+  expect(titles('Moses')).toEqual(titles('musa'));
+  expect(titles('Moses').length).toBeGreaterThan(0);
+  expect(titles('stranger').length).toBeGreaterThan(0);
+  expect(titles('tranger')).toEqual([]);
+});

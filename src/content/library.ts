@@ -6,14 +6,41 @@ export type Shelf = 'story' | 'concept';
 
 const folded = new Map<string, string>();
 
+/** The pieces use Arabic names, and people also search by these. */
+const ARABIC_NAMES = new Map(
+  Object.entries({
+    aaron: 'harun',
+    abraham: 'ibrahim',
+    david: 'dawud',
+    gabriel: 'jibril',
+    hagar: 'hajar',
+    ishmael: 'ismail',
+    jacob: 'yaqub',
+    jesus: 'isa',
+    job: 'ayyub',
+    jonah: 'yunus',
+    joseph: 'yusuf',
+    mary: 'maryam',
+    moses: 'musa',
+    noah: 'nuh',
+    solomon: 'sulayman',
+    zechariah: 'zakariyya',
+    mecca: 'makkah',
+    medina: 'madinah',
+    muhammad: 'the prophet',
+    mohammed: 'the prophet',
+  }),
+);
+
+/** With a space in front, so that every word's beginning can be looked for. */
 function foldOnce(text: string): string {
-  const result = folded.get(text) ?? fold(text);
+  const result = folded.get(text) ?? ` ${fold(text)}`;
   folded.set(text, result);
   return result;
 }
 
 /**
- * A shelf's pieces that hold every word of the query: those with it in the title or summary first,
+ * A shelf's pieces in which every word of the query begins a word: those with it in the title or summary first,
  * and open ones before locked. A locked piece is matched only on what its card shows.
  */
 export function searchShelf(
@@ -23,7 +50,11 @@ export function searchShelf(
 ): ContentItem[] {
   const words = fold(query).split(' ').filter(Boolean);
   const holdsAll = (...texts: string[]): boolean =>
-    words.every(word => texts.some(text => foldOnce(text).includes(word)));
+    words.every(word =>
+      [word, ARABIC_NAMES.get(word) ?? word].some(name =>
+        texts.some(text => foldOnce(text).includes(` ${name}`)),
+      ),
+    );
   const items = (shelf === 'story' ? POOLS.stories : CONCEPT_IDS)
     .map(getItem)
     .sort((a, b) => (a.title < b.title ? -1 : 1));

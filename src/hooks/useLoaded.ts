@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 
-interface Loaded<T> {
+export interface Loaded<T> {
   value: T | undefined;
   failed: boolean;
   retry(): void;

@@ -2,8 +2,10 @@ import {t} from '.';
 
 type Names = 'months' | 'weekdays' | 'weekdaysShort' | 'hijriMonths';
 
+const lists: Partial<Record<Names, string[]>> = {};
+
 const nameIn = (list: Names, index: number): string =>
-  t(`calendar.${list}`).split(',')[index];
+  (lists[list] ??= t(`calendar.${list}`).split(','))[index];
 
 /** Minutes after midnight, in the phone's 12- or 24-hour style. */
 export function formatTime(minutes: number, uses24Hours: boolean): string {

@@ -1,33 +1,28 @@
-import {useEffect, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import type {ReactElement} from 'react';
 import EmptyState from '../components/EmptyState';
 import ErrorBoundary from '../components/ErrorBoundary';
 import Fallback from '../components/Fallback';
+import Later from '../components/Later';
 import {useAppDispatch, useAppSelector} from '../hooks/store';
+import {useStrings} from '../i18n/strings';
 import Paywall from '../screens/Paywall/Paywall';
 import StorageGate from '../screens/shared/StorageGate';
 import UnsavedBanner from '../screens/shared/UnsavedBanner';
-import {keepCurrent} from '../store/actions/lifecycle';
 import {selectStage} from '../store/selectors/records';
 import {uiChanged} from '../store/slices/ui';
 import {ThemeProvider} from '../theme';
+import KeepCurrent from './KeepCurrent';
 import Navigator from './Navigator';
 
 /** Chooses what the app shows, from what could be read. */
 export default function Root(): ReactElement | null {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const stage = useAppSelector(selectStage);
   const theme = useAppSelector(state => state.profile.theme);
   const textScale = useAppSelector(state => state.profile.textScale);
-  const loaded = stage !== 'loading';
 
-  useEffect(
-    () => (loaded ? dispatch(keepCurrent()) : undefined),
-    [dispatch, loaded],
-  );
-
-  return loaded ? (
+  return stage !== 'loading' ? (
     <ThemeProvider choice={theme} textScale={textScale}>
       {stage === 'unreadable' ? (
         <Fallback>
@@ -47,6 +42,9 @@ export default function Root(): ReactElement | null {
         </ErrorBoundary>
       )}
       <UnsavedBanner />
+      <Later>
+        <KeepCurrent />
+      </Later>
     </ThemeProvider>
   ) : null;
 }

@@ -1,10 +1,10 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touch from '../components/Touch';
+import {useStrings} from '../i18n/strings';
 import {size, space, themedStyles} from '../theme';
 import type {TabRoutes} from '../types/routes';
 
@@ -16,7 +16,7 @@ export default function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>

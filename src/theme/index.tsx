@@ -11,15 +11,17 @@ import {
   StyleSheet,
   useColorScheme,
   useWindowDimensions,
+  type TextStyle,
   type ViewStyle,
 } from 'react-native';
 import {shadows, size} from './metrics';
-import {dark, light, type Palette} from './palettes';
+import {dark, light, type Colour, type Palette} from './palettes';
 import {
   TEXT_GROWTH,
   typographyFor,
   type TextScale,
   type Typography,
+  type Variant,
 } from './typography';
 
 export {GUTTER, radius, size, space} from './metrics';
@@ -33,6 +35,8 @@ export interface Theme {
   isDark: boolean;
   colors: Palette;
   type: Typography;
+  /** Made when first asked for, since a screen uses few of the pairs. */
+  text(variant: Variant, tone: Colour): TextStyle;
   maxFontScale: number;
   /** The page's width as if text were at its smallest. Layouts reflow by it. */
   room: number;
@@ -47,10 +51,17 @@ function themeFor(
   width: number,
 ): Theme {
   const growth = TEXT_GROWTH[textScale];
+  const colors = isDark ? dark : light;
+  const type = typographyFor(textScale);
+  const texts: Record<string, TextStyle> = {};
   return {
     isDark,
-    colors: isDark ? dark : light,
-    type: typographyFor(textScale),
+    colors,
+    type,
+    text: (variant, tone) =>
+      (texts[`${variant} ${tone}`] ??= StyleSheet.create({
+        text: {...type[variant], color: colors[tone]},
+      }).text),
     maxFontScale: MOST_GROWTH / growth,
     room: width / Math.min(growth * fontScale, MOST_GROWTH),
     lift: level => ({

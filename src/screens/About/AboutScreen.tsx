@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import Paragraphs from '../../components/Paragraphs';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import SubPage from '../../components/SubPage';
+import {useStrings} from '../../i18n/strings';
 import FatwaNotice from '../shared/FatwaNotice';
 
 const CREDITS = {
@@ -14,7 +14,7 @@ const CREDITS = {
 } as const;
 
 export default function AboutScreen(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const navigation = useNavigation();
   return (
     <SubPage title={t('about.title')}>

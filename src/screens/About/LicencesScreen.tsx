@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Pending from '../../components/Pending';
 import Row from '../../components/Row';
@@ -7,6 +6,7 @@ import Sheet from '../../components/Sheet';
 import Stack from '../../components/Stack';
 import SubPage from '../../components/SubPage';
 import {useLoaded} from '../../hooks/useLoaded';
+import {useStrings} from '../../i18n/strings';
 
 interface Licence {
   name: string;
@@ -17,7 +17,7 @@ const loadLicences = async (): Promise<Licence[]> =>
   (await import('../../content/licences')).LICENCES;
 
 export default function LicencesScreen(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const {value: licences, failed, retry} = useLoaded(loadLicences);
   const [open, setOpen] = useState<Licence | null>(null);
   return (

@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {Circle} from 'react-native-progress';
 import AppText from '../../components/AppText';
 import TapArea from '../../components/TapArea';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import {countDhikr} from '../../store/actions/dhikr';
 import {radius, themedStyles, useTheme} from '../../theme';
 
@@ -18,7 +18,7 @@ const ROOM_FOR_HINT = 190;
 
 /** The only part that a tap redraws. */
 export default function CountSurface({ring, children}: Props): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const styles = useStyles();
   const {colors, isDark} = useTheme();
   const dispatch = useAppDispatch();

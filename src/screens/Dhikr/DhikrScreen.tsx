@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import {selectDhikrKeys} from '../../store/selectors/dhikr';
 import {GUTTER, space} from '../../theme';
 import StorageGate from '../shared/StorageGate';
@@ -17,7 +17,7 @@ import Targets from './Targets';
 
 /** Nothing here scrolls, so a finger that slides still counts. */
 export default function DhikrScreen(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const keys = useAppSelector(selectDhikrKeys, shallowEqual);
   return (
     <Screen>

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
@@ -8,13 +7,14 @@ import Touch from '../../components/Touch';
 import {findItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {useOpenItem} from '../../hooks/useOpenItem';
+import {useStrings} from '../../i18n/strings';
 import {radius, size, space, themedStyles} from '../../theme';
 import PhraseSheet from './PhraseSheet';
 
 const LONG_PHRASE = 24;
 
 export default function PhraseBar(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const styles = useStyles();
   const open = useOpenItem();
   const phrase = useAppSelector(state => state.dhikr.phrase);

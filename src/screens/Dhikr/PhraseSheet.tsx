@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import CheckRow from '../../components/CheckRow';
@@ -8,6 +7,7 @@ import Sheet from '../../components/Sheet';
 import Stack from '../../components/Stack';
 import {PHRASE_IDS, getItem} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import {LIMITS} from '../../model/records';
 import {readPhrase} from '../../model/text';
 import {chooseDhikr} from '../../store/actions/dhikr';
@@ -24,7 +24,7 @@ export default function PhraseSheet({
   onType,
   onClose,
 }: Props): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const current = useAppSelector(state => state.dhikr);
   const recent = useAppSelector(state => state.phrases);

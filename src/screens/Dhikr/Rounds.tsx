@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import {useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import {selectCompletions, selectUnfinished} from '../../store/selectors/dhikr';
 import RoundsSheet from './RoundsSheet';
 
 /** Opens today's sessions, once there are any. */
 export default function Rounds(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const rounds = useAppSelector(state => selectCompletions(state).length);
   const anyUnfinished = useAppSelector(
     state => selectUnfinished(state).length > 0,

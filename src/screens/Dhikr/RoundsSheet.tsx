@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import AppText from '../../components/AppText';
 import Row from '../../components/Row';
@@ -8,6 +7,7 @@ import Stack from '../../components/Stack';
 import Tick from '../../components/Tick';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatNumber, formatTime} from '../../i18n/format';
+import {useStrings} from '../../i18n/strings';
 import {wallClock} from '../../model/zone';
 import {resumeSession} from '../../store/actions/dhikr';
 import {selectCompletions, selectUnfinished} from '../../store/selectors/dhikr';
@@ -17,7 +17,7 @@ export default function RoundsSheet({
 }: {
   onClose(): void;
 }): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const completions = useAppSelector(selectCompletions, shallowEqual);
   const unfinished = useAppSelector(selectUnfinished, shallowEqual);

@@ -1,5 +1,4 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import Field from '../../components/Field';
@@ -10,6 +9,7 @@ import Stack from '../../components/Stack';
 import {searchShelf, type Shelf} from '../../content/library';
 import {useAccess} from '../../hooks/useAccess';
 import {useOpenItem} from '../../hooks/useOpenItem';
+import {useStrings} from '../../i18n/strings';
 import {GUTTER, space} from '../../theme';
 import TabTitle from '../shared/TabTitle';
 import LibraryRow from './LibraryRow';
@@ -18,7 +18,7 @@ const SHELVES: Shelf[] = ['story', 'concept'];
 const FIRST_SCREENFUL = 7;
 
 export default function LibraryScreen(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const {locked} = useAccess();
   const open = useOpenItem();
   const [shelf, setShelf] = useState<Shelf>('story');

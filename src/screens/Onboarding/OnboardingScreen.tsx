@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -11,6 +10,7 @@ import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useBackButton} from '../../hooks/useBackButton';
+import {useStrings} from '../../i18n/strings';
 import {finishOnboarding, type Answers} from '../../store/actions/onboarding';
 import FatwaNotice from '../shared/FatwaNotice';
 import CityCard from './CityCard';
@@ -29,7 +29,7 @@ const CARDS = [
 
 /** Serves the first launch and "Redo". Nothing is saved before Start. */
 export default function OnboardingScreen(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const profile = useAppSelector(state => state.profile);

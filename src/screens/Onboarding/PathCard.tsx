@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import CheckRow from '../../components/CheckRow';
 import Stack from '../../components/Stack';
 import {PATHS} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
+import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {bestFitFirst} from '../../model/paths';
 import LockMark from '../shared/LockMark';
@@ -13,7 +13,7 @@ import RestartDialog from '../shared/RestartDialog';
 import type {CardProps} from './types';
 
 export default function PathCard({answers, onAnswer}: CardProps): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const {locked, enter} = useAccess();
   const {intentions, activePathId} = useAppSelector(state => state.profile);
   const progress = useAppSelector(state => state.paths);
@@ -43,7 +43,11 @@ export default function PathCard({answers, onAnswer}: CardProps): ReactElement {
             key={path.id}
             role="radio"
             icon={lookOf(path.id).icon}
-            title={path.title}
+            title={
+              path.premium
+                ? path.title
+                : t('onboarding.pathId.free', {path: path.title})
+            }
             detail={path.theme}
             checked={answers.pathId === path.id}
             {...(locked(path) && {end: <LockMark />})}

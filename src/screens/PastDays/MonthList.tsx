@@ -1,20 +1,27 @@
 import {useEffect, useMemo, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
+import Later from '../../components/Later';
 import Pill from '../../components/Pill';
 import Stack from '../../components/Stack';
 import {useAppDispatch} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
+import {useStrings} from '../../i18n/strings';
 import {monthOf, type DateKey} from '../../model/dates';
 import {loadLogs} from '../../store/actions/records';
 import {space} from '../../theme';
 import PastDayRow from './PastDayRow';
 
+const SCREENFUL = 9;
+
+const row = (date: DateKey, place: number): ReactElement => (
+  <PastDayRow key={place} date={date} />
+);
+
 /** One month at a time, so that ten years cost no more than one. `dates` has the latest first. */
 export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const months = useMemo(() => [...new Set(dates.map(monthOf))], [dates]);
   const years = [...new Set(months.map(each => each.slice(0, 4)))];
@@ -34,25 +41,23 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
 
   return (
     <>
-      {years.length > 1 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          role="radiogroup"
-          aria-label={t('past.year')}
-          contentContainerStyle={styles.years}>
-          {years.map(year => (
-            <Pill
-              key={year}
-              label={year}
-              chosen={month.startsWith(year)}
-              onPress={() =>
-                setMonth(months.find(each => each.startsWith(year)) ?? month)
-              }
-            />
-          ))}
-        </ScrollView>
-      )}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        role="radiogroup"
+        aria-label={t('past.year')}
+        contentContainerStyle={styles.years}>
+        {years.map(year => (
+          <Pill
+            key={year}
+            label={year}
+            chosen={month.startsWith(year)}
+            onPress={() =>
+              setMonth(months.find(each => each.startsWith(year)) ?? month)
+            }
+          />
+        ))}
+      </ScrollView>
       <Stack row gap="sm">
         <IconButton
           icon="back"
@@ -80,9 +85,8 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
         />
       </Stack>
       <Stack gap="sm">
-        {shown.map((date, place) => (
-          <PastDayRow key={place} date={date} />
-        ))}
+        {shown.slice(0, SCREENFUL).map(row)}
+        <Later key={month}>{shown.slice(SCREENFUL).map(row)}</Later>
       </Stack>
     </>
   );

@@ -1,18 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {memo, type ReactElement} from 'react';
 import Row from '../../components/Row';
 import {findItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
+import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import {openingOf} from '../../model/text';
 import {selectUnreadable} from '../../store/selectors/records';
 
 const PREVIEW_LENGTH = 70;
 
-export default function PastDayRow({date}: {date: DateKey}): ReactElement {
-  const {t} = useTranslation();
+function PastDayRow({date}: {date: DateKey}): ReactElement {
+  const t = useStrings();
   const navigation = useNavigation();
   const log = useAppSelector(state => state.logs[date]);
   const unreadable = useAppSelector(
@@ -31,3 +31,5 @@ export default function PastDayRow({date}: {date: DateKey}): ReactElement {
     />
   );
 }
+
+export default memo(PastDayRow);

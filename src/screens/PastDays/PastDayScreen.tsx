@@ -1,6 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Eyebrow from '../../components/Eyebrow';
@@ -10,13 +9,14 @@ import SupplicationCard from '../../components/SupplicationCard';
 import {findItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
+import {useStrings} from '../../i18n/strings';
 import type {StackRoutes} from '../../types/routes';
 import StorageGate from '../shared/StorageGate';
 
 export default function PastDayScreen({
   route,
 }: NativeStackScreenProps<StackRoutes, 'PastDay'>): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const {date} = route.params;
   const log = useAppSelector(state => state.logs[date]);
   const verse = findItem(log?.verseId ?? '');

@@ -1,16 +1,18 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import CheckRow from '../../components/CheckRow';
 import Eyebrow from '../../components/Eyebrow';
+import Later from '../../components/Later';
 import Paragraphs from '../../components/Paragraphs';
 import QuotationCard from '../../components/QuotationCard';
 import SupplicationCard from '../../components/SupplicationCard';
 import {getItem} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import type {PathDay} from '../../model/content';
 import {markPathDay} from '../../store/actions/paths';
+import {selectStepOn} from '../../store/selectors/today';
 
 interface Props {
   pathId: string;
@@ -18,11 +20,14 @@ interface Props {
 }
 
 export default function PathDayView({pathId, day}: Props): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   // Undefined until the path is started.
   const done = useAppSelector(state =>
     state.paths[pathId]?.completedDays.includes(day.dayIndex),
+  );
+  const isTonights = useAppSelector(
+    state => selectStepOn(state, state.clock.today) === day,
   );
   const text = getItem(day.textId);
   const reading = getItem(day.readingId);
@@ -40,36 +45,41 @@ export default function PathDayView({pathId, day}: Props): ReactElement {
         )}
       />
       <Paragraphs text={reading.body} />
-      {reading.source ? (
-        <AppText variant="caption" tone="muted">
-          {t('path.alsoFrom', {source: reading.source})}
-        </AppText>
-      ) : null}
-      <SupplicationCard
-        item={getItem(day.duaId)}
-        label={t('reading.kinds.dua')}
-      />
-      <Card fill="panel">
-        <Eyebrow label={t('path.task')} />
-        <AppText tone="heading">{day.task}</AppText>
-        {done !== undefined && (
-          <CheckRow
-            title={t(done ? 'common.done' : 'path.markDone')}
-            checked={done}
-            onPress={() => dispatch(markPathDay(pathId, day.dayIndex, !done))}
-            testID="path-task-done"
-          />
-        )}
-      </Card>
-      <Card fill="night">
-        <Eyebrow label={t('path.question')} tone="onDeepSoft" icon="isha" />
-        <AppText variant="lead" tone="onDeep">
-          {day.eveningQuestion}
-        </AppText>
-        <AppText variant="caption" tone="onDeepSoft">
-          {t('path.questionHint')}
-        </AppText>
-      </Card>
+      <Later>
+        {' '}
+        {reading.source ? (
+          <AppText variant="caption" tone="muted">
+            {t('path.alsoFrom', {source: reading.source})}
+          </AppText>
+        ) : null}
+        <SupplicationCard
+          item={getItem(day.duaId)}
+          label={t('reading.kinds.dua')}
+        />
+        <Card fill="panel">
+          <Eyebrow label={t('path.task')} />
+          <AppText tone="heading">{day.task}</AppText>
+          {done !== undefined && (
+            <CheckRow
+              title={t(done ? 'common.done' : 'path.markDone')}
+              checked={done}
+              onPress={() => dispatch(markPathDay(pathId, day.dayIndex, !done))}
+              testID="path-task-done"
+            />
+          )}
+        </Card>
+        <Card fill="night">
+          <Eyebrow label={t('path.question')} tone="onDeepSoft" icon="isha" />
+          <AppText variant="lead" tone="onDeep">
+            {day.eveningQuestion}
+          </AppText>
+          {isTonights && (
+            <AppText variant="caption" tone="onDeepSoft">
+              {t('path.questionHint')}
+            </AppText>
+          )}
+        </Card>
+      </Later>
     </>
   );
 }

@@ -1,25 +1,21 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import DayStrip, {type StripDay} from '../../components/DayStrip';
+import Later from '../../components/Later';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
+import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {addDays} from '../../model/dates';
-import {
-  isDayOpen,
-  isPathOver,
-  openingDate,
-  pathDayNumber,
-} from '../../model/paths';
+import {isDayOpen, isPathOver, openingDate, stepOn} from '../../model/paths';
 import {selectToday} from '../../store/selectors/records';
 import PathClosing from '../shared/PathClosing';
 import PathDayView from './PathDayView';
 
 export default function PathWeek({path}: {path: Path}): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const today = useAppSelector(selectToday);
   const progress = useAppSelector(state => state.paths[path.id]);
   const [picked, setPicked] = useState<number | null>(null);
@@ -27,7 +23,14 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
   // Before a path is started, its first day can be read.
   const isOpen = (day: number): boolean =>
     progress ? isDayOpen(progress, day, today) : day === 1;
-  const current = progress ? pathDayNumber(progress, today) : 1;
+  // After its week, a path opens on the first day that was left. Ticking that day does not move it on.
+  const [resumeAt] = useState(
+    () =>
+      path.days.find(
+        ({dayIndex}) => !progress?.completedDays.includes(dayIndex),
+      )?.dayIndex ?? 1,
+  );
+  const current = (progress && stepOn(progress, today)) ?? resumeAt;
   const shown = picked !== null && isOpen(picked) ? picked : current;
   const ahead = path.days.filter(({dayIndex}) => !isOpen(dayIndex));
 
@@ -49,9 +52,10 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
         : 'open';
     return {
       key: String(day),
-      caption: progress
-        ? formatDate(openingDate(progress, day), 'weekday')
-        : t('path.day'),
+      caption:
+        progress && stepOn(progress, today)
+          ? formatDate(openingDate(progress, day), 'weekday')
+          : t('path.day'),
       number: day,
       label:
         state === 'locked'
@@ -78,23 +82,26 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
         )}
       </Stack>
       <PathDayView pathId={path.id} day={path.days[shown - 1]} />
-      {progress && isPathOver(progress, today) && (
-        <PathClosing progress={progress} />
-      )}
-      {ahead.length > 0 && (
-        <Section title={t('path.ahead')}>
-          {ahead.map(({dayIndex, title}) => (
-            <Stack key={dayIndex}>
-              <AppText variant="label" tone="heading">
-                {title}
-              </AppText>
-              <AppText variant="caption" tone="muted">
-                {opening(dayIndex)}
-              </AppText>
-            </Stack>
-          ))}
-        </Section>
-      )}
+      <Later>
+        {' '}
+        {progress && isPathOver(progress, today) && (
+          <PathClosing progress={progress} />
+        )}
+        {ahead.length > 0 && (
+          <Section title={t('path.ahead')}>
+            {ahead.map(({dayIndex, title}) => (
+              <Stack key={dayIndex}>
+                <AppText variant="label" tone="heading">
+                  {title}
+                </AppText>
+                <AppText variant="caption" tone="muted">
+                  {opening(dayIndex)}
+                </AppText>
+              </Stack>
+            ))}
+          </Section>
+        )}
+      </Later>
     </>
   );
 }

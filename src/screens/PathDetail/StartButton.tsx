@@ -1,9 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {isPathOver} from '../../model/paths';
 import {resumePath, startPath} from '../../store/actions/paths';
@@ -12,7 +13,7 @@ import {space} from '../../theme';
 import RestartDialog from '../shared/RestartDialog';
 
 export default function StartButton({path}: {path: Path}): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const progress = useAppSelector(state => state.paths[path.id]);
@@ -26,6 +27,13 @@ export default function StartButton({path}: {path: Path}): ReactElement {
     progress &&
     (progress.completedDays.length > 0 ||
       (active && progress.startDate !== today));
+  if (active && !hasProgress) {
+    return (
+      <AppText variant="small" tone="brand" centred aria-live="polite">
+        {t('path.started')}
+      </AppText>
+    );
+  }
   return (
     <Stack gap="xs" style={progress && styles.tucked}>
       {progress && !active && !isPathOver(progress, today) && (

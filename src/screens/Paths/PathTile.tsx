@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
+import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {radius, space, themedStyles} from '../../theme';
 import LockMark from '../shared/LockMark';
@@ -14,7 +14,7 @@ import PathMeter from '../shared/PathMeter';
 import {lookOf} from '../shared/pathLook';
 
 export default function PathTile({path}: {path: Path}): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const styles = useStyles();
   const navigation = useNavigation();
   const {locked, enter} = useAccess();
@@ -36,7 +36,7 @@ export default function PathTile({path}: {path: Path}): ReactElement {
           <LockMark />
         ) : (
           active && (
-            <AppText variant="eyebrow" tone="brand">
+            <AppText variant="tab" tone="brand">
               {t('paths.active')}
             </AppText>
           )

@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import Stack from '../../components/Stack';
 import {PATHS} from '../../content';
+import {useStrings} from '../../i18n/strings';
 import StorageGate from '../shared/StorageGate';
 import TabTitle from '../shared/TabTitle';
 import PathTile from './PathTile';
 
 export default function PathsScreen(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   return (
     <Screen>
       <TabTitle title={t('tabs.Paths')} />

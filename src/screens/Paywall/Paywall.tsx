@@ -1,5 +1,4 @@
 import {useCallback, useEffect, useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import CheckRow from '../../components/CheckRow';
@@ -11,6 +10,7 @@ import {CONCEPT_IDS, PATHS, POOLS} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useLoaded} from '../../hooks/useLoaded';
 import {useServices} from '../../hooks/useServices';
+import {useStrings} from '../../i18n/strings';
 import type {PlanId} from '../../model/records';
 import {buyPlan, restorePurchase} from '../../store/actions/billing';
 import {selectPremium} from '../../store/selectors/records';
@@ -25,7 +25,7 @@ export default function Paywall(): ReactElement | null {
 }
 
 function PaywallSheet(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const {billing} = useServices();
   const premium = useAppSelector(selectPremium);

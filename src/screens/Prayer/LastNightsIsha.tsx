@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import {addDays} from '../../model/dates';
 import {
   selectIsLateNight,
@@ -10,7 +10,7 @@ import {areOpen} from '../../store/selectors/records';
 import MarkRow from './MarkRow';
 
 export default function LastNightsIsha(): ReactElement | null {
-  const {t} = useTranslation();
+  const t = useStrings();
   const yesterday = addDays(useAppSelector(selectPrayerDate), -1);
   const offered = useAppSelector(
     state => selectIsLateNight(state) && areOpen(state, `marks/${yesterday}`),

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import CheckRow from '../../components/CheckRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import {isMarked} from '../../model/marks';
 import type {Prayer} from '../../model/prayers';
@@ -23,7 +23,7 @@ export default function MarkRow({
   title,
   testID,
 }: Props): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const describe = useTimeWords();
   const day = useAppSelector(state => selectTimesOn(state, date));

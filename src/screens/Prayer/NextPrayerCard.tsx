@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import {useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import {selectNextPrayer} from '../../store/selectors/prayer';
 import {radius, space} from '../../theme';
 import {useNextPrayerWords} from '../shared/useNextPrayerWords';
 import Countdown from './Countdown';
 
 export default function NextPrayerCard(): ReactElement | null {
-  const {t} = useTranslation();
+  const t = useStrings();
   const next = useAppSelector(selectNextPrayer, shallowEqual);
   const words = useNextPrayerWords(next);
   return (
@@ -32,8 +32,8 @@ export default function NextPrayerCard(): ReactElement | null {
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    gap: space.xs,
-    paddingVertical: space.lg,
+    gap: 0,
+    paddingVertical: space.md,
     borderRadius: radius.hero,
   },
 });

@@ -1,23 +1,25 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
+import Later from '../../components/Later';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import {useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import {selectPrayerDate, selectTimesOn} from '../../store/selectors/prayer';
 import DayHero, {useSky} from '../shared/DayHero';
 import LastNightsIsha from './LastNightsIsha';
 import Marks from './Marks';
+import MethodLink from './MethodLink';
 import NextPrayerCard from './NextPrayerCard';
 import Qada from './Qada';
 import TimeNotes from './TimeNotes';
 import TimeStrip from './TimeStrip';
 
 export default function PrayerScreen(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const navigation = useNavigation();
   const date = useAppSelector(selectPrayerDate);
   const day = useAppSelector(state => selectTimesOn(state, date));
@@ -56,7 +58,10 @@ export default function PrayerScreen(): ReactElement {
         <LastNightsIsha />
         {day && <TimeNotes day={day} />}
         <Marks />
-        <Qada />
+        <Later>
+          {day && <MethodLink />}
+          <Qada />
+        </Later>
       </Scroll>
     </Screen>
   );

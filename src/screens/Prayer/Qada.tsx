@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -9,13 +8,14 @@ import Stack from '../../components/Stack';
 import Stepper from '../../components/Stepper';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatNumber} from '../../i18n/format';
+import {useStrings} from '../../i18n/strings';
 import {LIMITS, type QadaCount} from '../../model/records';
 import {qadaSet} from '../../store/slices/qada';
 import {space} from '../../theme';
 import StorageGate from '../shared/StorageGate';
 
 export default function Qada(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const counts = useAppSelector(state => state.qada);
   const [typing, setTyping] = useState<QadaCount | null>(null);

@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import {useAppSelector} from '../../hooks/store';
 import {usePrayerTime} from '../../hooks/usePrayerTime';
+import {useStrings} from '../../i18n/strings';
 import {TIME_NAMES, type DayTimes} from '../../model/prayers';
 import {selectNextPrayer} from '../../store/selectors/prayer';
 import {radius, size, space, themedStyles} from '../../theme';
 import {useTimeWords} from './useTimeWords';
 
 export default function TimeStrip({day}: {day: DayTimes}): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const styles = useStyles();
   const writeTime = usePrayerTime();
   const describe = useTimeWords();

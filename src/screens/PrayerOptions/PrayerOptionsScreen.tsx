@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import CheckRow from '../../components/CheckRow';
 import Section from '../../components/Section';
@@ -9,6 +8,7 @@ import SubPage from '../../components/SubPage';
 import SwitchRow from '../../components/SwitchRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useHijri} from '../../hooks/useHijri';
+import {useStrings} from '../../i18n/strings';
 import {
   MAX_ADJUSTMENT,
   METHODS,
@@ -29,7 +29,7 @@ const signed = (value: number): string =>
   value > 0 ? `+${value}` : String(value).replace('-', '−');
 
 export default function PrayerOptionsScreen(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const {method, europeCalendar, hanafiAsr, adjustments, hijriShift} =
     useAppSelector(state => state.profile);

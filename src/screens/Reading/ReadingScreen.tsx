@@ -1,6 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Paragraphs from '../../components/Paragraphs';
 import QuotationCard from '../../components/QuotationCard';
@@ -9,6 +8,7 @@ import SubPage from '../../components/SubPage';
 import SupplicationCard from '../../components/SupplicationCard';
 import {getItem} from '../../content';
 import {useAccess} from '../../hooks/useAccess';
+import {useStrings} from '../../i18n/strings';
 import type {StackRoutes} from '../../types/routes';
 import LockedState from '../shared/LockedState';
 import Article from './Article';
@@ -16,7 +16,7 @@ import Article from './Article';
 export default function ReadingScreen({
   route,
 }: NativeStackScreenProps<StackRoutes, 'Reading'>): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const {locked} = useAccess();
   const item = getItem(route.params.id);
   const kind = t(`reading.kinds.${item.kind}`);

@@ -1,12 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import Later from '../../components/Later';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import SubPage from '../../components/SubPage';
 import SwitchRow from '../../components/SwitchRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
+import {useStrings} from '../../i18n/strings';
 import {preferencesChanged} from '../../store/slices/profile';
 import FatwaNotice from '../shared/FatwaNotice';
 import {useMethodSummary} from '../shared/useMethodSummary';
@@ -15,7 +16,7 @@ import DeleteAll from './DeleteAll';
 import Subscription from './Subscription';
 
 export default function SettingsScreen(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const {analytics} = useServices();
@@ -62,26 +63,31 @@ export default function SettingsScreen(): ReactElement {
         />
       </Section>
       <Subscription />
-      <Section title={t('settings.privacy')} note={t('settings.onDevice')}>
-        <SwitchRow
-          title={t('settings.usage')}
-          detail={t(
-            analytics.sends ? 'settings.usageSent' : 'settings.usageKept',
-          )}
-          on={shareUsage}
-          onSwitch={share => dispatch(preferencesChanged({shareUsage: share}))}
-          testID="settings-usage"
-        />
-        <Row
-          icon="info"
-          title={t('about.title')}
-          detail={t('about.detail')}
-          onPress={() => navigation.navigate('About')}
-          testID="settings-about"
-        />
-      </Section>
-      <FatwaNotice />
-      <DeleteAll />
+      <Later>
+        {' '}
+        <Section title={t('settings.privacy')} note={t('settings.onDevice')}>
+          <SwitchRow
+            title={t('settings.usage')}
+            detail={t(
+              analytics.sends ? 'settings.usageSent' : 'settings.usageKept',
+            )}
+            on={shareUsage}
+            onSwitch={share =>
+              dispatch(preferencesChanged({shareUsage: share}))
+            }
+            testID="settings-usage"
+          />
+          <Row
+            icon="info"
+            title={t('about.title')}
+            detail={t('about.detail')}
+            onPress={() => navigation.navigate('About')}
+            testID="settings-about"
+          />
+        </Section>
+        <FatwaNotice />
+        <DeleteAll />
+      </Later>
     </SubPage>
   );
 }

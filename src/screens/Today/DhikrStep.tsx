@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
 import Tick from '../../components/Tick';
 import {useFocusedSelector} from '../../hooks/useFocusedSelector';
 import {formatNumber} from '../../i18n/format';
+import {useStrings} from '../../i18n/strings';
 import {selectCompletions} from '../../store/selectors/dhikr';
 import {space} from '../../theme';
 
 export default function DhikrStep(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const navigation = useNavigation();
   const done = useFocusedSelector(
     state => state.logs[state.clock.today]?.dhikrDone ?? false,

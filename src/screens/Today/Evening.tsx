@@ -1,11 +1,11 @@
 import {useState, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Eyebrow from '../../components/Eyebrow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
 import {formatDate} from '../../i18n/format';
+import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import {eveningDate, type Writing} from '../../model/dayParts';
 import {LIMITS} from '../../model/records';
@@ -37,7 +37,7 @@ function EveningCard({
   date: DateKey;
   onWrite(): void;
 }): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const log = useAppSelector(state => state.logs[date]);
   const question = useAppSelector(state => selectQuestionOn(state, date));

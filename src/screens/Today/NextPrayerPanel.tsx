@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -8,6 +7,7 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import {
   selectClocksDiffer,
   selectNextPrayer,
@@ -16,7 +16,7 @@ import {size} from '../../theme';
 import {useNextPrayerWords} from '../shared/useNextPrayerWords';
 
 export default function NextPrayerPanel(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const navigation = useNavigation();
   const next = useAppSelector(selectNextPrayer, shallowEqual);
   const farCity = useAppSelector(

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import CheckRow from '../../components/CheckRow';
 import Row from '../../components/Row';
 import {PATHS} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
+import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {bestFitFirst, isPathOver} from '../../model/paths';
 import {markPathDay} from '../../store/actions/paths';
@@ -20,7 +20,7 @@ import PathClosing from '../shared/PathClosing';
 import {lookOf} from '../shared/pathLook';
 
 export default function PathStep(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const {locked, enter} = useAccess();
@@ -91,7 +91,9 @@ export default function PathStep(): ReactElement {
           testID="today-path-done"
         />
       )}
-      {isPathOver(progress, today) && <PathClosing progress={progress} />}
+      {isPathOver(progress, today) && (
+        <PathClosing progress={progress} locked={locked(active)} />
+      )}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
@@ -7,6 +6,7 @@ import Icon from '../../components/Icon';
 import Stack from '../../components/Stack';
 import {useAccess} from '../../hooks/useAccess';
 import {useOpenItem} from '../../hooks/useOpenItem';
+import {useStrings} from '../../i18n/strings';
 import type {ContentItem} from '../../model/content';
 import {size} from '../../theme';
 import LockMark from '../shared/LockMark';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export default function StoryCard({story, testID}: Props): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const open = useOpenItem();
   const {locked} = useAccess();
   return (

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import Later from '../../components/Later';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import {useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import {keysFor} from '../../store/persistence/keys';
 import {selectToday} from '../../store/selectors/records';
 import DayHero, {useSky} from '../shared/DayHero';
@@ -16,7 +17,7 @@ import ReminderOffer from './ReminderOffer';
 import Steps from './Steps';
 
 export default function TodayScreen(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const eveningFirst = useAppSelector(
@@ -30,17 +31,19 @@ export default function TodayScreen(): ReactElement {
         {eveningFirst && <Evening />}
         <DailyCard slot="verseId" />
         <DailyCard slot="duaId" />
-        <Steps />
-        <DailyCard slot="storyId" />
-        {!eveningFirst && <Evening />}
-        <ReminderOffer />
-        <Row
-          icon="calendar"
-          title={t('past.title')}
-          detail={t('past.invitation')}
-          onPress={() => navigation.navigate('PastDays')}
-          testID="open-past-days"
-        />
+        <Later>
+          <Steps />
+          <DailyCard slot="storyId" />
+          {!eveningFirst && <Evening />}
+          <ReminderOffer />
+          <Row
+            icon="calendar"
+            title={t('past.title')}
+            detail={t('past.invitation')}
+            onPress={() => navigation.navigate('PastDays')}
+            testID="open-past-days"
+          />
+        </Later>
       </Scroll>
     </Screen>
   );

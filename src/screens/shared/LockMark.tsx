@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Icon from '../../components/Icon';
+import {useStrings} from '../../i18n/strings';
 import {size} from '../../theme';
 
 export default function LockMark(): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   return (
     <View role="img" aria-label={t('locked.mark')}>
       <Icon name="lock" size={size.iconSmall} tone="muted" />

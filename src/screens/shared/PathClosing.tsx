@@ -1,20 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
+import {useStrings} from '../../i18n/strings';
 import {PATH_LENGTH} from '../../model/content';
 import type {PathProgress} from '../../model/records';
 import {space} from '../../theme';
 
-export default function PathClosing({
-  progress,
-}: {
+interface Props {
   progress: PathProgress;
-}): ReactElement {
-  const {t} = useTranslation();
+  locked?: boolean;
+}
+
+export default function PathClosing({progress, locked}: Props): ReactElement {
+  const t = useStrings();
   const navigation = useNavigation();
   return (
     <Stack gap="md" style={styles.closing}>
@@ -22,7 +23,9 @@ export default function PathClosing({
         {t(
           progress.completedDays.length === PATH_LENGTH
             ? 'path.closingWhole'
-            : 'path.closingOpen',
+            : locked
+              ? 'path.closingLocked'
+              : 'path.closingOpen',
         )}
       </AppText>
       <Button

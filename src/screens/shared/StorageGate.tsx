@@ -1,10 +1,10 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import {openDay} from '../../store/actions/day';
 import {setAside} from '../../store/actions/records';
 import {splitKey, type RecordKey} from '../../store/persistence/keys';
@@ -29,7 +29,7 @@ export default function StorageGate({keys, children}: Props): ReactElement {
 }
 
 function Unreadable({keys}: {keys: RecordKey[]}): ReactElement {
-  const {t} = useTranslation();
+  const t = useStrings();
   const dispatch = useAppDispatch();
   const statuses = useAppSelector(state => state.storage.keys);
   const [asking, setAsking] = useState(false);

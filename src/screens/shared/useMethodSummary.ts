@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
 import {selectUsesEuropeCalendar} from '../../store/selectors/prayer';
 
 /** The method and every option in force, in a line. */
 export function useMethodSummary(): string {
-  const {t} = useTranslation();
+  const t = useStrings();
   const {method, hanafiAsr, adjustments} = useAppSelector(
     state => state.profile,
   );

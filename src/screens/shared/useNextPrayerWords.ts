@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/store';
 import {usePrayerTime} from '../../hooks/usePrayerTime';
+import {useStrings} from '../../i18n/strings';
 import type {NextPrayer} from '../../model/times';
 import {wallClock} from '../../model/zone';
 import {
@@ -11,7 +11,7 @@ import {
 
 /** "Asr at 15:39", or "Fajr tomorrow at 06:08". */
 export function useNextPrayerWords(next: NextPrayer | null): string | null {
-  const {t} = useTranslation();
+  const t = useStrings();
   const writeTime = usePrayerTime();
   const zone = useAppSelector(selectPrayerZone);
   const today = useAppSelector(selectPrayerDate);

@@ -1,4 +1,9 @@
-import type {DateKey} from '../../model/dates';
+import {
+  datesFrom,
+  monthOf,
+  type DateKey,
+  type MonthKey,
+} from '../../model/dates';
 import {recordsErased, recordsRead} from '../events';
 import type {RecordKey} from '../persistence/keys';
 import {readKeys} from '../persistence/reader';
@@ -29,6 +34,21 @@ export const loadLogs =
     storageTurn(() =>
       dispatch(readMissing(dates.map((date): RecordKey => `logs/${date}`))),
     );
+
+/** The month's dates that have a log, latest first. It reads them, and costs the same however many there are. */
+export const loadMonth =
+  (month: MonthKey): AppThunk<Promise<DateKey[]>> =>
+  async (dispatch, getState) => {
+    const dates = datesFrom(`${month}-01`, 31).filter(
+      date => monthOf(date) === month,
+    );
+    await dispatch(loadLogs(dates));
+    return dates
+      .filter(
+        date => getState().logs[date] || !areOpen(getState(), `logs/${date}`),
+      )
+      .reverse();
+  };
 
 /** Every date with a log, latest first. */
 export const listLoggedDates =
