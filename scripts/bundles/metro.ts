@@ -25,7 +25,7 @@ interface Section {
   map: {sources: string[]};
 }
 
-export const OUTPUT = join(ROOT, 'dist/bundles');
+const OUTPUT = join(ROOT, 'dist/bundles');
 
 function modulesOf(file: string): Module[] {
   const lines = readFileSync(file, 'utf8').split('\n');

@@ -25,9 +25,6 @@ export const daysBetween = (from: DateKey, to: DateKey): number =>
 export const dayOfYear = (date: DateKey): number =>
   daysBetween(`${date.slice(0, 4)}-01-01`, date) + 1;
 
-/** 0 on Sunday. */
-export const weekdayOf = (date: DateKey): number => new Date(date).getUTCDay();
-
 export const monthOf = (date: DateKey): MonthKey => date.slice(0, 7);
 
 export const datesFrom = (first: DateKey, count: number): DateKey[] =>

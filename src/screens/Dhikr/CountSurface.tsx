@@ -1,12 +1,17 @@
-import type {ReactElement, ReactNode} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import {Circle} from 'react-native-progress';
+import {
+  useDeferredValue,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
 import AppText from '../../components/AppText';
 import TapArea from '../../components/TapArea';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
 import {countDhikr} from '../../store/actions/dhikr';
-import {radius, themedStyles, useTheme} from '../../theme';
+import {radius, themedStyles} from '../../theme';
+import Ring from './Ring';
 
 interface Props {
   /** The ring's width, or 0 until the area is measured. */
@@ -16,17 +21,37 @@ interface Props {
 
 const ROOM_FOR_HINT = 190;
 
-/** The only part that a tap redraws. */
+/** The only part that a tap redraws. The number goes first, and the ring follows it. */
 export default function CountSurface({ring, children}: Props): ReactElement {
   const t = useStrings();
   const styles = useStyles();
-  const {colors, isDark} = useTheme();
   const dispatch = useAppDispatch();
   const counted = useAppSelector(state => state.dhikr.count);
   const target = useAppSelector(state => state.dhikr.target);
+  const share = useDeferredValue(Math.min(1, counted / target));
   const reached = counted >= target;
   const fontSize =
     Math.max(ring, 100) * Math.min(0.28, 0.95 / String(counted).length);
+  const numeral = useMemo(
+    () => ({fontSize, lineHeight: fontSize * 1.25}),
+    [fontSize],
+  );
+
+  const captions = useMemo(() => {
+    const tone = reached ? 'doneText' : 'muted';
+    return (
+      <>
+        <AppText variant="smallStrong" tone={tone} allowFontScaling={false}>
+          {t('dhikr.of', {target})}
+        </AppText>
+        {ring >= ROOM_FOR_HINT && (
+          <AppText variant="caption" tone={tone} allowFontScaling={false}>
+            {reached ? t('dhikr.reached') : t('dhikr.tapAnywhere')}
+          </AppText>
+        )}
+      </>
+    );
+  }, [reached, ring, t, target]);
 
   function countAloud(): void {
     dispatch(countDhikr());
@@ -45,43 +70,17 @@ export default function CountSurface({ring, children}: Props): ReactElement {
       style={[styles.surface, reached && styles.reached]}>
       {children}
       <View style={styles.centre}>
-        {ring > 0 && (
-          <View aria-hidden style={[StyleSheet.absoluteFill, styles.centre]}>
-            <Circle
-              size={ring}
-              progress={Math.min(1, counted / target)}
-              thickness={Math.max(8, ring / 20)}
-              strokeCap="round"
-              borderWidth={0}
-              color={colors.accent}
-              unfilledColor={isDark ? colors.track : colors.card}
-              animated={false}
-            />
-          </View>
-        )}
+        {ring > 0 && <Ring size={ring} share={share} />}
         <AppText
           variant="figure"
           tone="heading"
           tabular
           allowFontScaling={false}
           testID="dhikr-count"
-          style={{fontSize, lineHeight: fontSize * 1.25}}>
+          style={numeral}>
           {counted}
         </AppText>
-        <AppText
-          variant="smallStrong"
-          tone={reached ? 'doneText' : 'muted'}
-          allowFontScaling={false}>
-          {t('dhikr.of', {target})}
-        </AppText>
-        {ring >= ROOM_FOR_HINT && (
-          <AppText
-            variant="caption"
-            tone={reached ? 'doneText' : 'muted'}
-            allowFontScaling={false}>
-            {reached ? t('dhikr.reached') : t('dhikr.tapAnywhere')}
-          </AppText>
-        )}
+        {captions}
       </View>
     </TapArea>
   );

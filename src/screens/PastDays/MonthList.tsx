@@ -8,8 +8,8 @@ import Stack from '../../components/Stack';
 import {useAppDispatch} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
 import {useStrings} from '../../i18n/strings';
-import {monthOf, type DateKey} from '../../model/dates';
-import {loadLogs} from '../../store/actions/records';
+import {monthOf, type DateKey, type MonthKey} from '../../model/dates';
+import {loadMonth} from '../../store/actions/records';
 import {space} from '../../theme';
 import PastDayRow from './PastDayRow';
 
@@ -36,8 +36,12 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
   ];
 
   useEffect(() => {
-    dispatch(loadLogs(shown));
-  }, [dispatch, shown]);
+    dispatch(loadMonth(month));
+  }, [dispatch, month]);
+
+  // Read first, so that the rows are drawn once, with their notes.
+  const turnTo = (next: MonthKey): Promise<void> =>
+    dispatch(loadMonth(next)).then(() => setMonth(next));
 
   return (
     <>
@@ -53,7 +57,7 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
             label={year}
             chosen={month.startsWith(year)}
             onPress={() =>
-              setMonth(months.find(each => each.startsWith(year)) ?? month)
+              turnTo(months.find(each => each.startsWith(year)) ?? month)
             }
           />
         ))}
@@ -63,7 +67,7 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
           icon="back"
           label={t('past.earlier')}
           disabled={!earlier}
-          onPress={() => setMonth(earlier)}
+          onPress={() => turnTo(earlier)}
           testID="past-earlier"
         />
         <Stack fill>
@@ -80,7 +84,7 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
           icon="forward"
           label={t('past.later')}
           disabled={!later}
-          onPress={() => setMonth(later)}
+          onPress={() => turnTo(later)}
           testID="past-later"
         />
       </Stack>

@@ -32,7 +32,7 @@ export const dhikr = createSlice({
     tapCounted: (
       state,
       {payload}: PayloadAction<{now: Instant; today: DateKey}>,
-    ) => countTap(state, payload.now, payload.today),
+    ) => countTap(original(state) ?? state, payload.now, payload.today),
     tapUndone: undoTap,
   },
   extraReducers: builder =>
