@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import Button from '../src/components/Button';
-import EmptyState from '../src/components/EmptyState';
 import Fallback from '../src/components/Fallback';
 import {t} from '../src/i18n';
 import {ThemeProvider} from '../src/theme';
@@ -8,17 +7,11 @@ import {ThemeProvider} from '../src/theme';
 export default function OpenElsewhere(): ReactElement {
   return (
     <ThemeProvider choice="system" textScale={1}>
-      <Fallback>
-        <EmptyState
-          heading={1}
-          icon="leaf"
-          title={t('elsewhere.title')}
-          text={t('elsewhere.text')}>
-          <Button
-            label={t('elsewhere.resume')}
-            onPress={() => location.reload()}
-          />
-        </EmptyState>
+      <Fallback title={t('elsewhere.title')} text={t('elsewhere.text')}>
+        <Button
+          label={t('elsewhere.resume')}
+          onPress={() => location.reload()}
+        />
       </Fallback>
     </ThemeProvider>
   );

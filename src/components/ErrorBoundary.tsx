@@ -1,7 +1,6 @@
 import {Component, type ReactNode} from 'react';
 import {t} from '../i18n';
 import Button from './Button';
-import EmptyState from './EmptyState';
 import Fallback from './Fallback';
 
 interface Props {
@@ -28,17 +27,11 @@ export default class ErrorBoundary extends Component<Props, State> {
 
   render(): ReactNode {
     return this.state.failed ? (
-      <Fallback>
-        <EmptyState
-          heading={1}
-          icon="leaf"
-          title={t('crash.title')}
-          text={t('crash.text')}>
-          <Button
-            label={t('crash.back')}
-            onPress={() => this.setState({failed: false})}
-          />
-        </EmptyState>
+      <Fallback title={t('crash.title')} text={t('crash.text')}>
+        <Button
+          label={t('crash.back')}
+          onPress={() => this.setState({failed: false})}
+        />
       </Fallback>
     ) : (
       this.props.children

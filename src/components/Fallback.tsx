@@ -1,19 +1,25 @@
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StatusBar} from 'react-native';
 import {space, themedStyles, useTheme} from '../theme';
+import EmptyState from './EmptyState';
+
+interface Props {
+  title: string;
+  text: string;
+  /** The way on. */
+  children: ReactNode;
+}
 
 /** A whole screen for when the navigator cannot be shown. */
-export default function Fallback({
-  children,
-}: {
-  children?: ReactNode;
-}): ReactElement {
+export default function Fallback({title, text, children}: Props): ReactElement {
   const styles = useStyles();
   const {isDark} = useTheme();
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {children}
+      <EmptyState heading={1} icon="leaf" title={title} text={text}>
+        {children}
+      </EmptyState>
     </ScrollView>
   );
 }

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import EmptyState from '../components/EmptyState';
 import ErrorBoundary from '../components/ErrorBoundary';
 import Fallback from '../components/Fallback';
 import Later from '../components/Later';
@@ -25,14 +24,10 @@ export default function Root(): ReactElement | null {
   return stage !== 'loading' ? (
     <ThemeProvider choice={theme} textScale={textScale}>
       {stage === 'unreadable' ? (
-        <Fallback>
-          <EmptyState
-            heading={1}
-            icon="leaf"
-            title={t('storage.blockedTitle')}
-            text={t('storage.blockedText')}>
-            <StorageGate keys={['profile']} />
-          </EmptyState>
+        <Fallback
+          title={t('storage.blockedTitle')}
+          text={t('storage.blockedText')}>
+          <StorageGate keys={['profile']} />
         </Fallback>
       ) : (
         <ErrorBoundary

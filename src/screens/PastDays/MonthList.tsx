@@ -35,9 +35,11 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
     months[months.indexOf(month) + 1],
   ];
 
+  // The list opens on its latest month, and `turnTo` reads the others.
+  const [latest] = months;
   useEffect(() => {
-    dispatch(loadMonth(month));
-  }, [dispatch, month]);
+    dispatch(loadMonth(latest));
+  }, [dispatch, latest]);
 
   // Read first, so that the rows are drawn once, with their notes.
   const turnTo = (next: MonthKey): Promise<void> =>
