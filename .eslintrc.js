@@ -70,5 +70,18 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['src/**/*.tsx'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'JSXElement[openingElement.name.name!="AppText"] > JSXExpressionContainer > Literal',
+            message: 'A phone cannot draw a string outside a Text.',
+          },
+        ],
+      },
+    },
   ],
 };

@@ -46,7 +46,6 @@ export default function PathDayView({pathId, day}: Props): ReactElement {
       />
       <Paragraphs text={reading.body} />
       <Later>
-        {' '}
         {reading.source ? (
           <AppText variant="caption" tone="muted">
             {t('path.alsoFrom', {source: reading.source})}

@@ -83,7 +83,6 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
       </Stack>
       <PathDayView pathId={path.id} day={path.days[shown - 1]} />
       <Later>
-        {' '}
         {progress && isPathOver(progress, today) && (
           <PathClosing progress={progress} />
         )}

@@ -64,7 +64,6 @@ export default function SettingsScreen(): ReactElement {
       </Section>
       <Subscription />
       <Later>
-        {' '}
         <Section title={t('settings.privacy')} note={t('settings.onDevice')}>
           <SwitchRow
             title={t('settings.usage')}
