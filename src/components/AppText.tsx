@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {useTheme, type Colour, type Variant} from '../theme';
 
@@ -12,7 +12,7 @@ interface Props extends TextProps {
   heading?: 1 | 2 | 3;
 }
 
-export default function AppText({
+function AppText({
   variant = 'body',
   tone = 'body',
   centred,
@@ -36,6 +36,8 @@ export default function AppText({
     />
   );
 }
+
+export default memo(AppText);
 
 const styles = StyleSheet.create({
   centred: {textAlign: 'center'},

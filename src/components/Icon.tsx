@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import * as drawings from '../assets/icons';
 import {size as sizes, useTheme, type Colour} from '../theme';
 
@@ -12,11 +12,7 @@ interface Props {
 
 const FIRM = {flexShrink: 0};
 
-export default function Icon({
-  name,
-  size = sizes.icon,
-  tone = 'accent',
-}: Props): ReactElement {
+function Icon({name, size = sizes.icon, tone = 'accent'}: Props): ReactElement {
   const Drawing = drawings[name];
   const {colors} = useTheme();
   return (
@@ -29,3 +25,5 @@ export default function Icon({
     />
   );
 }
+
+export default memo(Icon);

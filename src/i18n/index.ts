@@ -13,6 +13,9 @@ i18next.use(initReactI18next).init({
   lng: 'en',
   resources: {en: {translation: en}},
   initAsync: false,
+  // Each of these would be searched on every look-up, and the strings use none.
+  fallbackLng: false,
+  nsSeparator: false,
   interpolation: {escapeValue: false},
 });
 

@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
@@ -11,40 +11,56 @@ import type {TabRoutes} from '../types/routes';
 // Five labels share the width, which leaves them little room to grow.
 const MOST_FONT_SCALE = 1.15;
 
+interface ButtonProps {
+  name: keyof TabRoutes;
+  current: boolean;
+  open(name: keyof TabRoutes): void;
+}
+
+const TabButton = memo(function Button({
+  name,
+  current,
+  open,
+}: ButtonProps): ReactElement {
+  const t = useStrings();
+  const styles = useStyles();
+  const id = name.toLowerCase() as Lowercase<keyof TabRoutes>;
+  const tone = current ? 'brand' : 'muted';
+  return (
+    <Touch
+      role="tab"
+      aria-selected={current}
+      onPress={() => open(name)}
+      testID={`tab-${id}`}
+      style={styles.tab}>
+      <View style={[styles.marker, current && styles.current]} />
+      <Icon name={id} size={size.tick} tone={tone} />
+      <AppText
+        variant="tab"
+        tone={tone}
+        maxFontSizeMultiplier={MOST_FONT_SCALE}>
+        {t(`tabs.${name}`)}
+      </AppText>
+    </Touch>
+  );
+});
+
 export default function TabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const t = useStrings();
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabRoutes;
-        const id = name.toLowerCase() as Lowercase<keyof TabRoutes>;
-        const tone = index === state.index ? 'brand' : 'muted';
-        return (
-          <Touch
-            key={route.key}
-            role="tab"
-            aria-selected={index === state.index}
-            onPress={() => navigation.navigate(name)}
-            testID={`tab-${id}`}
-            style={styles.tab}>
-            <View
-              style={[styles.marker, index === state.index && styles.current]}
-            />
-            <Icon name={id} size={size.tick} tone={tone} />
-            <AppText
-              variant="tab"
-              tone={tone}
-              maxFontSizeMultiplier={MOST_FONT_SCALE}>
-              {t(`tabs.${name}`)}
-            </AppText>
-          </Touch>
-        );
-      })}
+      {state.routes.map(({key, name}, index) => (
+        <TabButton
+          key={key}
+          name={name as keyof TabRoutes}
+          current={index === state.index}
+          open={navigation.navigate}
+        />
+      ))}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import CheckRow from '../../components/CheckRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
@@ -17,12 +17,7 @@ interface Props {
   testID: string;
 }
 
-export default function MarkRow({
-  date,
-  prayer,
-  title,
-  testID,
-}: Props): ReactElement {
+function MarkRow({date, prayer, title, testID}: Props): ReactElement {
   const t = useStrings();
   const dispatch = useAppDispatch();
   const describe = useTimeWords();
@@ -42,3 +37,5 @@ export default function MarkRow({
     />
   );
 }
+
+export default memo(MarkRow);

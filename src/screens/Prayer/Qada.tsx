@@ -1,11 +1,10 @@
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import NumberDialog from '../../components/NumberDialog';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
-import Stepper from '../../components/Stepper';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatNumber} from '../../i18n/format';
 import {useStrings} from '../../i18n/strings';
@@ -13,6 +12,7 @@ import {LIMITS, type QadaCount} from '../../model/records';
 import {qadaSet} from '../../store/slices/qada';
 import {space} from '../../theme';
 import StorageGate from '../shared/StorageGate';
+import QadaRow from './QadaRow';
 
 export default function Qada(): ReactElement {
   const t = useStrings();
@@ -22,12 +22,15 @@ export default function Qada(): ReactElement {
   const [earlier, setEarlier] = useState<QadaCount[]>([]);
   const last = earlier.at(-1);
 
-  function change(before: QadaCount, count: number): void {
-    if (count !== before.count) {
-      setEarlier([...earlier, before]);
-      dispatch(qadaSet({prayer: before.prayer, count}));
-    }
-  }
+  const change = useCallback(
+    (before: QadaCount, count: number): void => {
+      if (count !== before.count) {
+        setEarlier(list => [...list, before]);
+        dispatch(qadaSet({prayer: before.prayer, count}));
+      }
+    },
+    [dispatch],
+  );
 
   function undo(before: QadaCount): void {
     setEarlier(earlier.slice(0, -1));
@@ -38,16 +41,11 @@ export default function Qada(): ReactElement {
     <Section title={t('qada.title')} note={t('qada.note')}>
       <StorageGate keys={['qada']}>
         {counts.map(each => (
-          <Stepper
+          <QadaRow
             key={each.prayer}
-            label={t(`prayers.${each.prayer}`)}
-            value={each.count}
-            shown={formatNumber(each.count)}
-            least={0}
-            most={LIMITS.qada}
-            onChange={count => change(each, count)}
-            onType={() => setTyping(each)}
-            testID={`qada-${each.prayer}`}
+            owed={each}
+            onChange={change}
+            onType={setTyping}
           />
         ))}
         <Stack row gap="sm" style={styles.total}>

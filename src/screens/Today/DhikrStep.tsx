@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
@@ -10,7 +10,7 @@ import {useStrings} from '../../i18n/strings';
 import {selectCompletions} from '../../store/selectors/dhikr';
 import {space} from '../../theme';
 
-export default function DhikrStep(): ReactElement {
+function DhikrStep(): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
   const done = useFocusedSelector(
@@ -41,5 +41,7 @@ export default function DhikrStep(): ReactElement {
     </Row>
   );
 }
+
+export default memo(DhikrStep);
 
 const styles = StyleSheet.create({bar: {marginTop: space.sm}});

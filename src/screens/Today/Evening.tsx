@@ -39,7 +39,8 @@ function EveningCard({
 }): ReactElement {
   const t = useStrings();
   const dispatch = useAppDispatch();
-  const log = useAppSelector(state => state.logs[date]);
+  const answer = useAppSelector(state => state.logs[date]?.eveningAnswer);
+  const gratitude = useAppSelector(state => state.logs[date]?.gratitude);
   const question = useAppSelector(state => selectQuestionOn(state, date));
   const isToday = useAppSelector(selectToday) === date;
   return (
@@ -56,7 +57,7 @@ function EveningCard({
       {question && (
         <NoteField
           label={question}
-          value={log?.eveningAnswer ?? ''}
+          value={answer ?? ''}
           limit={LIMITS.answer}
           onTouch={onWrite}
           onChange={text => dispatch(answerWritten({date, text, question}))}
@@ -65,7 +66,7 @@ function EveningCard({
       )}
       <NoteField
         label={t('evening.gratitude')}
-        value={log?.gratitude ?? ''}
+        value={gratitude ?? ''}
         limit={LIMITS.gratitude}
         onTouch={onWrite}
         onChange={text => dispatch(gratitudeWritten({date, text}))}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import CheckRow from '../../components/CheckRow';
 import Row from '../../components/Row';
 import {PATHS} from '../../content';
@@ -19,7 +19,7 @@ import LockMark from '../shared/LockMark';
 import PathClosing from '../shared/PathClosing';
 import {lookOf} from '../shared/pathLook';
 
-export default function PathStep(): ReactElement {
+function PathStep(): ReactElement {
   const t = useStrings();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -97,3 +97,5 @@ export default function PathStep(): ReactElement {
     </>
   );
 }
+
+export default memo(PathStep);
