@@ -1,9 +1,17 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ComponentType, ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
-import Modal from 'react-native-modal';
+import type {ModalProps} from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {space, useTheme} from '../theme';
+import {onDemand} from './onDemand';
+
+const Modal = onDemand(
+  async () =>
+    (await import('react-native-modal')).default as ComponentType<
+      Partial<ModalProps>
+    >,
+);
 
 interface Props {
   title: string;

@@ -1,4 +1,10 @@
-import type {ReactElement, ReactNode} from 'react';
+import {
+  useEffect,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, space} from '../theme';
@@ -12,6 +18,9 @@ interface Props {
 
 export default function Scroll({hero, children}: Props): ReactElement {
   const {bottom} = useSafeAreaInsets();
+  const body = useRef<ComponentRef<typeof View>>(null);
+  // Measuring makes a browser lay out a hidden tab ahead of its first opening.
+  useEffect(() => body.current?.measure(() => {}), []);
   return (
     <ScrollView
       tabIndex={0}
@@ -19,6 +28,7 @@ export default function Scroll({hero, children}: Props): ReactElement {
       automaticallyAdjustKeyboardInsets>
       {hero}
       <View
+        ref={body}
         style={[
           styles.body,
           hero ? styles.overlapping : null,

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -13,13 +14,20 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'children'> {
   children: ReactNode;
 }
 
+// A browser redraws a style that depends on the press for hover and focus too, so page.css does the fading.
+const MARK_FOR_CSS = Platform.OS === 'web' && {dataSet: {touch: ''}};
+
 /** Whatever can be pressed: at least a thumb's size, and it fades under the finger. */
 export default function Touch({style, ...rest}: TouchProps): ReactElement {
+  const look = [styles.target, style];
   return (
     <Pressable
       role="button"
+      {...MARK_FOR_CSS}
       {...rest}
-      style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
+      style={
+        MARK_FOR_CSS ? look : ({pressed}) => [look, pressed && styles.pressed]
+      }
     />
   );
 }

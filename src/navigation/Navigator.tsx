@@ -6,20 +6,22 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, type ReactElement} from 'react';
 import {useReducedMotion} from '../hooks/useReducedMotion';
-import AboutScreen from '../screens/About/AboutScreen';
-import LicencesScreen from '../screens/About/LicencesScreen';
-import CityPickerScreen from '../screens/CityPicker/CityPickerScreen';
 import OnboardingScreen from '../screens/Onboarding/OnboardingScreen';
-import PastDayScreen from '../screens/PastDays/PastDayScreen';
-import PastDaysScreen from '../screens/PastDays/PastDaysScreen';
-import PathDetailScreen from '../screens/PathDetail/PathDetailScreen';
-import PrayerOptionsScreen from '../screens/PrayerOptions/PrayerOptionsScreen';
-import ReadingScreen from '../screens/Reading/ReadingScreen';
-import RemindersScreen from '../screens/Reminders/RemindersScreen';
-import SettingsScreen from '../screens/Settings/SettingsScreen';
 import {useTheme} from '../theme';
 import type {StackRoutes} from '../types/routes';
+import {screenOnDemand} from './screenOnDemand';
 import Tabs from './Tabs';
+
+const AboutScreen = screenOnDemand('About');
+const LicencesScreen = screenOnDemand('Licences');
+const CityPickerScreen = screenOnDemand('CityPicker');
+const PastDayScreen = screenOnDemand('PastDay');
+const PastDaysScreen = screenOnDemand('PastDays');
+const PathDetailScreen = screenOnDemand('PathDetail');
+const PrayerOptionsScreen = screenOnDemand('PrayerOptions');
+const ReadingScreen = screenOnDemand('Reading');
+const RemindersScreen = screenOnDemand('Reminders');
+const SettingsScreen = screenOnDemand('Settings');
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

@@ -4,7 +4,6 @@ import Fallback from '../components/Fallback';
 import Later from '../components/Later';
 import {useAppDispatch, useAppSelector} from '../hooks/store';
 import {useStrings} from '../i18n/strings';
-import Paywall from '../screens/Paywall/Paywall';
 import StorageGate from '../screens/shared/StorageGate';
 import UnsavedBanner from '../screens/shared/UnsavedBanner';
 import {selectStage} from '../store/selectors/records';
@@ -12,6 +11,7 @@ import {uiChanged} from '../store/slices/ui';
 import {ThemeProvider} from '../theme';
 import KeepCurrent from './KeepCurrent';
 import Navigator from './Navigator';
+import PaywallHost from './PaywallHost';
 
 /** Chooses what the app shows, from what could be read. */
 export default function Root(): ReactElement | null {
@@ -33,7 +33,7 @@ export default function Root(): ReactElement | null {
         <ErrorBoundary
           onFailure={() => dispatch(uiChanged({paywallOpen: false}))}>
           <Navigator onboarded={stage === 'ready'} />
-          <Paywall />
+          <PaywallHost />
         </ErrorBoundary>
       )}
       <UnsavedBanner />

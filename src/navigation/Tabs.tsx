@@ -4,19 +4,33 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, type ReactElement} from 'react';
+import Later from '../components/Later';
 import {useServices} from '../hooks/useServices';
-import DhikrScreen from '../screens/Dhikr/DhikrScreen';
-import LibraryScreen from '../screens/Library/LibraryScreen';
-import PathsScreen from '../screens/Paths/PathsScreen';
-import PrayerScreen from '../screens/Prayer/PrayerScreen';
 import TodayScreen from '../screens/Today/TodayScreen';
 import type {TabRoutes} from '../types/routes';
+import {screenOnDemand} from './screenOnDemand';
 import TabBar from './TabBar';
+import TabPage from './TabPage';
+import WarmUp from './WarmUp';
+
+const DhikrScreen = screenOnDemand('Dhikr');
+const LibraryScreen = screenOnDemand('Library');
+const PathsScreen = screenOnDemand('Paths');
+const PrayerScreen = screenOnDemand('Prayer');
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const renderBar = (props: BottomTabBarProps): ReactElement => (
-  <TabBar {...props} />
+  <>
+    <TabBar {...props} />
+    <Later>
+      <WarmUp preload={props.navigation.preload} />
+    </Later>
+  </>
+);
+
+const renderTab = ({children}: {children: ReactElement}): ReactElement => (
+  <TabPage>{children}</TabPage>
 );
 
 export default function Tabs(): ReactElement {
@@ -30,7 +44,10 @@ export default function Tabs(): ReactElement {
     [navigation, reminders],
   );
   return (
-    <Tab.Navigator tabBar={renderBar} screenOptions={{headerShown: false}}>
+    <Tab.Navigator
+      tabBar={renderBar}
+      screenLayout={renderTab}
+      screenOptions={{headerShown: false}}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Paths" component={PathsScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />

@@ -101,15 +101,24 @@ export function ThemeProvider({
 
 export const useTheme = (): Theme => useContext(ThemeContext);
 
+const sheetMakers: ((theme: Theme) => unknown)[] = [];
+
+/** Makes every style sheet now, so that no screen has to as it opens. */
+export const prepareStyles = (theme: Theme): void =>
+  sheetMakers.forEach(sheetFor => sheetFor(theme));
+
 /** A hook for a style sheet that is made once for each theme. */
 export function themedStyles<T extends Parameters<typeof StyleSheet.create>[0]>(
   make: (theme: Theme) => T,
 ): () => T {
   const sheets = new WeakMap<Theme, T>();
-  return function useStyles() {
-    const theme = useTheme();
+  function sheetFor(theme: Theme): T {
     const sheet = sheets.get(theme) ?? (StyleSheet.create(make(theme)) as T);
     sheets.set(theme, sheet);
     return sheet;
+  }
+  sheetMakers.push(sheetFor);
+  return function useStyles() {
+    return sheetFor(useTheme());
   };
 }

@@ -11,6 +11,10 @@ jest.mock('../../src/content/generated/items', () => {
   ]);
   return {...content, ITEMS: Object.fromEntries(makers)};
 });
+jest.mock('../../src/navigation/otherScreens', () => {
+  globalThis.builtBeforeOtherScreens = mockBuiltItems();
+  return jest.requireActual('../../src/navigation/otherScreens');
+});
 jest.mock('../../src/content/generated/cities.json', () => {
   (globalThis.loadedLists ??= []).push('cities');
   return jest.requireActual('../../src/content/generated/cities.json');
@@ -21,18 +25,18 @@ jest.mock('../../src/content/generated/licences.json', () => {
 });
 
 const {ITEMS} = jest.requireMock('../../src/content/generated/items');
-const builtItems = () =>
+const mockBuiltItems = () =>
   Object.keys(ITEMS).filter(id => ITEMS[id].mock.calls.length > 0);
 const loadedLists = () => globalThis.loadedLists ?? [];
 
 // One test, since what has been loaded stays loaded for the rest of the file.
-test('launch builds only today’s items, and cities and licences wait for their screens', async () => {
+test('Today comes before the other screens and their items, and cities and licences wait for their screens', async () => {
   const phone = await open(phoneWith({profile: {city: CITIES.berlin}}));
   expect(screen.getByTestId('today-prayer')).toHaveTextContent(
     /Dhuhr at 12:16/,
   );
   const {verseId, duaId, storyId} = saved(phone, 'logs/2027-01-15');
-  expect(builtItems().sort()).toEqual(
+  expect(globalThis.builtBeforeOtherScreens.sort()).toEqual(
     [verseId, duaId, storyId, 'dhikr-subhanallah'].sort(),
   );
 

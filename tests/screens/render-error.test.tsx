@@ -12,11 +12,11 @@ const fail = () => {
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
 afterEach(() => jest.restoreAllMocks());
 
-test('a screen that cannot be drawn gives a calm page, whose way back keeps the records', async () => {
+test('a tab that cannot be drawn leaves the others usable, and gives a calm page whose way back keeps the records', async () => {
+  jest.spyOn(Library, 'searchShelf').mockImplementation(fail);
   await open();
   await press('tab-dhikr');
   await tapDhikr(5);
-  jest.spyOn(Library, 'searchShelf').mockImplementation(fail);
   await press('tab-library');
   expect(screen.getByRole('heading', {name: t('crash.title')})).toBeVisible();
   expect(screen.queryByText(/Cannot draw/)).toBeNull();

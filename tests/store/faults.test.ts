@@ -6,11 +6,8 @@ import {chooseDhikr, countDhikr} from '../../src/store/actions/dhikr';
 import {markPrayer} from '../../src/store/actions/marks';
 import {finishOnboarding} from '../../src/store/actions/onboarding';
 import {markPathDay, startPath} from '../../src/store/actions/paths';
-import {
-  eraseEverything,
-  loadLogs,
-  setAside,
-} from '../../src/store/actions/records';
+import {loadLogs} from '../../src/store/actions/history';
+import {eraseEverything, setAside} from '../../src/store/actions/records';
 import {
   CURRENT_KINDS,
   DATED_KINDS,

@@ -1,6 +1,6 @@
 import {createAppStore} from '../../src/store';
 import {openDay} from '../../src/store/actions/day';
-import {listLoggedDates} from '../../src/store/actions/records';
+import {listLoggedDates} from '../../src/store/actions/history';
 import {decode, encode} from '../../src/store/persistence/format';
 import {
   CURRENT_KINDS,

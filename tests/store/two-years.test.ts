@@ -4,7 +4,7 @@ import {isMarked} from '../../src/model/marks';
 import {countDhikr} from '../../src/store/actions/dhikr';
 import {markPrayer} from '../../src/store/actions/marks';
 import {markPathDay, startPath} from '../../src/store/actions/paths';
-import {listLoggedDates, loadLogs} from '../../src/store/actions/records';
+import {listLoggedDates, loadLogs} from '../../src/store/actions/history';
 import {selectStepOn} from '../../src/store/selectors/today';
 import {gratitudeWritten} from '../../src/store/slices/logs';
 import {dateIn} from './reference';

@@ -1,10 +1,11 @@
-import {useState, type ReactElement} from 'react';
-import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
+import {useCallback, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import ArabicText from '../../components/ArabicText';
 import SourceLine from '../../components/SourceLine';
 import {findItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
+import {useMeasured, type Box} from '../../hooks/useMeasured';
 import type {ContentItem} from '../../model/content';
 import {space, useTheme} from '../../theme';
 import CountSurface from './CountSurface';
@@ -29,24 +30,16 @@ export default function Counter(): ReactElement {
     Math.min(area.width, area.height - (showWords ? wordsHeight : 0)) -
     2 * space.lg;
 
-  // A tab that is out of view measures as nothing.
-  const whenShown =
-    (keep: (box: {width: number; height: number}) => void) =>
-    ({nativeEvent: {layout}}: LayoutChangeEvent): void => {
-      if (layout.height > 0) {
-        keep(layout);
-      }
-    };
+  const keepWords = useCallback(
+    ({height}: Box) => setWords({of: setting, height}),
+    [setting],
+  );
 
   return (
-    <View style={styles.area} onLayout={whenShown(setArea)}>
+    <View style={styles.area} {...useMeasured(setArea)}>
       <CountSurface ring={Math.max(0, Math.min(side, LARGEST_RING))}>
         {showWords && (
-          <Words
-            key={setting}
-            item={item}
-            onLayout={whenShown(({height}) => setWords({of: setting, height}))}
-          />
+          <Words key={setting} item={item} onMeasured={keepWords} />
         )}
       </CountSurface>
     </View>
@@ -55,15 +48,15 @@ export default function Counter(): ReactElement {
 
 function Words({
   item,
-  onLayout,
+  onMeasured,
 }: {
   item: ContentItem;
-  onLayout(event: LayoutChangeEvent): void;
+  onMeasured(box: Box): void;
 }): ReactElement {
   // The bar above names a long phrase by its first words only, so here it is spelled out.
   const long = (item.transliteration ?? '').length > LONGEST_TITLE;
   return (
-    <View style={styles.words} onLayout={onLayout}>
+    <View style={styles.words} {...useMeasured(onMeasured)}>
       <ArabicText text={item.arabic ?? ''} tone="heading" small={long} />
       <AppText variant="small" centred>
         {long ? item.transliteration : item.meaning}

@@ -9,7 +9,7 @@ import {useAppDispatch} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
 import {useStrings} from '../../i18n/strings';
 import {monthOf, type DateKey, type MonthKey} from '../../model/dates';
-import {loadMonth} from '../../store/actions/records';
+import {loadMonth} from '../../store/actions/history';
 import {space} from '../../theme';
 import PastDayRow from './PastDayRow';
 
@@ -35,11 +35,10 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
     months[months.indexOf(month) + 1],
   ];
 
-  // The list opens on its latest month, and `turnTo` reads the others.
-  const [latest] = months;
+  // The month before is the likeliest next, so it is read ahead.
   useEffect(() => {
-    dispatch(loadMonth(latest));
-  }, [dispatch, latest]);
+    [month, earlier].forEach(each => each && dispatch(loadMonth(each)));
+  }, [dispatch, month, earlier]);
 
   // Read first, so that the rows are drawn once, with their notes.
   const turnTo = (next: MonthKey): Promise<void> =>

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Eyebrow from '../../components/Eyebrow';
+import Later from '../../components/Later';
 import QuotationCard from '../../components/QuotationCard';
 import SubPage from '../../components/SubPage';
 import SupplicationCard from '../../components/SupplicationCard';
@@ -47,14 +48,20 @@ export default function PastDayScreen({
             </AppText>
           </Card>
         ))}
-        {verse && (
-          <QuotationCard
-            item={verse}
-            label={t('reading.kinds.verse')}
-            withReflection
-          />
-        )}
-        {dua && <SupplicationCard item={dua} label={t('reading.kinds.dua')} />}
+        <Later now={notes.length === 0}>
+          {verse && (
+            <QuotationCard
+              item={verse}
+              label={t('reading.kinds.verse')}
+              withReflection
+            />
+          )}
+        </Later>
+        <Later>
+          {dua && (
+            <SupplicationCard item={dua} label={t('reading.kinds.dua')} />
+          )}
+        </Later>
       </StorageGate>
     </SubPage>
   );

@@ -44,8 +44,8 @@ export default function PathDayView({pathId, day}: Props): ReactElement {
             : 'reading.kinds.hadith',
         )}
       />
-      <Paragraphs text={reading.body} />
       <Later>
+        <Paragraphs text={reading.body} />
         {reading.source ? (
           <AppText variant="caption" tone="muted">
             {t('path.alsoFrom', {source: reading.source})}

@@ -2,6 +2,7 @@ import {useCallback, useEffect, useState, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import CheckRow from '../../components/CheckRow';
+import Later from '../../components/Later';
 import Notice from '../../components/Notice';
 import Pending from '../../components/Pending';
 import Sheet from '../../components/Sheet';
@@ -17,14 +18,7 @@ import {selectPremium} from '../../store/selectors/records';
 import {uiChanged} from '../../store/slices/ui';
 import {useBillingCall} from '../shared/useBillingCall';
 
-/** It lies over whichever screen asked for it, so closing returns the user there. */
-export default function Paywall(): ReactElement | null {
-  return useAppSelector(state => state.ui.paywallOpen) ? (
-    <PaywallSheet />
-  ) : null;
-}
-
-function PaywallSheet(): ReactElement {
+export default function Paywall(): ReactElement {
   const t = useStrings();
   const dispatch = useAppDispatch();
   const {billing} = useServices();
@@ -62,59 +56,62 @@ function PaywallSheet(): ReactElement {
     </>
   );
 
+  // Plans that come at once spare the sheet its spinner.
   return (
-    <Sheet
-      footer={footer}
-      title={t('premium.title')}
-      onClose={close}
-      closeTestID="paywall-close">
-      <AppText variant="small">
-        {t('premium.offer', {
-          paths: PATHS.length,
-          stories: POOLS.stories.length,
-          concepts: CONCEPT_IDS.length,
-        })}
-      </AppText>
-      {!plans && (
-        <Pending
-          failed={failed}
-          message={t('premium.outcomes.failed')}
-          retry={retry}
+    <Later now={!!plans}>
+      <Sheet
+        footer={footer}
+        title={t('premium.title')}
+        onClose={close}
+        closeTestID="paywall-close">
+        <AppText variant="small">
+          {t('premium.offer', {
+            paths: PATHS.length,
+            stories: POOLS.stories.length,
+            concepts: CONCEPT_IDS.length,
+          })}
+        </AppText>
+        {!plans && (
+          <Pending
+            failed={failed}
+            message={t('premium.outcomes.failed')}
+            retry={retry}
+          />
+        )}
+        {plans && plan && (
+          <>
+            <Stack
+              gap="sm"
+              role="radiogroup"
+              aria-label={t('premium.plansLabel')}>
+              {plans.map(({id, price}) => (
+                <CheckRow
+                  key={id}
+                  role="radio"
+                  title={t(`premium.plans.${id}`)}
+                  detail={t(`premium.every.${id}`, {price})}
+                  checked={id === plan.id}
+                  disabled={busy !== null}
+                  onPress={() => setPicked(id)}
+                  testID={`plan-${id}`}
+                />
+              ))}
+            </Stack>
+            {billing.isSample && <Notice text={t('premium.sample')} />}
+          </>
+        )}
+        <Button
+          kind="link"
+          label={t('premium.restore')}
+          busy={busy === 'restore'}
+          disabled={busy === 'buy'}
+          onPress={() => run('restore', dispatch(restorePurchase()))}
+          testID="paywall-restore"
         />
-      )}
-      {plans && plan && (
-        <>
-          <Stack
-            gap="sm"
-            role="radiogroup"
-            aria-label={t('premium.plansLabel')}>
-            {plans.map(({id, price}) => (
-              <CheckRow
-                key={id}
-                role="radio"
-                title={t(`premium.plans.${id}`)}
-                detail={t(`premium.every.${id}`, {price})}
-                checked={id === plan.id}
-                disabled={busy !== null}
-                onPress={() => setPicked(id)}
-                testID={`plan-${id}`}
-              />
-            ))}
-          </Stack>
-          {billing.isSample && <Notice text={t('premium.sample')} />}
-        </>
-      )}
-      <Button
-        kind="link"
-        label={t('premium.restore')}
-        busy={busy === 'restore'}
-        disabled={busy === 'buy'}
-        onPress={() => run('restore', dispatch(restorePurchase()))}
-        testID="paywall-restore"
-      />
-      <AppText variant="caption" tone="muted" centred>
-        {t('premium.terms')}
-      </AppText>
-    </Sheet>
+        <AppText variant="caption" tone="muted" centred>
+          {t('premium.terms')}
+        </AppText>
+      </Sheet>
+    </Later>
   );
 }

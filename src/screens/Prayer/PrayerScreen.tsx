@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
-import Later from '../../components/Later';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import {useAppSelector} from '../../hooks/store';
@@ -58,10 +57,9 @@ export default function PrayerScreen(): ReactElement {
         <LastNightsIsha />
         {day && <TimeNotes day={day} />}
         <Marks />
-        <Later>
-          {day && <MethodLink />}
-          <Qada />
-        </Later>
+
+        {day && <MethodLink />}
+        <Qada />
       </Scroll>
     </Screen>
   );

@@ -62,8 +62,8 @@ export default function SettingsScreen(): ReactElement {
           testID="settings-redo"
         />
       </Section>
-      <Subscription />
       <Later>
+        <Subscription />
         <Section title={t('settings.privacy')} note={t('settings.onDevice')}>
           <SwitchRow
             title={t('settings.usage')}

@@ -1,9 +1,3 @@
-import {
-  datesFrom,
-  monthOf,
-  type DateKey,
-  type MonthKey,
-} from '../../model/dates';
 import {recordsErased, recordsRead} from '../events';
 import type {RecordKey} from '../persistence/keys';
 import {readKeys} from '../persistence/reader';
@@ -26,43 +20,6 @@ export const readMissing =
     if (heard !== entitlement.getInitialState()) {
       dispatch(entitlementChecked(heard));
     }
-  };
-
-export const loadLogs =
-  (dates: DateKey[]): AppThunk<Promise<void>> =>
-  (dispatch, _, {storageTurn}) =>
-    storageTurn(() =>
-      dispatch(readMissing(dates.map((date): RecordKey => `logs/${date}`))),
-    );
-
-/** The month's dates that have a log, latest first. It reads them, and costs the same however many there are. */
-export const loadMonth =
-  (month: MonthKey): AppThunk<Promise<DateKey[]>> =>
-  async (dispatch, getState) => {
-    const dates = datesFrom(`${month}-01`, 31).filter(
-      date => monthOf(date) === month,
-    );
-    await dispatch(loadLogs(dates));
-    return dates
-      .filter(
-        date => getState().logs[date] || !areOpen(getState(), `logs/${date}`),
-      )
-      .reverse();
-  };
-
-/** Every date with a log, latest first. */
-export const listLoggedDates =
-  (): AppThunk<Promise<DateKey[]>> =>
-  async (_, getState, {storage}) => {
-    const stored = (await storage.getAllKeys())
-      .filter(key => key.startsWith('logs/'))
-      .map(key => key.slice('logs/'.length));
-    const {logs} = getState();
-    return [
-      ...new Set([...stored, ...Object.keys(logs).filter(date => logs[date])]),
-    ]
-      .sort()
-      .reverse();
   };
 
 /** Keeps a copy of each damaged record under another key, and lets the record begin again. */

@@ -27,6 +27,13 @@ export const selectUnreadable = (
 ): RecordKey[] =>
   keys.filter(key => (state.storage.keys[key] ?? 'open') !== 'open');
 
+/** The dates whose logs are in memory, latest first. */
+export const selectReadDates = ({logs}: RootState): DateKey[] =>
+  Object.keys(logs)
+    .filter(date => logs[date])
+    .sort()
+    .reverse();
+
 export type Stage = 'loading' | 'unreadable' | 'onboarding' | 'ready';
 
 export function selectStage(state: RootState): Stage {

@@ -1,0 +1,43 @@
+import {useIsFocused} from '@react-navigation/native';
+import {Component, type ReactElement, type ReactNode} from 'react';
+import Later from '../components/Later';
+
+interface Props {
+  shown: boolean;
+  children: ReactNode;
+}
+
+interface State {
+  failure?: {error: unknown};
+}
+
+/** A hidden tab's failure waits until that tab is opened, so that the others stay usable. */
+class HeldFailure extends Component<Props, State> {
+  state: State = {};
+
+  static getDerivedStateFromError(error: unknown): State {
+    return {failure: {error}};
+  }
+
+  render(): ReactNode {
+    const {failure} = this.state;
+    if (failure && this.props.shown) {
+      throw failure.error;
+    }
+    return failure ? null : this.props.children;
+  }
+}
+
+/** A tab that is mounted ahead of its first opening is drawn in the background. */
+export default function TabPage({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const shown = useIsFocused();
+  return (
+    <HeldFailure shown={shown}>
+      <Later now={shown}>{children}</Later>
+    </HeldFailure>
+  );
+}
