@@ -7,31 +7,19 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Daily Devotion</title>
     <link rel="icon" href="/icon.svg" />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../src/assets/fonts/Sora-Regular.ttf" />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../src/assets/fonts/Sora-Medium.ttf" />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../src/assets/fonts/Sora-SemiBold.ttf" />
-    <link
-      rel="preload"
-      as="font"
-      crossorigin
-      href="../src/assets/fonts/AmiriQuran-Regular.ttf" />
     <script>
-      // The first formatter is slow, since it loads the zone data. Make it while the app downloads.
-      setTimeout(() => new Intl.DateTimeFormat());
+      // A page's first formatter is slow, since Chromium lists its locales. Another thread can do that.
+      new Worker('data:text/javascript,new Intl.DateTimeFormat();close()');
     </script>
-    <link rel="stylesheet" href="./page.css" />
+    <!-- Inlined by the build, so that the script below finds the fonts at once. -->
+    <style>
+      @import './page.css';
+    </style>
+    <script>
+      document.fonts.forEach(
+        face => face.family !== 'Honorific' && face.load(),
+      );
+    </script>
   </head>
   <body>
     <main id="root"></main>

@@ -31,6 +31,13 @@ body {
   background: #12301a;
   text-rendering: geometricPrecision;
   -webkit-tap-highlight-color: transparent;
+  /* As on a phone. A tap would otherwise place a caret, which the browser seeks through every hidden screen. */
+  user-select: none;
+}
+
+/* The same fade as in src/components/Touch.tsx. */
+[data-touch]:active:not([aria-disabled='true']) {
+  opacity: 0.72;
 }
 
 /* The width matches `size.column` in src/theme/metrics.ts. */
@@ -66,8 +73,9 @@ textarea {
 #root [style*='z-index: -1'] > [aria-hidden='true'] {
   content-visibility: hidden;
 }
-/* Contained all along, so that hiding one does not lay it out again. */
+/* The same whether shown or hidden, so that a switch lays out and restyles as little as it can. */
 #root [style*='display: flex'],
 #root [style*='z-index'] > div {
   contain: strict;
+  pointer-events: auto;
 }
