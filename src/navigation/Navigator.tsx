@@ -10,6 +10,7 @@ import OnboardingScreen from '../screens/Onboarding/OnboardingScreen';
 import {useTheme} from '../theme';
 import type {StackRoutes} from '../types/routes';
 import {screenOnDemand} from './screenOnDemand';
+import StackPage from './StackPage';
 import Tabs from './Tabs';
 
 const AboutScreen = screenOnDemand('About');
@@ -27,6 +28,10 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const KEEP_TITLE = {enabled: false};
 
+const renderPage = ({children}: {children: ReactElement}): ReactElement => (
+  <StackPage>{children}</StackPage>
+);
+
 export default function Navigator({
   onboarded,
 }: {
@@ -43,7 +48,9 @@ export default function Navigator({
       theme={theme}
       direction="ltr"
       documentTitle={KEEP_TITLE}>
-      <Stack.Navigator screenOptions={{headerShown: false, animation}}>
+      <Stack.Navigator
+        screenLayout={renderPage}
+        screenOptions={{headerShown: false, animation}}>
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

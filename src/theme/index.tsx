@@ -1,6 +1,7 @@
 import {
   createContext,
-  useContext,
+  use,
+  useDeferredValue,
   useEffect,
   useMemo,
   type ReactElement,
@@ -71,6 +72,8 @@ function themeFor(
 }
 
 const ThemeContext = createContext(themeFor(false, 1, 1, size.column));
+// Apart from it, so that React need not visit a hidden page's every part when the app's theme changes.
+const PageTheme = createContext<Theme | null>(null);
 
 interface Props {
   choice: 'light' | 'dark' | 'system';
@@ -99,7 +102,20 @@ export function ThemeProvider({
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
-export const useTheme = (): Theme => useContext(ThemeContext);
+export const useTheme = (): Theme => use(PageTheme) ?? use(ThemeContext);
+
+/** While out of sight, its children take up a new theme in the background. */
+export function UnhurriedTheme({
+  shown,
+  children,
+}: {
+  shown: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const theme = use(ThemeContext);
+  const deferred = useDeferredValue(theme);
+  return <PageTheme value={shown ? theme : deferred}>{children}</PageTheme>;
+}
 
 const sheetMakers: ((theme: Theme) => unknown)[] = [];
 

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
+import LongList from '../../components/LongList';
 import Pending from '../../components/Pending';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
@@ -30,14 +31,18 @@ export default function LicencesScreen(): ReactElement {
         />
       )}
       <Stack gap="sm">
-        {licences?.map(licence => (
-          <Row
-            key={licence.name}
-            title={licence.name}
-            onPress={() => setOpen(licence)}
-            testID="licence"
-          />
-        ))}
+        {licences && (
+          <LongList screenful={12}>
+            {licences.map(licence => (
+              <Row
+                key={licence.name}
+                title={licence.name}
+                onPress={() => setOpen(licence)}
+                testID="licence"
+              />
+            ))}
+          </LongList>
+        )}
       </Stack>
       {open && (
         <Sheet title={open.name} onClose={() => setOpen(null)}>

@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import CheckRow from '../../components/CheckRow';
 import Field from '../../components/Field';
+import LongList from '../../components/LongList';
 import Sheet from '../../components/Sheet';
 import Stack from '../../components/Stack';
 import {PHRASE_IDS, getItem} from '../../content';
@@ -76,20 +77,22 @@ export default function PhraseSheet({
             onPress={() => choose(phrase, null)}
           />
         ))}
-        {PHRASE_IDS.map(getItem).map(({id, title, meaning, source}) => (
-          <CheckRow
-            key={id}
-            role="radio"
-            title={title}
-            detail={meaning}
-            checked={current.phraseId === id}
-            onPress={() => choose(title, id)}
-            testID={id}>
-            <AppText variant="caption" tone="brand">
-              {source}
-            </AppText>
-          </CheckRow>
-        ))}
+        <LongList screenful={6}>
+          {PHRASE_IDS.map(getItem).map(({id, title, meaning, source}) => (
+            <CheckRow
+              key={id}
+              role="radio"
+              title={title}
+              detail={meaning}
+              checked={current.phraseId === id}
+              onPress={() => choose(title, id)}
+              testID={id}>
+              <AppText variant="caption" tone="brand">
+                {source}
+              </AppText>
+            </CheckRow>
+          ))}
+        </LongList>
       </Stack>
     </Sheet>
   );

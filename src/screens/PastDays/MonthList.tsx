@@ -2,7 +2,7 @@ import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
-import Later from '../../components/Later';
+import LongList from '../../components/LongList';
 import Pill from '../../components/Pill';
 import Stack from '../../components/Stack';
 import {useAppDispatch} from '../../hooks/store';
@@ -12,12 +12,6 @@ import {monthOf, type DateKey, type MonthKey} from '../../model/dates';
 import {loadMonth} from '../../store/actions/history';
 import {space} from '../../theme';
 import PastDayRow from './PastDayRow';
-
-const SCREENFUL = 9;
-
-const row = (date: DateKey, place: number): ReactElement => (
-  <PastDayRow key={place} date={date} />
-);
 
 /** One month at a time, so that ten years cost no more than one. `dates` has the latest first. */
 export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
@@ -90,8 +84,12 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
         />
       </Stack>
       <Stack gap="sm">
-        {shown.slice(0, SCREENFUL).map(row)}
-        <Later key={month}>{shown.slice(SCREENFUL).map(row)}</Later>
+        <LongList screenful={9} page={month}>
+          {shown.map((date, place) => (
+            // Keyed by place, so that another month rewrites rows instead of mounting them.
+            <PastDayRow key={place} date={date} />
+          ))}
+        </LongList>
       </Stack>
     </>
   );

@@ -9,6 +9,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
 import {useStrings} from '../../i18n/strings';
 import {preferencesChanged} from '../../store/slices/profile';
+import {UnhurriedTheme} from '../../theme';
 import FatwaNotice from '../shared/FatwaNotice';
 import {useMethodSummary} from '../shared/useMethodSummary';
 import Appearance from './Appearance';
@@ -64,28 +65,31 @@ export default function SettingsScreen(): ReactElement {
       </Section>
       <Later>
         <Subscription />
-        <Section title={t('settings.privacy')} note={t('settings.onDevice')}>
-          <SwitchRow
-            title={t('settings.usage')}
-            detail={t(
-              analytics.sends ? 'settings.usageSent' : 'settings.usageKept',
-            )}
-            on={shareUsage}
-            onSwitch={share =>
-              dispatch(preferencesChanged({shareUsage: share}))
-            }
-            testID="settings-usage"
-          />
-          <Row
-            icon="info"
-            title={t('about.title')}
-            detail={t('about.detail')}
-            onPress={() => navigation.navigate('About')}
-            testID="settings-about"
-          />
-        </Section>
-        <FatwaNotice />
-        <DeleteAll />
+        {/* Out of sight whenever the choices at the top are in it. */}
+        <UnhurriedTheme shown={false}>
+          <Section title={t('settings.privacy')} note={t('settings.onDevice')}>
+            <SwitchRow
+              title={t('settings.usage')}
+              detail={t(
+                analytics.sends ? 'settings.usageSent' : 'settings.usageKept',
+              )}
+              on={shareUsage}
+              onSwitch={share =>
+                dispatch(preferencesChanged({shareUsage: share}))
+              }
+              testID="settings-usage"
+            />
+            <Row
+              icon="info"
+              title={t('about.title')}
+              detail={t('about.detail')}
+              onPress={() => navigation.navigate('About')}
+              testID="settings-about"
+            />
+          </Section>
+          <FatwaNotice />
+          <DeleteAll />
+        </UnhurriedTheme>
       </Later>
     </SubPage>
   );

@@ -5,9 +5,9 @@ import {selectUsesEuropeCalendar} from '../../store/selectors/prayer';
 /** The method and every option in force, in a line. */
 export function useMethodSummary(): string {
   const t = useStrings();
-  const {method, hanafiAsr, adjustments} = useAppSelector(
-    state => state.profile,
-  );
+  const method = useAppSelector(state => state.profile.method);
+  const hanafiAsr = useAppSelector(state => state.profile.hanafiAsr);
+  const adjustments = useAppSelector(state => state.profile.adjustments);
   const europe = useAppSelector(selectUsesEuropeCalendar);
   return [
     t(`options.methods.${method}.name`),
