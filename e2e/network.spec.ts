@@ -86,6 +86,21 @@ test('a whole run asks for nothing but its own files, and logs no error', async 
   expect(complaints).toEqual([]);
 });
 
+test('pages, sheets and the ring open where the network goes as soon as Today shows', async ({
+  page,
+  context,
+}) => {
+  await launch(page);
+  await page.getByTestId('today-verse').waitFor();
+  await context.setOffline(true);
+  await press(page, 'tab-paths', 'path-forgiveness');
+  await expect(page.getByTestId('plan-3m')).toBeVisible();
+  await press(page, 'paywall-close', 'tab-dhikr');
+  await expect(page.getByTestId('dhikr-tap').locator('svg')).toBeVisible();
+  await press(page, 'open-settings');
+  await expect(page.getByTestId('settings-about')).toBeVisible();
+});
+
 test('the city list is fetched only when the picker opens', async ({page}) => {
   const fetched = [];
   page.on('request', request => fetched.push(request.url()));

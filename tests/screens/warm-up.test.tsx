@@ -1,0 +1,66 @@
+import {act, screen, within} from '@testing-library/react-native';
+import {CITIES} from '../support/records';
+import {SAMPLE} from '../store/sample';
+import {holdNext, open, pass, phoneWith, press} from './support/app';
+
+// Lets a test keep the warm-up waiting, as a slow phone would.
+let mockWait = Promise.resolve();
+jest.mock('../../src/components/onDemand', () => {
+  const real = jest.requireActual('../../src/components/onDemand');
+  return {...real, loadAhead: () => mockWait.then(real.loadAhead)};
+});
+
+function holdWarmUp() {
+  let release;
+  mockWait = new Promise(resolve => (release = resolve));
+  return async () => {
+    await act(async () => release());
+    await pass();
+  };
+}
+
+const inBerlin = records =>
+  phoneWith({profile: {city: CITIES.berlin}, records});
+const isMounted = id =>
+  screen.queryByTestId(id, {includeHiddenElements: true}) !== null;
+
+// First, since code that has been loaded stays loaded for the rest of the file.
+test('tabs, pages and sheets open before the warm-up, which then leaves the user where they are', async () => {
+  const finish = holdWarmUp();
+  await open(inBerlin());
+  await press('tab-paths', 'path-forgiveness');
+  expect(screen.getByTestId('plan-3m')).toBeVisible();
+  await press('paywall-close', 'path-inner-peace');
+  expect(isMounted('dhikr-count')).toBe(false);
+
+  await finish();
+  expect(isMounted('dhikr-count')).toBe(true);
+  expect(screen.getByTestId('path-start')).toBeVisible();
+  await press('back');
+  expect(screen.getByRole('tab', {selected: true})).toHaveTextContent('Paths');
+});
+
+test('tabs that were mounted ahead are hidden from a screen reader', async () => {
+  await open(inBerlin());
+  expect(isMounted('mark-fajr')).toBe(true);
+  expect(screen.queryByTestId('mark-fajr')).toBeNull();
+});
+
+test('Past days shows the latest month while the earlier ones are still being listed', async () => {
+  const phone = await open(
+    inBerlin({
+      'logs/2027-01-14': SAMPLE['logs/2027-01-14'],
+      'logs/2026-11-02': SAMPLE['logs/2026-11-02'],
+    }),
+  );
+  const list = holdNext(phone.storage, 'getAllKeys');
+  await press('open-past-days');
+  expect(screen.getByTestId('past-day')).toHaveTextContent(/14 January/);
+  expect(screen.getByTestId('past-earlier')).toBeDisabled();
+
+  await list();
+  await press('past-earlier');
+  expect(
+    within(screen.getByTestId('past-day')).getByText(/The first evening/),
+  ).toBeVisible();
+});
