@@ -22,7 +22,9 @@ test('a whole run asks for nothing but its own files, and logs no error', async 
   );
   page.on(
     'console',
-    message => message.type() === 'error' && complaints.push(message.text()),
+    message =>
+      message.type() === 'error' &&
+      complaints.push(`${message.text()} ${message.location().url}`),
   );
   async function visit(...ids) {
     await press(page, ...ids);
@@ -99,6 +101,21 @@ test('pages, sheets and the ring open where the network goes as soon as Today sh
   await expect(page.getByTestId('dhikr-tap').locator('svg')).toBeVisible();
   await press(page, 'open-settings');
   await expect(page.getByTestId('settings-about')).toBeVisible();
+});
+
+test('screens whose code could not be fetched leave Today usable, and open once it can be', async ({
+  page,
+}) => {
+  await page.route(/laterLibraries/, route => route.abort());
+  await launch(page);
+  await press(page, 'tab-prayer');
+  const back = page.getByRole('button', {name: t('crash.back')});
+  await back.click();
+  await expect(page.getByTestId('today-verse')).toBeVisible();
+
+  await page.unroute(/laterLibraries/);
+  await press(page, 'tab-prayer');
+  await expect(page.getByTestId('mark-fajr')).toBeVisible();
 });
 
 test('the city list is fetched only when the picker opens', async ({page}) => {

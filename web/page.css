@@ -31,7 +31,10 @@ body {
   background: #12301a;
   text-rendering: geometricPrecision;
   -webkit-tap-highlight-color: transparent;
-  /* As on a phone. A tap would otherwise place a caret, which the browser seeks through every hidden screen. */
+}
+
+/* A tap would otherwise place a caret, which the browser seeks through every hidden screen. */
+[data-touch] {
   user-select: none;
 }
 

@@ -28,7 +28,7 @@ export async function reopen(page, at) {
   await savedRecord(page, 'profile');
   await savedRecord(page, 'profile');
   if (at) {
-    await page.goto('/icon.svg');
+    await page.goto('about:blank');
     await page.clock.setSystemTime(new Date(at));
     await page.goto('/');
   } else {

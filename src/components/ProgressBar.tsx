@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import Bar from 'react-native-progress/Bar';
 import {themedStyles, useTheme} from '../theme';
-import {onDemand} from './onDemand';
-
-const Bar = onDemand(async () => (await import('react-native-progress')).Bar);
 
 const HEIGHT = 6;
 

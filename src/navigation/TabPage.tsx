@@ -8,15 +8,20 @@ interface Props {
 }
 
 interface State {
+  shown?: boolean;
   failure?: {error: unknown};
 }
 
-/** A hidden tab's failure waits until that tab is opened, so that the others stay usable. */
+/** A hidden tab's failure leaves the others usable. It is tried again, and reported, when that tab is opened. */
 class HeldFailure extends Component<Props, State> {
   state: State = {};
 
   static getDerivedStateFromError(error: unknown): State {
     return {failure: {error}};
+  }
+
+  static getDerivedStateFromProps({shown}: Props, state: State): State {
+    return shown === state.shown ? state : {shown, failure: undefined};
   }
 
   render(): ReactNode {

@@ -72,7 +72,7 @@ function themeFor(
 }
 
 const ThemeContext = createContext(themeFor(false, 1, 1, size.column));
-// Apart from it, so that React need not visit a hidden page's every part when the app's theme changes.
+// Pages read this second context, so that React skips hidden ones when the first changes.
 const PageTheme = createContext<Theme | null>(null);
 
 interface Props {

@@ -1,7 +1,7 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {CITIES} from '../support/records';
 import {SAMPLE} from '../store/sample';
-import {holdNext, open, pass, phoneWith, press} from './support/app';
+import {comeBack, holdNext, open, pass, phoneWith, press} from './support/app';
 
 // Lets a test keep the warm-up waiting, as a slow phone would.
 let mockWait = Promise.resolve();
@@ -63,4 +63,14 @@ test('Past days shows the latest month while the earlier ones are still being li
   expect(
     within(screen.getByTestId('past-day')).getByText(/The first evening/),
   ).toBeVisible();
+});
+
+test('Past days, left open, gains each day as it ends', async () => {
+  const phone = await open(inBerlin());
+  await press('open-past-days');
+  for (const date of ['2027-01-16', '2027-01-17']) {
+    phone.clock.set(`${date}T09:00+01:00`);
+    await comeBack(phone);
+  }
+  expect(screen.getAllByTestId('past-day')).toHaveLength(2);
 });

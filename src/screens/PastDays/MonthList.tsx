@@ -19,7 +19,8 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
   const dispatch = useAppDispatch();
   const months = useMemo(() => [...new Set(dates.map(monthOf))], [dates]);
   const years = [...new Set(months.map(each => each.slice(0, 4)))];
-  const [month, setMonth] = useState(months[0]);
+  const [picked, setPicked] = useState<MonthKey | null>(null);
+  const month = picked ?? months[0];
   const shown = useMemo(
     () => dates.filter(date => monthOf(date) === month),
     [dates, month],
@@ -36,7 +37,7 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
 
   // Read first, so that the rows are drawn once, with their notes.
   const turnTo = (next: MonthKey): Promise<void> =>
-    dispatch(loadMonth(next)).then(() => setMonth(next));
+    dispatch(loadMonth(next)).then(() => setPicked(next));
 
   return (
     <>

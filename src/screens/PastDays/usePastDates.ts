@@ -1,4 +1,4 @@
-import {useCallback, useMemo} from 'react';
+import {useCallback} from 'react';
 import {shallowEqual} from 'react-redux';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useLoaded, type Loaded} from '../../hooks/useLoaded';
@@ -10,16 +10,16 @@ import {selectReadDates, selectToday} from '../../store/selectors/records';
 export function usePastDates(): Loaded<DateKey[]> {
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
+  const past = useCallback(
+    (dates: DateKey[]) => dates.filter(date => date !== today),
+    [today],
+  );
   const all = useLoaded(
-    useCallback(() => dispatch(listLoggedDates()), [dispatch]),
+    useCallback(() => dispatch(listLoggedDates()).then(past), [dispatch, past]),
   );
-  const known = useAppSelector(
-    state => all.value ?? selectReadDates(state),
+  const dates = useAppSelector(
+    state => all.value ?? past(selectReadDates(state)),
     shallowEqual,
-  );
-  const dates = useMemo(
-    () => known.filter(date => date !== today),
-    [known, today],
   );
   return {...all, value: all.value || dates.length > 0 ? dates : undefined};
 }

@@ -56,7 +56,7 @@ export default function Paywall(): ReactElement {
     </>
   );
 
-  // Plans that come at once spare the sheet its spinner.
+  // The sheet waits an instant for the plans, so that a quick store needs no spinner.
   return (
     <Later now={!!plans}>
       <Sheet

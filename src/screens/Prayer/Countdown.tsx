@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useLayoutEffect, useState, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import {useServices} from '../../hooks/useServices';
 import {useStrings} from '../../i18n/strings';
@@ -21,7 +21,7 @@ export default function Countdown({until}: {until: Instant}): ReactElement {
   const focused = useIsFocused();
   const [left, setLeft] = useState(() => secondsLeft(until, clock.now()));
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (focused) {
       const update = (): void => setLeft(secondsLeft(until, clock.now()));
       update();

@@ -65,7 +65,7 @@ export default function SettingsScreen(): ReactElement {
       </Section>
       <Later>
         <Subscription />
-        {/* Out of sight whenever the choices at the top are in it. */}
+        {/* These are all but off screen while someone changes the theme or text size above. */}
         <UnhurriedTheme shown={false}>
           <Section title={t('settings.privacy')} note={t('settings.onDevice')}>
             <SwitchRow
