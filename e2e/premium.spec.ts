@@ -123,3 +123,15 @@ test('expiry in mid-sentence leaves the answer and its question in place', async
   await page.keyboard.type(' to say more.');
   await expect(answer).toHaveValue('I was about to say more.');
 });
+
+test('a touch on the Paywall leaves it open, and one above it closes it', async ({
+  page,
+}) => {
+  await launch(page);
+  await press(page, 'tab-paths', 'path-forgiveness');
+  await shown(page, t('premium.terms')).click();
+  await expect(page.getByTestId('plan-3m')).toBeVisible();
+  await page.mouse.click(160, 5);
+  await expect(page.getByTestId('plan-3m')).toBeHidden();
+  await expect(page.getByTestId('path-forgiveness')).toBeVisible();
+});

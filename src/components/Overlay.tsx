@@ -21,9 +21,6 @@ interface Props {
   children: ReactNode;
 }
 
-// The system's own fade replaces the library's animation, which runs on the JavaScript thread.
-const STILL = {from: {opacity: 1}, to: {opacity: 1}};
-
 /** Shown for as long as it is mounted, so that a closed one costs nothing and opens afresh. */
 export default function Overlay({
   title,
@@ -39,8 +36,8 @@ export default function Overlay({
       aria-label={title}
       statusBarTranslucent
       {...{animationType: useReducedMotion() ? 'none' : 'fade'}}
-      animationIn={STILL}
-      animationInTiming={1}
+      // With our patch, 0 leaves out the library's animation, which runs on the JavaScript thread.
+      animationInTiming={0}
       hasBackdrop={false}
       onBackButtonPress={onClose}
       style={styles.modal}>
