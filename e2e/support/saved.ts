@@ -13,17 +13,18 @@ export const walking = (
 });
 
 /** An unfinished count towards 33, as options for `launch`. */
-export const counting = count => ({
-  records: {
-    dhikr: {
-      id: 'a',
-      phrase: 'Subhānallāh',
-      phraseId: 'dhikr-subhanallah',
-      target: 33,
-      count,
-      startedAt: '2027-01-15T08:00:00.000Z',
-      completedAt: null,
-      completedOn: null,
-    },
+export const counting = count => ({records: session(count)});
+
+export const session = (count, fields = {}) => ({
+  dhikr: {
+    id: 'a',
+    phrase: 'Subhānallāh',
+    phraseId: 'dhikr-subhanallah',
+    target: 33,
+    count,
+    startedAt: '2027-01-15T08:00:00.000Z',
+    completedAt: count >= 33 ? '2027-01-15T08:02:00.000Z' : null,
+    completedOn: count >= 33 ? '2027-01-15' : null,
+    ...fields,
   },
 });

@@ -1,5 +1,6 @@
 import {CITIES} from '../../tests/support/records';
 import {launch, press} from './app';
+import {session} from './saved';
 
 const WALKER = {
   city: CITIES.berlin,
@@ -30,19 +31,6 @@ const log = (date, gratitude = null) => ({
     eveningAnswer:
       gratitude && 'The letter about the flat. It may take another month.',
     gratitude,
-  },
-});
-const session = (count, fields = {}) => ({
-  dhikr: {
-    id: 'a',
-    phrase: 'Subhānallāh',
-    phraseId: 'dhikr-subhanallah',
-    target: 33,
-    count,
-    startedAt: '2027-01-15T08:00:00.000Z',
-    completedAt: count >= 33 ? '2027-01-15T08:02:00.000Z' : null,
-    completedOn: count >= 33 ? '2027-01-15' : null,
-    ...fields,
   },
 });
 
