@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import CheckRow from '../../components/CheckRow';
+import Later from '../../components/Later';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import Stepper from '../../components/Stepper';
@@ -95,22 +96,24 @@ export default function PrayerOptionsScreen(): ReactElement {
           />
         ))}
       </Section>
-      <Section title={t('options.hijri')} note={t('options.hijriNote')}>
-        <Stepper
-          label={t('options.days')}
-          value={hijriShift}
-          shown={signed(hijriShift)}
-          least={-LIMITS.hijriShift}
-          most={LIMITS.hijriShift}
-          onChange={days => change({hijriShift: days})}
-          testID="hijri-shift"
-        />
-        {hijri && (
-          <AppText variant="small" tone="heading" centred>
-            {t('options.hijriToday', {date: hijri})}
-          </AppText>
-        )}
-      </Section>
+      <Later>
+        <Section title={t('options.hijri')} note={t('options.hijriNote')}>
+          <Stepper
+            label={t('options.days')}
+            value={hijriShift}
+            shown={signed(hijriShift)}
+            least={-LIMITS.hijriShift}
+            most={LIMITS.hijriShift}
+            onChange={days => change({hijriShift: days})}
+            testID="hijri-shift"
+          />
+          {hijri && (
+            <AppText variant="small" tone="heading" centred>
+              {t('options.hijriToday', {date: hijri})}
+            </AppText>
+          )}
+        </Section>
+      </Later>
       {asking && <EuropeCalendarDialog onClose={() => setAsking(false)} />}
     </SubPage>
   );
