@@ -252,6 +252,17 @@ describe('iOS', () => {
     expect({width, colourType}).toEqual({width: 1024, colourType: 2});
   });
 
+  test("leaves the status bar's style to the code", () => {
+    const scene = read(`${IOS}/SceneDelegate.swift`);
+    expect(source).toContain('StatusBar.setBarStyle(');
+    expect(plistValues('UIViewControllerBasedStatusBarAppearance')).toEqual([
+      true,
+    ]);
+    expect(scene).toContain('override func createRootViewController()');
+    expect(scene).toMatch(/childForStatusBarStyle: .* \{ nil \}/);
+    expect(scene).toContain('{ RCTStatusBarAppearance.style }');
+  });
+
   test('has a project file in which every reference leads somewhere', () => {
     const defined = all(project, /^\t\t([0-9A-F]{24}) .*= \{/gm);
     expect(new Set(defined).size).toBe(defined.length);
