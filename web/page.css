@@ -54,8 +54,7 @@ body {
   color-scheme: light dark;
 }
 
-#root *,
-[role='dialog'] * {
+* {
   scrollbar-width: none;
 }
 
@@ -66,19 +65,13 @@ textarea {
 }
 
 /*
- * In a browser, React Navigation throws away the layout of a screen behind the stack's top one,
- * and goes on painting tabs that are out of view. These keep the layout and skip the painting.
+ * In a browser, React Navigation throws away the layout of a screen behind the stack's top one. These keep
+ * it and skip the painting. A rule for such a screen's children would restyle all of them at each switch.
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
   content-visibility: hidden;
 }
-#root [style*='z-index: -1'] > [aria-hidden='true'] {
-  content-visibility: hidden;
-}
-/* The same whether shown or hidden, so that a switch lays out and restyles as little as it can. */
-#root [style*='display: flex'],
-#root [style*='z-index'] > div {
+#root [style*='display:'] {
   contain: strict;
-  pointer-events: auto;
 }

@@ -15,7 +15,7 @@ export default defineConfig({
   oxc: {jsx: {runtime: 'automatic'}},
   resolve: {
     alias: [
-      {find: 'react-native-screens', replacement: here('noScreens.ts')},
+      {find: 'react-native-screens', replacement: here('screens.tsx')},
       {find: /^react-native$/, replacement: 'react-native-web'},
     ],
     extensions: [...EXTENSIONS.map(ending => `.web${ending}`), ...EXTENSIONS],
