@@ -50,3 +50,6 @@ export const formatHijri = ({
 
 export const formatNumber = (value: number): string =>
   String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const formatSigned = (value: number): string =>
+  value > 0 ? `+${value}` : String(value).replace('-', '−');

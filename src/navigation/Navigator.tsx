@@ -4,7 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {useMemo, type ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import OnboardingScreen from '../screens/Onboarding/OnboardingScreen';
 import {useTheme} from '../theme';
@@ -32,11 +32,7 @@ const renderPage = ({children}: {children: ReactElement}): ReactElement => (
   <StackPage>{children}</StackPage>
 );
 
-export default function Navigator({
-  onboarded,
-}: {
-  onboarded: boolean;
-}): ReactElement {
+function Navigator({onboarded}: {onboarded: boolean}): ReactElement {
   const {isDark, colors} = useTheme();
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   const theme = useMemo(() => {
@@ -76,3 +72,5 @@ export default function Navigator({
     </NavigationContainer>
   );
 }
+
+export default memo(Navigator);

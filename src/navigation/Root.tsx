@@ -8,7 +8,7 @@ import StorageGate from '../screens/shared/StorageGate';
 import UnsavedBanner from '../screens/shared/UnsavedBanner';
 import {selectStage} from '../store/selectors/records';
 import {uiChanged} from '../store/slices/ui';
-import {ThemeProvider} from '../theme';
+import {ThemeProvider, UnhurriedTheme} from '../theme';
 import KeepCurrent from './KeepCurrent';
 import Navigator from './Navigator';
 import PaywallHost from './PaywallHost';
@@ -32,7 +32,10 @@ export default function Root(): ReactElement | null {
       ) : (
         <ErrorBoundary
           onFailure={() => dispatch(uiChanged({paywallOpen: false}))}>
-          <Navigator onboarded={stage === 'ready'} />
+          {/* The navigator's own colours lie under the page in front. */}
+          <UnhurriedTheme shown={false}>
+            <Navigator onboarded={stage === 'ready'} />
+          </UnhurriedTheme>
           <PaywallHost />
         </ErrorBoundary>
       )}

@@ -88,6 +88,17 @@ test.each([
   },
 );
 
+test('a minute added to fajr redraws fajr’s times and no other prayer’s', async () => {
+  await openEveryTab('2027-01-15T11:00+01:00', 'tab-prayer');
+  await press('prayer-method');
+  const {within, elsewhere} = await redrawsAround('adjust-fajr-count', () =>
+    press('adjust-fajr-plus'),
+  );
+  expect(within).toEqual(['+1']);
+  expect(elsewhere).toContain('06:07');
+  expect(elsewhere).not.toContain('Maghrib');
+});
+
 test('a new text size redraws far and wide, which shows that redraws are seen', async () => {
   await openEveryTab('2027-01-15T20:00+01:00', 'open-settings');
   const {elsewhere} = await redrawsAround('text-size-4', () =>

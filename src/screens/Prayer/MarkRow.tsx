@@ -1,13 +1,12 @@
 import {memo, type ReactElement} from 'react';
 import CheckRow from '../../components/CheckRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {usePrayerTime} from '../../hooks/usePrayerTime';
 import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import {isMarked} from '../../model/marks';
 import type {Prayer} from '../../model/prayers';
 import {markPrayer} from '../../store/actions/marks';
-import {selectTimesOn} from '../../store/selectors/prayer';
-import {useTimeWords} from './useTimeWords';
 
 interface Props {
   date: DateKey;
@@ -20,11 +19,9 @@ interface Props {
 function MarkRow({date, prayer, title, testID}: Props): ReactElement {
   const t = useStrings();
   const dispatch = useAppDispatch();
-  const describe = useTimeWords();
-  const day = useAppSelector(state => selectTimesOn(state, date));
+  const time = usePrayerTime(date, prayer)?.words;
   const done = useAppSelector(state => isMarked(state.marks[date], prayer));
   const name = title ?? t(`prayers.${prayer}`);
-  const time = day && describe(day, prayer);
   return (
     <CheckRow
       icon={prayer}

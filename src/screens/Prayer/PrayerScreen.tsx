@@ -21,7 +21,7 @@ export default function PrayerScreen(): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
   const date = useAppSelector(selectPrayerDate);
-  const day = useAppSelector(state => selectTimesOn(state, date));
+  const hasTimes = useAppSelector(state => !!selectTimesOn(state, date));
   const city = useAppSelector(state => state.profile.place?.name);
   return (
     <Screen sky={useSky()}>
@@ -30,12 +30,12 @@ export default function PrayerScreen(): ReactElement {
           <DayHero
             title={t('prayer.title')}
             date={date}
-            cityTestID={day && 'prayer-city'}
+            cityTestID={hasTimes ? 'prayer-city' : undefined}
           />
         }>
-        {day ? (
+        {hasTimes ? (
           <>
-            <TimeStrip day={day} />
+            <TimeStrip date={date} />
             <NextPrayerCard />
           </>
         ) : (
@@ -55,10 +55,9 @@ export default function PrayerScreen(): ReactElement {
           </Card>
         )}
         <LastNightsIsha />
-        {day && <TimeNotes day={day} />}
+        <TimeNotes date={date} />
         <Marks />
-
-        {day && <MethodLink />}
+        {hasTimes && <MethodLink />}
         <Qada />
       </Scroll>
     </Screen>

@@ -4,23 +4,33 @@ import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import {useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
-import {TIME_NAMES, type DayTimes} from '../../model/prayers';
+import type {DateKey} from '../../model/dates';
+import {TIME_NAMES} from '../../model/prayers';
 import {
   selectClocksDiffer,
   selectEuropeFit,
+  selectTimesOn,
   selectUsesEuropeCalendar,
 } from '../../store/selectors/prayer';
 import EuropeCalendarDialog from '../shared/EuropeCalendarDialog';
 
 /** What someone should know before relying on today's times. */
-export default function TimeNotes({day}: {day: DayTimes}): ReactElement {
+export default function TimeNotes({
+  date,
+}: {
+  date: DateKey;
+}): ReactElement | null {
   const t = useStrings();
   const navigation = useNavigation();
+  const day = useAppSelector(state => selectTimesOn(state, date));
   const city = useAppSelector(state => state.profile.place?.name);
   const clocksDiffer = useAppSelector(selectClocksDiffer);
   const fit = useAppSelector(selectEuropeFit);
   const usesEurope = useAppSelector(selectUsesEuropeCalendar);
   const [asking, setAsking] = useState(false);
+  if (!day) {
+    return null;
+  }
   const absent = TIME_NAMES.filter(name => day.times[name] === null).map(name =>
     t(`prayers.${name}`),
   );

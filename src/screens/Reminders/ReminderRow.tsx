@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import Stepper from '../../components/Stepper';
 import SwitchRow from '../../components/SwitchRow';
 import TimeRow from '../../components/TimeRow';
@@ -8,7 +8,7 @@ import {LIMITS, type Reminder} from '../../model/records';
 import {switchReminder} from '../../store/actions/reminders';
 import {reminderChanged} from '../../store/slices/reminders';
 
-export default function ReminderRow({
+function ReminderRow({
   reminder: {id, prayer, time, offsetMin, enabled},
 }: {
   reminder: Reminder;
@@ -71,3 +71,5 @@ export default function ReminderRow({
     </>
   );
 }
+
+export default memo(ReminderRow);

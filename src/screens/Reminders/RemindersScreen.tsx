@@ -9,12 +9,11 @@ import {useStrings} from '../../i18n/strings';
 import type {ReminderAccess} from '../../services/types';
 import {selectTimeSettings} from '../../store/selectors/prayer';
 import StorageGate from '../shared/StorageGate';
-import ReminderRow from './ReminderRow';
+import ReminderList from './ReminderList';
 
 export default function RemindersScreen(): ReactElement {
   const t = useStrings();
   const {reminders: service} = useServices();
-  const reminders = useAppSelector(state => state.reminders);
   const hasCity = useAppSelector(state => selectTimeSettings(state) !== null);
   const {remindersRefused, remindersMayBeLate, remindersFailed} =
     useAppSelector(state => state.ui);
@@ -31,10 +30,6 @@ export default function RemindersScreen(): ReactElement {
       />
     </Notice>
   );
-  const rows = (forPrayers: boolean): ReactElement[] =>
-    reminders
-      .filter(({kind}) => (kind === 'prayer') === forPrayers)
-      .map(reminder => <ReminderRow key={reminder.id} reminder={reminder} />);
 
   return (
     <SubPage title={t('reminders.title')}>
@@ -43,11 +38,13 @@ export default function RemindersScreen(): ReactElement {
       {remindersMayBeLate && systemNotice(t('reminders.mayBeLate'), 'exact')}
       {remindersFailed && <Notice alert text={t('reminders.failed')} />}
       <StorageGate keys={['reminders']}>
-        <Section title={t('reminders.daily')}>{rows(false)}</Section>
+        <Section title={t('reminders.daily')}>
+          <ReminderList />
+        </Section>
         <Section
           title={t('reminders.prayers')}
           note={t(hasCity ? 'reminders.weekAhead' : 'reminders.needCity')}>
-          {rows(true)}
+          <ReminderList forPrayers />
         </Section>
       </StorageGate>
     </SubPage>

@@ -3,30 +3,21 @@ import {usePrayerTime} from '../../hooks/usePrayerTime';
 import {useStrings} from '../../i18n/strings';
 import type {NextPrayer} from '../../model/times';
 import {wallClock} from '../../model/zone';
-import {
-  selectPrayerDate,
-  selectPrayerZone,
-  selectTimesOn,
-} from '../../store/selectors/prayer';
+import {selectPrayerDate, selectPrayerZone} from '../../store/selectors/prayer';
 
 /** "Asr at 15:39", or "Fajr tomorrow at 06:08". */
 export function useNextPrayerWords(next: NextPrayer | null): string | null {
   const t = useStrings();
-  const writeTime = usePrayerTime();
   const zone = useAppSelector(selectPrayerZone);
   const today = useAppSelector(selectPrayerDate);
-  const estimated = useAppSelector(
-    state =>
-      next && selectTimesOn(state, next.date)?.estimated.includes(next.prayer),
-  );
+  const time = usePrayerTime(next?.date ?? today, next?.prayer ?? 'fajr');
   if (!next) {
     return null;
   }
   // An isha after midnight is still tonight's.
   const tomorrow = next.date > today && wallClock(next.at, zone).date > today;
-  const time = writeTime(next.at);
   return t(tomorrow ? 'prayer.tomorrowAt' : 'prayer.at', {
     prayer: t(`prayers.${next.prayer}`),
-    time: estimated ? t('prayer.estimatedTime', {time}) : time,
+    time: time?.words,
   });
 }

@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+import Stepper from '../../components/Stepper';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {formatSigned} from '../../i18n/format';
+import {useStrings} from '../../i18n/strings';
+import {MAX_ADJUSTMENT, type Prayer} from '../../model/prayers';
+import {adjustPrayer} from '../../store/actions/times';
+
+export default function Adjustment({prayer}: {prayer: Prayer}): ReactElement {
+  const t = useStrings();
+  const dispatch = useAppDispatch();
+  const minutes = useAppSelector(state => state.profile.adjustments[prayer]);
+  return (
+    <Stepper
+      label={t(`prayers.${prayer}`)}
+      value={minutes}
+      shown={formatSigned(minutes)}
+      least={-MAX_ADJUSTMENT}
+      most={MAX_ADJUSTMENT}
+      onChange={next => dispatch(adjustPrayer(prayer, next))}
+      testID={`adjust-${prayer}`}
+    />
+  );
+}

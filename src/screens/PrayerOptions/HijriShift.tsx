@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import AppText from '../../components/AppText';
+import Section from '../../components/Section';
+import Stepper from '../../components/Stepper';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useHijri} from '../../hooks/useHijri';
+import {formatSigned} from '../../i18n/format';
+import {useStrings} from '../../i18n/strings';
+import {LIMITS} from '../../model/records';
+import {selectToday} from '../../store/selectors/records';
+import {preferencesChanged} from '../../store/slices/profile';
+
+export default function HijriShift(): ReactElement {
+  const t = useStrings();
+  const dispatch = useAppDispatch();
+  const shift = useAppSelector(state => state.profile.hijriShift);
+  const hijri = useHijri(useAppSelector(selectToday));
+  return (
+    <Section title={t('options.hijri')} note={t('options.hijriNote')}>
+      <Stepper
+        label={t('options.days')}
+        value={shift}
+        shown={formatSigned(shift)}
+        least={-LIMITS.hijriShift}
+        most={LIMITS.hijriShift}
+        onChange={hijriShift => dispatch(preferencesChanged({hijriShift}))}
+        testID="hijri-shift"
+      />
+      {hijri && (
+        <AppText variant="small" tone="heading" centred>
+          {t('options.hijriToday', {date: hijri})}
+        </AppText>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import SwitchRow from '../../components/SwitchRow';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useServices} from '../../hooks/useServices';
+import {useStrings} from '../../i18n/strings';
+import {preferencesChanged} from '../../store/slices/profile';
+
+export default function Privacy(): ReactElement {
+  const t = useStrings();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const {analytics} = useServices();
+  const shareUsage = useAppSelector(state => state.profile.shareUsage);
+  return (
+    <Section title={t('settings.privacy')} note={t('settings.onDevice')}>
+      <SwitchRow
+        title={t('settings.usage')}
+        detail={t(
+          analytics.sends ? 'settings.usageSent' : 'settings.usageKept',
+        )}
+        on={shareUsage}
+        onSwitch={share => dispatch(preferencesChanged({shareUsage: share}))}
+        testID="settings-usage"
+      />
+      <Row
+        icon="info"
+        title={t('about.title')}
+        detail={t('about.detail')}
+        onPress={() => navigation.navigate('About')}
+        testID="settings-about"
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import {useAppSelector} from '../../hooks/store';
+import {useStrings} from '../../i18n/strings';
+import {useMethodSummary} from '../shared/useMethodSummary';
+
+export default function YourDay(): ReactElement {
+  const t = useStrings();
+  const navigation = useNavigation();
+  const city = useAppSelector(state => state.profile.place?.name);
+  const on = useAppSelector(
+    state => state.reminders.filter(({enabled}) => enabled).length,
+  );
+  return (
+    <Section title={t('settings.yourDay')}>
+      <Row
+        icon="bell"
+        title={t('reminders.title')}
+        detail={
+          on > 0 ? t('settings.remindersOn', {on}) : t('settings.remindersOff')
+        }
+        onPress={() => navigation.navigate('Reminders')}
+        testID="settings-reminders"
+      />
+      <Row
+        icon="pin"
+        title={t('settings.city')}
+        detail={city ?? t('settings.noCity')}
+        onPress={() => navigation.navigate('CityPicker')}
+        testID="settings-city"
+      />
+      <Row
+        icon="dhuhr"
+        title={t('options.title')}
+        detail={useMethodSummary()}
+        onPress={() => navigation.navigate('PrayerOptions')}
+        testID="settings-method"
+      />
+      <Row
+        icon="reset"
+        title={t('settings.redo')}
+        detail={t('settings.redoDetail')}
+        onPress={() => navigation.navigate('Questions')}
+        testID="settings-redo"
+      />
+    </Section>
+  );
+}
