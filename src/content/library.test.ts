@@ -48,6 +48,8 @@ test('a locked piece is found by its title, and never by its text', () => {
     .filter(asFree)) {
     const hidden = fold(body)
       .split(' ')
+      // Beside other words, this one is not searched for.
+      .filter(word => word !== 'prophet')
       .find(
         word => word.length > 5 && !fold(`${title} ${meaning}`).includes(word),
       );
@@ -67,4 +69,26 @@ test('a word is matched from its beginning, and a prophet by his English name to
   expect(titles('Moses').length).toBeGreaterThan(0);
   expect(titles('stranger').length).toBeGreaterThan(0);
   expect(titles('tranger')).toEqual([]);
+});
+
+test.each([
+  ['story', 'prophet musa', 'musa'],
+  ['story', 'The story of Prophet Yusuf (pbuh)', 'yusuf'],
+  ['story', 'story of the prophet', 'prophet'],
+  ['story', 'khadijah', 'khadija'],
+  ['story', 'Fatimah', 'fatima'],
+  ['story', 'ayesha', 'aisha'],
+  ['story', 'yousuf', 'yusuf'],
+  ['story', 'Omar', 'umar'],
+  ['story', 'suleiman', 'sulayman'],
+  ['story', 'daud', 'dawud'],
+  ['story', 'nooh', 'nuh'],
+  ['story', 'medina', 'madinah'],
+  ['story', 'Mohamed', 'muhammad'],
+  ['concept', 'zikr', 'dhikr'],
+  ['concept', 'tawakul', 'tawakkul'],
+  ['concept', 'tauba', 'tawbah'],
+])('in the %s shelf, %p finds what %p finds', (shelf, typed, plain) => {
+  expect(found(shelf, typed)).not.toEqual([]);
+  expect(found(shelf, typed)).toEqual(found(shelf, plain));
 });

@@ -1,36 +1,11 @@
 import type {ContentItem} from '../model/content';
 import {fold} from '../model/folding';
 import {CONCEPT_IDS, POOLS, getItem} from '.';
+import {termsOf} from './searchTerms';
 
 export type Shelf = 'story' | 'concept';
 
 const folded = new Map<string, string>();
-
-/** The pieces use Arabic names, and people also search by these. */
-const ARABIC_NAMES = new Map(
-  Object.entries({
-    aaron: 'harun',
-    abraham: 'ibrahim',
-    david: 'dawud',
-    gabriel: 'jibril',
-    hagar: 'hajar',
-    ishmael: 'ismail',
-    jacob: 'yaqub',
-    jesus: 'isa',
-    job: 'ayyub',
-    jonah: 'yunus',
-    joseph: 'yusuf',
-    mary: 'maryam',
-    moses: 'musa',
-    noah: 'nuh',
-    solomon: 'sulayman',
-    zechariah: 'zakariyya',
-    mecca: 'makkah',
-    medina: 'madinah',
-    muhammad: 'the prophet',
-    mohammed: 'the prophet',
-  }),
-);
 
 /** With a space in front, so that every word's beginning can be looked for. */
 function foldOnce(text: string): string {
@@ -48,11 +23,11 @@ export function searchShelf(
   query: string,
   isLocked: (item: ContentItem) => boolean,
 ): ContentItem[] {
-  const words = fold(query).split(' ').filter(Boolean);
+  const terms = termsOf(query);
   const holdsAll = (...texts: string[]): boolean =>
-    words.every(word =>
-      [word, ARABIC_NAMES.get(word) ?? word].some(name =>
-        texts.some(text => foldOnce(text).includes(` ${name}`)),
+    terms.every(spellings =>
+      spellings.some(word =>
+        texts.some(text => foldOnce(text).includes(` ${word}`)),
       ),
     );
   const items = (shelf === 'story' ? POOLS.stories : CONCEPT_IDS)
