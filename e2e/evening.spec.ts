@@ -151,7 +151,13 @@ test('an answer stays with its question when another path is started that evenin
 }) => {
   await launch(page, {...EVENING, premium: true});
   await page.getByTestId('evening-answer').fill('The letter');
+  await press(page, 'today-path');
+  await expect(shown(page, t('path.questionHint'))).toBeVisible();
+  await goBack(page);
+
   await press(page, 'tab-paths', 'path-forgiveness', 'path-start');
+  await page.getByTestId('path-task-done').waitFor();
+  await expect(shown(page, t('path.questionHint'))).toBeHidden();
   await goBack(page);
   await press(page, 'tab-today');
   await expect(

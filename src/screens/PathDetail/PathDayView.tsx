@@ -12,7 +12,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
 import type {PathDay} from '../../model/content';
 import {markPathDay} from '../../store/actions/paths';
-import {selectStepOn} from '../../store/selectors/today';
+import {selectQuestionOn} from '../../store/selectors/today';
 
 interface Props {
   pathId: string;
@@ -27,7 +27,7 @@ export default function PathDayView({pathId, day}: Props): ReactElement {
     state.paths[pathId]?.completedDays.includes(day.dayIndex),
   );
   const isTonights = useAppSelector(
-    state => selectStepOn(state, state.clock.today) === day,
+    state => selectQuestionOn(state, state.clock.today) === day.eveningQuestion,
   );
   const text = getItem(day.textId);
   const reading = getItem(day.readingId);
