@@ -102,3 +102,21 @@ test('a mistyped qada number can be undone', async ({page}) => {
   await press(page, 'qada-undo');
   await expect(page.getByTestId('qada-asr-count')).toHaveText('1');
 });
+
+test('Prayer keeps its place from the tab bar, and shows the times from Today’s next prayer', async ({
+  page,
+}) => {
+  await launch(page, BRADFORD);
+  for (let visit = 0; visit < 2; visit++) {
+    await press(
+      page,
+      'tab-prayer',
+      'qada-witr-plus',
+      'tab-today',
+      'tab-prayer',
+    );
+    await expect(page.getByTestId('qada-witr-plus')).toBeInViewport();
+    await press(page, 'tab-today', 'today-prayer');
+    await expect(page.getByTestId('time-fajr')).toBeInViewport();
+  }
+});

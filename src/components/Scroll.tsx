@@ -4,25 +4,30 @@ import {
   type ComponentRef,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, space} from '../theme';
 import {OVERLAP} from './Hero';
 
+export type Scroller = ComponentRef<typeof ScrollView>;
+
 interface Props {
   /** An illustrated header. The first child then hangs over its lower edge. */
   hero?: ReactNode;
+  ref?: Ref<Scroller>;
   children: ReactNode;
 }
 
-export default function Scroll({hero, children}: Props): ReactElement {
+export default function Scroll({hero, ref, children}: Props): ReactElement {
   const {bottom} = useSafeAreaInsets();
   const body = useRef<ComponentRef<typeof View>>(null);
   // Measuring makes a browser lay out a hidden tab ahead of its first opening.
   useEffect(() => body.current?.measure(() => {}), []);
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets>

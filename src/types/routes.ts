@@ -4,7 +4,8 @@ export type TabRoutes = {
   Today: undefined;
   Paths: undefined;
   Library: undefined;
-  Prayer: undefined;
+  /** `times` brings them into view, however far the page was scrolled. */
+  Prayer: {show: 'times'} | undefined;
   Dhikr: undefined;
 };
 

@@ -1,13 +1,15 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useLayoutEffect, useRef, type ReactElement} from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
-import Scroll from '../../components/Scroll';
+import Scroll, {type Scroller} from '../../components/Scroll';
 import {useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
 import {selectPrayerDate, selectTimesOn} from '../../store/selectors/prayer';
+import type {TabRoutes} from '../../types/routes';
 import DayHero, {useSky} from '../shared/DayHero';
 import LastNightsIsha from './LastNightsIsha';
 import Marks from './Marks';
@@ -17,15 +19,24 @@ import Qada from './Qada';
 import TimeNotes from './TimeNotes';
 import TimeStrip from './TimeStrip';
 
-export default function PrayerScreen(): ReactElement {
+export default function PrayerScreen({
+  route: {params},
+}: BottomTabScreenProps<TabRoutes, 'Prayer'>): ReactElement {
   const t = useStrings();
   const navigation = useNavigation();
   const date = useAppSelector(selectPrayerDate);
   const hasTimes = useAppSelector(state => !!selectTimesOn(state, date));
   const city = useAppSelector(state => state.profile.place?.name);
+  const page = useRef<Scroller>(null);
+  useLayoutEffect(() => {
+    if (params?.show === 'times') {
+      page.current?.scrollTo({y: 0, animated: false});
+    }
+  }, [params]);
   return (
     <Screen sky={useSky()}>
       <Scroll
+        ref={page}
         hero={
           <DayHero
             title={t('prayer.title')}

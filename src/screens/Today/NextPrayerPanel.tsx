@@ -28,7 +28,9 @@ export default function NextPrayerPanel(): ReactElement {
       fill="panel"
       snug
       lifted
-      onPress={() => navigation.navigate('Tabs', {screen: 'Prayer'})}
+      onPress={() =>
+        navigation.navigate('Tabs', {screen: 'Prayer', params: {show: 'times'}})
+      }
       testID="today-prayer">
       <Stack row gap="md">
         <Badge icon={next?.prayer ?? 'prayer'} />
