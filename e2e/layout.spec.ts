@@ -1,6 +1,7 @@
 import {expect, test} from '@playwright/test';
 import {ITEMS} from '../src/content/generated/items';
 import {launch} from './support/app';
+import {showScene} from './support/scenes';
 
 test('Clipped Arabic: at text size 4 and 320 wide, every mark of every word stays inside its text box', async ({
   page,
@@ -69,4 +70,15 @@ test('what is pressed fades for as long as it is held', async ({page}) => {
   await page.mouse.move(0, 0);
   await page.mouse.up();
   await expect(card).toHaveCSS('opacity', '1');
+});
+
+test('a long phrase at the largest text size keeps its whole transliteration and source', async ({
+  page,
+}) => {
+  await showScene(page, 'dhikr-long-phrase', {theme: 'light', textScale: 4});
+  const area = page.getByTestId('dhikr-tap');
+  await expect(area.locator('[lang=ar]')).toBeHidden();
+  await expect(area).toContainText(/kulli shay’in qadīr.*Sahih Muslim 597/);
+  await page.setViewportSize({width: 390, height: 1000});
+  await expect(area.locator('[lang=ar]')).toBeVisible();
 });

@@ -99,7 +99,7 @@
     Allah is enough for us, and how good He is to rely on.
 
 - id: dhikr-la-ilaha-illallahu-wahdah
-  title: Lā ilāha illallāhu wahdah
+  title: Lā ilāha illallāhu wahdahū…
   arabic: >-
     لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ لَهُ الْمُلْكُ وَلَهُ الْحَمْدُ وَهُوَ عَلَى كُلِّ شَيْءٍ قَدِيرٌ
   source: Sahih Muslim 597

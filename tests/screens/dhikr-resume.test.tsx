@@ -8,6 +8,7 @@ test('a count left by touching another target can be continued, and neither sess
   await tapDhikr(20);
   await press('dhikr-target-99');
   await tapDhikr(2);
+  expect(screen.getByTestId('dhikr-completions')).toHaveTextContent('1 paused');
 
   await press('dhikr-completions', 'dhikr-unfinished');
   await restart(phone);

@@ -1,30 +1,42 @@
 import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import {useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
 import {selectCompletions, selectUnfinished} from '../../store/selectors/dhikr';
+import {radius, useTheme} from '../../theme';
 import RoundsSheet from './RoundsSheet';
 
-/** Opens today's sessions, once there are any. */
+const ROOM_FOR_BOTH = 345;
+
+/** Opens today's sessions, once there are any. A paused count is always named, so that it is not taken for lost. */
 export default function Rounds(): ReactElement {
   const t = useStrings();
+  const {room} = useTheme();
   const rounds = useAppSelector(state => selectCompletions(state).length);
-  const anyUnfinished = useAppSelector(
-    state => selectUnfinished(state).length > 0,
-  );
+  const paused = useAppSelector(state => selectUnfinished(state).length);
   const [open, setOpen] = useState(false);
+  const label = [
+    rounds > 0 && t('dhikr.rounds', {rounds}),
+    paused > 0 && t('dhikr.paused', {paused}),
+  ]
+    .filter(Boolean)
+    .slice(room < ROOM_FOR_BOTH ? -1 : 0)
+    .join(' · ');
   return (
     <>
-      {(rounds > 0 || anyUnfinished) && (
+      {label !== '' && (
         <Button
-          kind="link"
-          icon={rounds > 0 ? 'check' : 'clock'}
-          label={rounds > 0 ? t('dhikr.rounds', {rounds}) : t('dhikr.earlier')}
+          kind="quiet"
+          label={label}
           onPress={() => setOpen(true)}
           testID="dhikr-completions"
+          style={styles.pill}
         />
       )}
       {open && <RoundsSheet onClose={() => setOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({pill: {borderRadius: radius.round}});

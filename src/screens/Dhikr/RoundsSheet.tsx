@@ -11,6 +11,7 @@ import {useStrings} from '../../i18n/strings';
 import {wallClock} from '../../model/zone';
 import {resumeSession} from '../../store/actions/dhikr';
 import {selectCompletions, selectUnfinished} from '../../store/selectors/dhikr';
+import {radius, space, themedStyles} from '../../theme';
 
 export default function RoundsSheet({
   onClose,
@@ -18,6 +19,7 @@ export default function RoundsSheet({
   onClose(): void;
 }): ReactElement {
   const t = useStrings();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const completions = useAppSelector(selectCompletions, shallowEqual);
   const unfinished = useAppSelector(selectUnfinished, shallowEqual);
@@ -25,13 +27,17 @@ export default function RoundsSheet({
   return (
     <Sheet title={t('dhikr.today')} onClose={onClose}>
       {completions.map(({id, phrase, target, completedAt}) => (
-        <Stack key={id} row gap="md" testID="dhikr-completion">
-          <Tick checked />
+        <Stack
+          key={id}
+          row
+          gap="md"
+          testID="dhikr-completion"
+          style={styles.done}>
           <Stack fill>
-            <AppText variant="label" tone="heading">
+            <AppText variant="label" tone="doneText">
               {phrase}
             </AppText>
-            <AppText variant="caption" tone="muted">
+            <AppText variant="caption" tone="doneText">
               {t('dhikr.completion', {
                 target: formatNumber(target),
                 time: formatTime(
@@ -41,6 +47,7 @@ export default function RoundsSheet({
               })}
             </AppText>
           </Stack>
+          <Tick checked />
         </Stack>
       ))}
       {unfinished.map(({id, phrase, count, target}) => (
@@ -61,3 +68,12 @@ export default function RoundsSheet({
     </Sheet>
   );
 }
+
+const useStyles = themedStyles(({colors}) => ({
+  done: {
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.row,
+    backgroundColor: colors.done,
+  },
+}));
