@@ -1,7 +1,9 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useRef, type ReactElement, type ReactNode} from 'react';
 import {
   View,
   type GestureResponderEvent,
+  type LayoutRectangle,
+  type NativeTouchEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -20,6 +22,12 @@ export interface TapAreaProps {
 
 const ACTIONS = [{name: 'activate'}];
 
+/** False for as long as the frame is unknown. */
+const isOutside = (
+  {x = NaN, y = NaN, width = NaN, height = NaN}: Partial<LayoutRectangle>,
+  {pageX, pageY}: NativeTouchEvent,
+): boolean => pageX < x || pageX > x + width || pageY < y || pageY > y + height;
+
 /** Raw touches, since a Pressable follows one finger and gives up when it slides. */
 export default function TapArea({
   label,
@@ -28,12 +36,25 @@ export default function TapArea({
   onActivate,
   ...rest
 }: TapAreaProps): ReactElement {
-  function land({
-    nativeEvent: {changedTouches, target},
-  }: GestureResponderEvent): void {
-    // Fingers that land together arrive as one event, with any that landed elsewhere.
+  // Its size comes from layout, and its place on the page from a lone finger.
+  const frame = useRef<Partial<LayoutRectangle>>({});
+
+  function land({nativeEvent}: GestureResponderEvent): void {
+    const {changedTouches, touches, target} = nativeEvent;
+    if (touches.length === 1) {
+      frame.current = {
+        ...frame.current,
+        x: nativeEvent.pageX - nativeEvent.locationX,
+        y: nativeEvent.pageY - nativeEvent.locationY,
+      };
+      return onTap();
+    }
+    // iOS lists fingers that landed elsewhere at the same moment. Android gives every later finger
+    // the first one's target, so there only its place on the page tells.
     changedTouches
-      .filter(touch => touch.target === target)
+      .filter(
+        touch => touch.target === target && !isOutside(frame.current, touch),
+      )
       .forEach(() => onTap());
   }
   return (
@@ -45,6 +66,9 @@ export default function TapArea({
       accessibilityHint={hint}
       pointerEvents="box-only"
       onTouchStart={land}
+      onLayout={({nativeEvent: {layout}}) => {
+        frame.current = {width: layout.width, height: layout.height};
+      }}
       // VoiceOver's double tap arrives by the first, and TalkBack's by the second.
       onAccessibilityTap={onActivate}
       onAccessibilityAction={onActivate}

@@ -4,7 +4,7 @@ import {t} from '../../src/i18n';
 import {open, pass, press} from './support/app';
 import {HERE, land, tapDhikr} from './support/input';
 
-const ELSEWHERE = HERE + 1;
+const ELSEWHERE = {...HERE, target: HERE.target + 1};
 const area = () => screen.getByTestId('dhikr-tap');
 const count = () => screen.getByTestId('dhikr-count');
 
@@ -24,11 +24,34 @@ test.each([
     [ELSEWHERE, HERE],
     1,
   ],
-])('%s', async (_, targets, counted) => {
-  land(area(), ...targets);
+])('%s', async (_, fingers, counted) => {
+  land(area(), fingers);
   await pass();
   expect(count()).toHaveTextContent(String(counted));
   expect(haptics.light).toHaveBeenCalledTimes(counted);
+});
+
+test.each([
+  ['within the area', {pageX: 370, pageY: 690}, 2],
+  ['below it', {pageX: 116, pageY: 720}, 1],
+  ['at the phone’s edge', {pageX: 4, pageY: 400}, 1],
+])(
+  'on Android, a second finger %s is judged by its place and not by its target',
+  async (_, place, counted) => {
+    fireEvent(area(), 'layout', {
+      nativeEvent: {layout: {x: 0, y: 0, width: 358, height: 500}},
+    });
+    land(area(), [HERE]);
+    land(area(), [{...HERE, ...place}], [HERE]);
+    await pass();
+    expect(count()).toHaveTextContent(String(counted));
+  },
+);
+
+test('on iOS, a tap counts while a thumb rests elsewhere', async () => {
+  land(area(), [HERE], [ELSEWHERE]);
+  await pass();
+  expect(count()).toHaveTextContent('1');
 });
 
 test.each([

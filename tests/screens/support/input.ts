@@ -1,25 +1,30 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {pass} from './app';
 
-/** The native tag of the view that a touch event is for. */
-export const HERE = 7;
+/** A finger on a view whose native tag is 7, and whose corner is at 16, 200. */
+export const HERE = {
+  target: 7,
+  pageX: 116,
+  pageY: 300,
+  locationX: 100,
+  locationY: 100,
+};
 
-/** One touch event, which lists every finger that landed in that frame by the view under it. */
-export const land = (area, ...targets) =>
+/** One touch event for that view. It lists every finger that landed in that frame, and those already down. */
+export const land = (area, landing, resting = []) =>
   fireEvent(area, 'touchStart', {
     nativeEvent: {
-      target: HERE,
-      changedTouches: targets.map((target, identifier) => ({
-        target,
-        identifier,
-      })),
+      ...landing[0],
+      target: HERE.target,
+      changedTouches: landing,
+      touches: [...resting, ...landing],
     },
   });
 
 export async function tapDhikr(times = 1) {
   const area = screen.getByTestId('dhikr-tap');
   for (let tap = 0; tap < times; tap++) {
-    land(area, HERE);
+    land(area, [HERE]);
     await pass();
   }
 }
