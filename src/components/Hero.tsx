@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import Hills from '../assets/art/hills.svg';
 import Mosque from '../assets/art/mosque.svg';
 import Stars from '../assets/art/stars.svg';
@@ -35,6 +35,9 @@ export default function Hero({sky, bar, children}: Props): ReactElement {
           backgroundImage: `linear-gradient(${top}, ${bottom})`,
         },
       ]}>
+      {Platform.OS === 'ios' && (
+        <View style={[styles.above, {backgroundColor: top}]} />
+      )}
       <View aria-hidden style={styles.hills}>
         <Hills width="100%" height="100%" color={colors.hills} />
       </View>
@@ -72,6 +75,8 @@ const styles = StyleSheet.create({
     paddingBottom: OVERLAP,
     paddingHorizontal: GUTTER,
   },
+  // iOS lets a page be pulled down past its top.
+  above: {position: 'absolute', left: 0, right: 0, top: -1000, height: 1000},
   hills: {position: 'absolute', left: 0, right: 0, bottom: 0, height: 130},
   bar: {justifyContent: 'space-between'},
   scene: {alignItems: 'flex-end', paddingRight: space.md},
