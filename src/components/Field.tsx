@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {radius, size, space, themedStyles, useTheme} from '../theme';
+import AlertText from './AlertText';
 import AppText from './AppText';
 import Icon from './Icon';
 import Stack from './Stack';
@@ -75,13 +76,9 @@ export default function Field({
         />
       </Stack>
       {error ? (
-        <AppText
-          variant="small"
-          tone={onDeep ? 'onDeep' : 'danger'}
-          role="alert"
-          aria-live="polite">
+        <AlertText variant="small" tone={onDeep ? 'onDeep' : 'danger'}>
           {error}
-        </AppText>
+        </AlertText>
       ) : null}
     </Stack>
   );

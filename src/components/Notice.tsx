@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {radius, size, space, themedStyles} from '../theme';
+import AlertText from './AlertText';
 import AppText from './AppText';
 import Icon, {type IconName} from './Icon';
 import Stack from './Stack';
@@ -22,6 +23,7 @@ export default function Notice({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
+  const Words = alert ? AlertText : AppText;
   return (
     <Stack gap="md" testID={testID} style={styles.notice}>
       <Stack row gap="md" style={styles.line}>
@@ -29,11 +31,7 @@ export default function Notice({
           <Icon name={icon} size={size.iconSmall} tone="heading" />
         </Stack>
         <Stack fill>
-          <AppText
-            variant="small"
-            {...(alert && {role: 'alert', 'aria-live': 'polite'})}>
-            {text}
-          </AppText>
+          <Words variant="small">{text}</Words>
         </Stack>
       </Stack>
       {children}

@@ -9,6 +9,8 @@ import Touch from './Touch';
 
 interface Props {
   label: string;
+  /** For a screen reader, where the label leans on the row above. */
+  spoken?: string;
   value: number;
   /** The value as it is written. */
   shown: string;
@@ -22,6 +24,7 @@ interface Props {
 
 export default function Stepper({
   label,
+  spoken = label,
   value,
   shown,
   least,
@@ -52,14 +55,14 @@ export default function Stepper({
         <IconButton
           kind="soft"
           icon="minus"
-          label={t('common.less', {label})}
+          label={t('common.less', {label: spoken})}
           disabled={value <= least}
           onPress={() => onChange(value - 1)}
           testID={`${testID}-minus`}
         />
         {onType ? (
           <Touch
-            aria-label={t('common.typeNumber', {label, shown})}
+            aria-label={t('common.typeNumber', {label: spoken, shown})}
             onPress={onType}
             style={[styles.value, styles.wide]}>
             <View style={styles.typeable}>{number}</View>
@@ -70,7 +73,7 @@ export default function Stepper({
         <IconButton
           kind="soft"
           icon="plus"
-          label={t('common.more', {label})}
+          label={t('common.more', {label: spoken})}
           disabled={value >= most}
           onPress={() => onChange(value + 1)}
           testID={`${testID}-plus`}

@@ -1,5 +1,6 @@
 import {act, screen, within} from '@testing-library/react-native';
-import {ActivityIndicator} from 'react-native';
+import {AccessibilityInfo, ActivityIndicator, Linking} from 'react-native';
+import {legal} from '../../app.json';
 import {t} from '../../src/i18n';
 import {PREMIUM} from '../support/records';
 import {
@@ -146,4 +147,35 @@ test('a pending purchase says so, and unlocks only when the store confirms it', 
   const [[confirm]] = listening.mock.calls;
   await act(async () => confirm(PREMIUM));
   expect([isOpen(), isLocked()]).toEqual([false, false]);
+});
+
+test('the chosen plan’s renewal is stated beside Subscribe', async () => {
+  await openPaywall();
+  await press('plan-3m');
+  expect(
+    screen.getByText('Renews every 3 months until you cancel'),
+  ).toBeVisible();
+});
+
+test('VoiceOver is told of a failed purchase', async () => {
+  const speak = AccessibilityInfo.announceForAccessibilityWithOptions;
+  await openPaywall();
+  speak.mockClear();
+  failNext(billing, 'purchase');
+  await press('paywall-buy');
+  expect(speak.mock.calls).toEqual([[FAILED, {queue: true}]]);
+});
+
+test.each([
+  ['the Paywall', ['tab-paths', 'path-forgiveness']],
+  ['About', ['open-settings', 'settings-about']],
+])('%s links to each legal page that has an address', async (_, way) => {
+  jest.replaceProperty(legal, 'privacyPolicy', 'https://example.org/privacy');
+  jest.replaceProperty(legal, 'termsOfUse', '');
+  Linking.openURL.mockClear().mockResolvedValue();
+  await open(phone);
+  await press(...way);
+  await press(screen.getByRole('link', {name: 'Privacy policy'}));
+  expect(Linking.openURL.mock.calls).toEqual([['https://example.org/privacy']]);
+  expect(screen.queryByText('Terms of use')).toBeNull();
 });

@@ -7,6 +7,7 @@ import Section from '../../components/Section';
 import SubPage from '../../components/SubPage';
 import {useStrings} from '../../i18n/strings';
 import FatwaNotice from '../shared/FatwaNotice';
+import LegalLinks from '../shared/LegalLinks';
 
 const CREDITS = {
   tanzil: 'https://tanzil.net',
@@ -24,6 +25,7 @@ export default function AboutScreen(): ReactElement {
       </Section>
       <Section title={t('settings.privacy')}>
         <Paragraphs text={t('about.privacy')} />
+        <LegalLinks />
       </Section>
       <Section title={t('about.credits')}>
         {(['tanzil', 'geonames'] as const).map(name => (

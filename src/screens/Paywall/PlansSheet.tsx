@@ -14,6 +14,7 @@ import {useStrings} from '../../i18n/strings';
 import type {PlanId} from '../../model/records';
 import type {Plan} from '../../services/types';
 import {buyPlan, restorePurchase} from '../../store/actions/billing';
+import LegalLinks from '../shared/LegalLinks';
 import {useBillingCall} from '../shared/useBillingCall';
 
 interface Props {
@@ -36,13 +37,18 @@ export default function PlansSheet({
     <>
       {message && <Notice alert text={message} />}
       {plan && (
-        <Button
-          label={t('premium.buy', {price: plan.price})}
-          busy={busy === 'buy'}
-          disabled={busy === 'restore'}
-          onPress={() => run('buy', dispatch(buyPlan(plan.id)))}
-          testID="paywall-buy"
-        />
+        <>
+          <Button
+            label={t('premium.buy', {price: plan.price})}
+            busy={busy === 'buy'}
+            disabled={busy === 'restore'}
+            onPress={() => run('buy', dispatch(buyPlan(plan.id)))}
+            testID="paywall-buy"
+          />
+          <AppText variant="caption" tone="muted" centred>
+            {t(`premium.renews.${plan.id}`)}
+          </AppText>
+        </>
       )}
     </>
   );
@@ -100,6 +106,7 @@ export default function PlansSheet({
       <AppText variant="caption" tone="muted" centred>
         {t('premium.terms')}
       </AppText>
+      <LegalLinks />
     </Sheet>
   );
 }

@@ -57,7 +57,8 @@ function ReminderRow({
       )}
       {enabled && prayer && (
         <Stepper
-          label={t('reminders.minutesBefore', {name})}
+          label={t('reminders.minutesBefore')}
+          spoken={t('reminders.minutesBeforePrayer', {name})}
           value={offsetMin}
           shown={String(offsetMin)}
           least={0}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import AppText from '../../components/AppText';
+import AlertText from '../../components/AlertText';
 import {useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
 import {GUTTER, space, themedStyles} from '../../theme';
@@ -16,9 +16,9 @@ export default function UnsavedBanner(): ReactElement | null {
     <View
       testID="storage-unsaved"
       style={[styles.banner, {paddingBottom: bottom + space.sm}]}>
-      <AppText variant="caption" tone="onDeep" role="alert" aria-live="polite">
+      <AlertText variant="caption" tone="onDeep">
         {t('storage.unsaved')}
-      </AppText>
+      </AlertText>
     </View>
   ) : null;
 }
