@@ -2,7 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import {expect, test} from '@playwright/test';
 import {launch} from './support/app';
 import {layoutFaults} from './support/layout';
-import {SCENES, showScene} from './support/scenes';
+import {SCENES} from './support/scenes';
+import {showScene} from './support/showScene';
 
 // The hardest case: the narrowest phone, the largest text, and the longer 12-hour times.
 test.use({viewport: {width: 320, height: 568}, locale: 'en-US'});

@@ -1,7 +1,7 @@
 import {expect, test} from '@playwright/test';
 import {ITEMS} from '../src/content/generated/items';
 import {launch} from './support/app';
-import {showScene} from './support/scenes';
+import {showScene} from './support/showScene';
 
 test('Clipped Arabic: at text size 4 and 320 wide, every mark of every word stays inside its text box', async ({
   page,

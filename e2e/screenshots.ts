@@ -4,7 +4,8 @@ import {chromium} from '@playwright/test';
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {systemChromium} from '../scripts/chromium';
-import {SCENES, showScene} from './support/scenes';
+import {SCENES} from './support/scenes';
+import {showScene} from './support/showScene';
 
 const [folder, look, pattern = ''] = process.argv.slice(2);
 const [theme, textScale, width, whole] = look.split('-');
@@ -26,7 +27,11 @@ async function draw(browser, name) {
     const hidden = await page.evaluate(() =>
       Math.max(
         0,
-        ...[...document.querySelectorAll('div')]
+        ...[
+          ...(
+            document.querySelector('[aria-modal=true]') ?? document
+          ).querySelectorAll('div'),
+        ]
           .filter(
             each =>
               getComputedStyle(each).overflowY === 'auto' &&

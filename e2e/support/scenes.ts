@@ -1,5 +1,5 @@
 import {CITIES} from '../../tests/support/records';
-import {launch, press} from './app';
+import {moveClock} from './app';
 import {session} from './saved';
 
 const WALKER = {
@@ -51,6 +51,8 @@ const midsummer = '2027-06-21T14:00+02:00';
 const skips = count => Array(count).fill('onboarding-skip');
 const type = (id, text) => page => page.getByTestId(id).fill(text);
 const reach = id => page => page.getByTestId(id).first().waitFor();
+const alerted = page => page.getByRole('alert').first().waitFor();
+const saying = text => page => page.getByText(text).first().waitFor();
 const qada = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha', 'witr'].map(
   (prayer, i) => ({prayer, count: [2191, 99999, 14, 0, 3, 0][i]}),
 );
@@ -84,18 +86,24 @@ export const SCENES = {
   supplication: [usual, 'today-dua'],
   story: [{premium: true}, 'today-story'],
   'past-days': [history, 'open-past-days', reach('past-day')],
-  'past-days-empty': [
-    {},
-    'open-past-days',
-    page => page.getByText('Your days will gather').waitFor(),
-  ],
+  'past-days-empty': [{}, 'open-past-days', saying('Your days will gather')],
   'past-day': [history, 'open-past-days', 'past-day'],
   paths: [usual, 'tab-paths'],
   'path-detail': [usual, 'today-path'],
   'path-not-started': [{premium: true}, 'tab-paths', 'path-praying-on-time'],
   'path-restart': [usual, 'today-path', 'path-start'],
+  'path-locked': [
+    {},
+    'tab-paths',
+    'path-forgiveness',
+    'paywall-buy',
+    'path-forgiveness',
+    page => moveClock(page, '2027-03-01T09:30+01:00'),
+    saying('This is part of Premium'),
+  ],
   library: [{}, 'tab-library'],
   'library-no-match': [{}, 'tab-library', type('library-search', 'zzz')],
+  'library-locked': [{}, 'tab-library', type('library-search', 'musa')],
   concept: [{}, 'tab-library', 'library-concept', 'library-item'],
   prayer: [
     {...usual, records: {qada}},
@@ -134,6 +142,30 @@ export const SCENES = {
     reach('city-result'),
     type('city-search', 'qqqq'),
   ],
+  'city-location-denied': [
+    {},
+    page => page.context().grantPermissions([]),
+    'tab-prayer',
+    'prayer-city',
+    'city-locate',
+    alerted,
+  ],
+  'city-distant': [
+    {},
+    page => page.context().grantPermissions(['geolocation']),
+    page => page.context().setGeolocation({latitude: 57, longitude: 1}),
+    'tab-prayer',
+    'prayer-city',
+    'city-locate',
+    reach('dialog-confirm'),
+  ],
+  'city-list-failed': [
+    {},
+    page => page.route(/cities/, route => route.abort()),
+    'tab-prayer',
+    'prayer-city',
+    alerted,
+  ],
   calculation: [usual, 'tab-prayer', 'prayer-method'],
   'calculation-europe': [
     usual,
@@ -161,6 +193,7 @@ export const SCENES = {
     },
     'tab-dhikr',
   ],
+  'dhikr-reset': [usual, 'tab-dhikr', 'dhikr-reset'],
   'dhikr-phrases': [usual, 'tab-dhikr', 'dhikr-phrase'],
   'dhikr-completions': [
     finished,
@@ -171,6 +204,13 @@ export const SCENES = {
     'dhikr-completions',
   ],
   paywall: [{}, 'tab-paths', 'path-forgiveness', 'plan-3m'],
+  'paywall-nothing-to-restore': [
+    {},
+    'tab-paths',
+    'path-forgiveness',
+    'paywall-restore',
+    alerted,
+  ],
   settings: [usual, 'open-settings'],
   reminders: [
     usual,
@@ -182,25 +222,39 @@ export const SCENES = {
   ],
   'delete-all': [usual, 'open-settings', 'settings-delete'],
   about: [{}, 'open-settings', 'settings-about'],
+  licences: [{}, 'open-settings', 'settings-about', 'about-licences'],
   licence: [{}, 'open-settings', 'settings-about', 'about-licences', 'licence'],
   'record-damaged': [
     {records: {qada: '{"format":1,"da'}},
     reach('storage-unreadable'),
+  ],
+  'record-unsaved': [
+    usual,
+    page =>
+      page.evaluate(() => {
+        IDBObjectStore.prototype.put = () => {
+          throw new DOMException('Full', 'QuotaExceededError');
+        };
+      }),
+    'tab-dhikr',
+    'dhikr-tap',
+    reach('storage-unsaved'),
+  ],
+  'screen-failed': [
+    {},
+    page => page.route(/laterLibraries/, route => route.abort()),
+    page => page.reload(),
+    'tab-prayer',
+    saying('Something went wrong'),
+  ],
+  'open-elsewhere': [
+    {},
+    page =>
+      page.evaluate(() => new BroadcastChannel('tabs').postMessage('opened')),
+    saying('Open in another tab'),
   ],
   'settings-unreadable': [
     {records: {profile: '{"format":9}'}},
     reach('storage-unreadable'),
   ],
 };
-
-export async function showScene(page, name, {theme, textScale}) {
-  const [start, ...steps] = SCENES[name];
-  await page.emulateMedia({colorScheme: theme, reducedMotion: 'reduce'});
-  const profile = start.profile === null ? {onboardedAt: null} : start.profile;
-  await launch(page, {...start, profile: {...profile, textScale}});
-  await page.getByRole('heading').first().waitFor();
-  for (const step of steps) {
-    await (typeof step === 'string' ? press(page, step) : step(page));
-  }
-  await page.evaluate(() => document.fonts.ready);
-}

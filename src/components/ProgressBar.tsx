@@ -1,16 +1,23 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Bar from 'react-native-progress/Bar';
-import {themedStyles, useTheme} from '../theme';
+import {useTheme, type Colour} from '../theme';
+
+interface Props {
+  share: number;
+  track?: Colour;
+}
 
 const HEIGHT = 6;
 
 /** Only a picture: the text beside it gives the numbers. */
-export default function ProgressBar({share}: {share: number}): ReactElement {
+export default function ProgressBar({
+  share,
+  track = 'track',
+}: Props): ReactElement {
   const {colors} = useTheme();
-  const styles = useStyles();
   return (
-    <View aria-hidden style={styles.track}>
+    <View aria-hidden style={[styles.track, {backgroundColor: colors[track]}]}>
       {/* The bar measures itself and draws again, which an empty one can do without. */}
       {share > 0 && (
         <Bar
@@ -27,6 +34,6 @@ export default function ProgressBar({share}: {share: number}): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({colors}) => ({
-  track: {height: HEIGHT, borderRadius: HEIGHT, backgroundColor: colors.track},
-}));
+const styles = StyleSheet.create({
+  track: {height: HEIGHT, borderRadius: HEIGHT},
+});

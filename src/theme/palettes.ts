@@ -45,6 +45,7 @@ export const light = {
   tileBlue: '#E3F2FD',
   tilePeach: '#FFF3E0',
   tilePink: '#FCE4EC',
+  trackOnTile: '#29476F1F',
 };
 
 export type Palette = typeof light;
@@ -97,4 +98,5 @@ export const dark: Palette = {
   tileBlue: '#172836',
   tilePeach: '#2F281A',
   tilePink: '#311E26',
+  trackOnTile: '#FFFFFF24',
 };

@@ -10,6 +10,8 @@ import {useStrings} from '../../i18n/strings';
 
 type Licence = (typeof LICENCES)[number];
 
+const SCOPE = /^(@.*)\//;
+
 export default function LicencesScreen(): ReactElement {
   const t = useStrings();
   const [open, setOpen] = useState<Licence | null>(null);
@@ -20,7 +22,8 @@ export default function LicencesScreen(): ReactElement {
           {LICENCES.map(licence => (
             <Row
               key={licence.name}
-              title={licence.name}
+              title={licence.name.replace(SCOPE, '')}
+              detail={SCOPE.exec(licence.name)?.[1]}
               onPress={() => setOpen(licence)}
               testID="licence"
             />
@@ -28,7 +31,9 @@ export default function LicencesScreen(): ReactElement {
         </LongList>
       </Stack>
       {open && (
-        <Sheet title={open.name} onClose={() => setOpen(null)}>
+        <Sheet
+          title={open.name.replace(SCOPE, '')}
+          onClose={() => setOpen(null)}>
           {open.paragraphs.map((paragraph, place) => (
             <AppText key={place} variant="small">
               {paragraph}

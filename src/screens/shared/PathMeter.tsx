@@ -14,7 +14,7 @@ export default function PathMeter({pathId}: {pathId: string}): ReactElement {
   return (
     <Stack row gap="sm">
       <Stack fill>
-        <ProgressBar share={done / PATH_LENGTH} />
+        <ProgressBar share={done / PATH_LENGTH} track="trackOnTile" />
       </Stack>
       <AppText variant="smallStrong" tone="heading" tabular>
         {t('paths.progress', {done})}
