@@ -83,9 +83,9 @@ export default function Stepper({
   );
 }
 
-const ROOM_FOR_FIVE_DIGITS = 315;
+const ROOM_FOR_FIVE_DIGITS = 275;
 
-const useStyles = themedStyles(({colors, room}) => ({
+const useStyles = themedStyles(({colors, room, type}) => ({
   stepper: {
     paddingVertical: space.sm,
     paddingLeft: space.lg,
@@ -104,7 +104,8 @@ const useStyles = themedStyles(({colors, room}) => ({
     justifyContent: 'center',
   },
   // Room for five digits, where there is some, keeps a column of steppers in line.
-  wide: room < ROOM_FOR_FIVE_DIGITS ? {} : {minWidth: 2 * size.target},
+  wide:
+    room < ROOM_FOR_FIVE_DIGITS ? {} : {minWidth: 4.3 * type.section.fontSize},
   typeable: {
     minWidth: size.tick,
     borderBottomWidth: 2,

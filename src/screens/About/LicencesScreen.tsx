@@ -10,7 +10,8 @@ import {useStrings} from '../../i18n/strings';
 
 type Licence = (typeof LICENCES)[number];
 
-const SCOPE = /^(@.*)\//;
+/** A package's name may wrap after its slash. */
+const titleOf = ({name}: Licence): string => name.replace('/', '/\u200B');
 
 export default function LicencesScreen(): ReactElement {
   const t = useStrings();
@@ -22,8 +23,7 @@ export default function LicencesScreen(): ReactElement {
           {LICENCES.map(licence => (
             <Row
               key={licence.name}
-              title={licence.name.replace(SCOPE, '')}
-              detail={SCOPE.exec(licence.name)?.[1]}
+              title={titleOf(licence)}
               onPress={() => setOpen(licence)}
               testID="licence"
             />
@@ -31,9 +31,7 @@ export default function LicencesScreen(): ReactElement {
         </LongList>
       </Stack>
       {open && (
-        <Sheet
-          title={open.name.replace(SCOPE, '')}
-          onClose={() => setOpen(null)}>
+        <Sheet title={titleOf(open)} onClose={() => setOpen(null)}>
           {open.paragraphs.map((paragraph, place) => (
             <AppText key={place} variant="small">
               {paragraph}
