@@ -21,17 +21,20 @@ export function formatTime(minutes: number, uses24Hours: boolean): string {
 /** `date` is a calendar date, such as 2027-01-06, or a month, 2027-01. */
 export function formatDate(
   date: string,
-  style: 'day' | 'full' | 'dayMonthYear' | 'month' | 'weekday' = 'day',
+  style: 'day' | 'full' | 'dayMonthYear' | 'month' = 'day',
 ): string {
   const utc = new Date(date);
   return t(`calendar.${style}`, {
     weekday: nameIn('weekdays', utc.getUTCDay()),
-    short: nameIn('weekdaysShort', utc.getUTCDay()),
+    short: formatWeekday(date),
     day: utc.getUTCDate(),
     month: nameIn('months', utc.getUTCMonth()),
     year: utc.getUTCFullYear(),
   });
 }
+
+export const formatWeekday = (date: string): string =>
+  nameIn('weekdaysShort', new Date(date).getUTCDay());
 
 export const formatHijri = ({
   day,

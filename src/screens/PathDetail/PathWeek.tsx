@@ -5,7 +5,7 @@ import Later from '../../components/Later';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
-import {formatDate} from '../../i18n/format';
+import {formatDate, formatWeekday} from '../../i18n/format';
 import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {addDays} from '../../model/dates';
@@ -32,7 +32,6 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
   );
   const current = (progress && stepOn(progress, today)) ?? resumeAt;
   const shown = picked !== null && isOpen(picked) ? picked : current;
-  const ahead = path.days.filter(({dayIndex}) => !isOpen(dayIndex));
 
   function opening(day: number): string {
     if (!progress) {
@@ -54,7 +53,7 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
       key: String(day),
       caption:
         progress && stepOn(progress, today)
-          ? formatDate(openingDate(progress, day), 'weekday')
+          ? formatWeekday(openingDate(progress, day))
           : t('path.day'),
       number: day,
       label:
@@ -70,6 +69,7 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
       testID: `path-day-${day}`,
     };
   });
+  const ahead = days.filter(({state}) => state === 'locked');
 
   return (
     <>
@@ -77,7 +77,7 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
         <DayStrip label={t('path.days')} days={days} />
         {ahead.length > 0 && (
           <AppText variant="caption" tone="muted" centred>
-            {progress ? opening(ahead[0].dayIndex) : t('path.preview')}
+            {progress ? ahead[0].label : t('path.preview')}
           </AppText>
         )}
       </Stack>
@@ -88,13 +88,13 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
         )}
         {ahead.length > 0 && (
           <Section title={t('path.ahead')}>
-            {ahead.map(({dayIndex, title}) => (
-              <Stack key={dayIndex}>
+            {ahead.map(({key, number, label}) => (
+              <Stack key={key}>
                 <AppText variant="label" tone="heading">
-                  {title}
+                  {path.days[number - 1].title}
                 </AppText>
                 <AppText variant="caption" tone="muted">
-                  {opening(dayIndex)}
+                  {label}
                 </AppText>
               </Stack>
             ))}

@@ -7,7 +7,7 @@ import Card from '../../components/Card';
 import DayStrip, {type StripDay} from '../../components/DayStrip';
 import Section from '../../components/Section';
 import {useAppSelector} from '../../hooks/store';
-import {formatDate} from '../../i18n/format';
+import {formatDate, formatWeekday} from '../../i18n/format';
 import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import {editableDates, isMarked} from '../../model/marks';
@@ -37,7 +37,7 @@ export default function Marks(): ReactElement {
 
   const days = dates.map((date, i): StripDay => ({
     key: date,
-    caption: formatDate(date, 'weekday'),
+    caption: formatWeekday(date),
     number: Number(date.slice(-2)),
     label: whole[i]
       ? t('marks.allMarked', {date: formatDate(date)})

@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import type {City, Method} from '../../model/prayers';
 import {NEW_PROFILE, withCity} from '../../model/profile';
 import {profileSchema, type Profile} from '../../model/records';
@@ -23,7 +23,7 @@ export const profile = createSlice({
   reducers: {
     preferencesChanged(state, {payload}: PayloadAction<Partial<Preferences>>) {
       // A value that the next launch would refuse must never reach storage.
-      if (profileSchema.safeParse({...state, ...payload}).success) {
+      if (profileSchema.safeParse({...original(state), ...payload}).success) {
         Object.assign(state, payload);
       }
     },
