@@ -9,7 +9,6 @@ export const space = {
 } as const;
 
 export const radius = {
-  field: 8,
   row: 12,
   card: 16,
   panel: 20,

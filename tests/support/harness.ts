@@ -3,7 +3,7 @@ import {localBilling} from '../../src/services/billing/local';
 import {localReminders} from '../../src/services/reminders/local';
 
 /** Storage in memory. `rows` outlives a store, as a disk outlives a process. */
-export function memoryStorage(initial = {}) {
+function memoryStorage(initial = {}) {
   const rows = new Map(Object.entries(initial));
   return {
     rows,
@@ -18,7 +18,7 @@ export function memoryStorage(initial = {}) {
 }
 
 /** A clock that stands still until it is set. */
-export function manualClock(at, startZone) {
+function manualClock(at, startZone) {
   let [now, zone] = [new Date(at).getTime(), startZone];
   const listeners = new Set();
   return {
