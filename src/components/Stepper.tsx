@@ -4,7 +4,6 @@ import {useStrings} from '../i18n/strings';
 import {radius, size, space, themedStyles} from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
-import Stack from './Stack';
 import Touch from './Touch';
 
 interface Props {
@@ -42,16 +41,17 @@ export default function Stepper({
       centred
       tabular
       aria-live="polite"
-      testID={`${testID}-count`}>
+      testID={`${testID}-count`}
+      style={!onType && styles.value}>
       {shown}
     </AppText>
   );
   return (
-    <Stack row wrap gap="sm" style={styles.stepper}>
+    <View style={styles.stepper}>
       <AppText variant="label" tone="heading" style={styles.label}>
         {label}
       </AppText>
-      <Stack row gap="xs" style={styles.controls}>
+      <View style={styles.controls}>
         <IconButton
           kind="soft"
           icon="minus"
@@ -68,7 +68,7 @@ export default function Stepper({
             <View style={styles.typeable}>{number}</View>
           </Touch>
         ) : (
-          <View style={styles.value}>{number}</View>
+          number
         )}
         <IconButton
           kind="soft"
@@ -78,8 +78,8 @@ export default function Stepper({
           onPress={() => onChange(value + 1)}
           testID={`${testID}-plus`}
         />
-      </Stack>
-    </Stack>
+      </View>
+    </View>
   );
 }
 
@@ -87,6 +87,10 @@ const ROOM_FOR_FIVE_DIGITS = 275;
 
 const useStyles = themedStyles(({colors, room, type}) => ({
   stepper: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
     paddingVertical: space.sm,
     paddingLeft: space.lg,
     paddingRight: space.sm,
@@ -96,7 +100,12 @@ const useStyles = themedStyles(({colors, room, type}) => ({
     backgroundColor: colors.card,
   },
   label: {flexGrow: 1, flexShrink: 1},
-  controls: {marginLeft: 'auto'},
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginLeft: 'auto',
+  },
   value: {
     minWidth: size.button + space.sm,
     paddingHorizontal: space.xs,

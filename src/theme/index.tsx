@@ -3,7 +3,6 @@ import {
   use,
   useDeferredValue,
   useEffect,
-  useMemo,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -43,9 +42,11 @@ export interface Theme {
   room: number;
   /** Layers part by shadow in the light, and by a hairline in the dark. */
   lift(level: keyof typeof shadows): ViewStyle;
+  /** The same in the other palette, with the same text styles made. */
+  opposite(): Theme;
 }
 
-function themeFor(
+function makeTheme(
   isDark: boolean,
   textScale: TextScale,
   fontScale: number,
@@ -68,8 +69,21 @@ function themeFor(
     lift: level => ({
       boxShadow: isDark ? `0 0 0 1px ${dark.hairline}` : shadows[level],
     }),
+    opposite() {
+      const other = themeFor(!isDark, textScale, fontScale, width);
+      for (const pair of Object.keys(texts)) {
+        other.text(...(pair.split(' ') as [Variant, Colour]));
+      }
+      return other;
+    },
   };
 }
+
+// A theme is kept, and its style sheets with it, so that returning to it makes none again.
+const themes: Record<string, Theme> = {};
+
+const themeFor = (...look: Parameters<typeof makeTheme>): Theme =>
+  (themes[look.join()] ??= makeTheme(...look));
 
 const ThemeContext = createContext(themeFor(false, 1, 1, size.column));
 // Pages read this second context, so that React skips hidden ones when the first changes.
@@ -95,10 +109,7 @@ export function ThemeProvider({
     [choice],
   );
   const column = Math.min(width, size.column);
-  const theme = useMemo(
-    () => themeFor(isDark, textScale, fontScale, column),
-    [isDark, textScale, fontScale, column],
-  );
+  const theme = themeFor(isDark, textScale, fontScale, column);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
