@@ -4,6 +4,7 @@ import {useStrings} from '../i18n/strings';
 import {radius, size, space, themedStyles} from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import Stack from './Stack';
 import Touch from './Touch';
 
 interface Props {
@@ -47,11 +48,11 @@ export default function Stepper({
     </AppText>
   );
   return (
-    <View style={styles.stepper}>
+    <Stack row wrap gap="sm" style={styles.stepper}>
       <AppText variant="label" tone="heading" style={styles.label}>
         {label}
       </AppText>
-      <View style={styles.controls}>
+      <Stack row gap="xs" style={styles.controls}>
         <IconButton
           kind="soft"
           icon="minus"
@@ -78,8 +79,8 @@ export default function Stepper({
           onPress={() => onChange(value + 1)}
           testID={`${testID}-plus`}
         />
-      </View>
-    </View>
+      </Stack>
+    </Stack>
   );
 }
 
@@ -87,10 +88,6 @@ const ROOM_FOR_FIVE_DIGITS = 275;
 
 const useStyles = themedStyles(({colors, room, type}) => ({
   stepper: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: space.sm,
     paddingVertical: space.sm,
     paddingLeft: space.lg,
     paddingRight: space.sm,
@@ -100,12 +97,7 @@ const useStyles = themedStyles(({colors, room, type}) => ({
     backgroundColor: colors.card,
   },
   label: {flexGrow: 1, flexShrink: 1},
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    marginLeft: 'auto',
-  },
+  controls: {marginLeft: 'auto'},
   value: {
     minWidth: size.button + space.sm,
     paddingHorizontal: space.xs,
