@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import en from './en.json';
+import {remembering} from './remembering';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -8,7 +9,7 @@ declare module 'i18next' {
   }
 }
 
-// Hermes has no Intl.PluralRules, so no string takes a `count`.
+// Strings take only plain `{{values}}`. Hermes has no Intl.PluralRules, so none takes a `count`.
 i18next.use(initReactI18next).init({
   lng: 'en',
   resources: {en: {translation: en}},
@@ -19,4 +20,4 @@ i18next.use(initReactI18next).init({
   interpolation: {escapeValue: false},
 });
 
-export const {t} = i18next;
+export const t = remembering(i18next.t);

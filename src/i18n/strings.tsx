@@ -8,16 +8,7 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {t as translate} from '.';
-
-/** Looks a string with no values up only once. */
-function remembering(t: TFunction): TFunction {
-  const known = new Map<string, string>();
-  const lookUp = t as (key: string, values?: object) => string;
-  return ((key: string, values?: object) =>
-    values
-      ? lookUp(key, values)
-      : (known.get(key) ?? known.set(key, lookUp(key)).get(key))) as TFunction;
-}
+import {remembering} from './remembering';
 
 const Strings = createContext<TFunction>(translate);
 
