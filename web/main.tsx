@@ -5,6 +5,7 @@ import {commonServices} from '../src/services/common';
 import {localReminders} from '../src/services/reminders/local';
 import OpenElsewhere from './OpenElsewhere';
 import {root} from './root';
+import './touches';
 
 const App = createApp({
   ...commonServices(),
@@ -13,13 +14,6 @@ const App = createApp({
 });
 
 root.render(<App />);
-
-// A caret left behind in a field would be sought through the hidden screens on every frame.
-document.addEventListener('focusin', ({target}) => {
-  if ((target as Element).matches('[data-touch]')) {
-    getSelection()?.removeAllRanges();
-  }
-});
 
 // Two tabs would each save their own idea of the records, so the older one steps back.
 const tabs = new BroadcastChannel('tabs');

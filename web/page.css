@@ -38,8 +38,8 @@ body {
   user-select: none;
 }
 
-/* The same fade as in src/components/Touch.tsx. */
-[data-touch]:active:not([aria-disabled='true']) {
+/* The same fade as in src/components/Touch.tsx. touches.ts sets the mark. */
+[data-pressed]:not([aria-disabled='true']) {
   opacity: 0.72;
 }
 
