@@ -6,6 +6,7 @@ import AppText from './AppText';
 interface Props {
   variant: Variant;
   tone?: Colour;
+  fill?: boolean;
   children: string;
 }
 

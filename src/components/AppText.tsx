@@ -6,6 +6,8 @@ interface Props extends TextProps {
   variant?: Variant;
   tone?: Colour;
   centred?: boolean;
+  /** Takes the room that its row has left. */
+  fill?: boolean;
   /** Digits of one width, for numbers that change. */
   tabular?: boolean;
   /** Makes it a heading of this level. */
@@ -16,6 +18,7 @@ function AppText({
   variant = 'body',
   tone = 'body',
   centred,
+  fill,
   tabular,
   heading,
   style,
@@ -30,6 +33,7 @@ function AppText({
       style={[
         theme.text(variant, tone),
         centred && styles.centred,
+        fill && styles.fill,
         tabular && styles.tabular,
         style,
       ]}
@@ -41,5 +45,6 @@ export default memo(AppText);
 
 const styles = StyleSheet.create({
   centred: {textAlign: 'center'},
+  fill: {flex: 1},
   tabular: {fontVariant: ['tabular-nums']},
 });

@@ -23,10 +23,10 @@ export default function Card({
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
-  const {colors} = useTheme();
+  const theme = useTheme();
   const look = [
     styles.card,
-    {backgroundColor: colors[fill]},
+    theme.ground(fill),
     fill === 'soft' && styles.edged,
     snug && styles.snug,
     lifted && styles.lifted,

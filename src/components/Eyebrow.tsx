@@ -17,14 +17,17 @@ export default function Eyebrow({
   tone = 'brand',
   icon,
 }: Props): ReactElement {
-  return (
+  const words = (
+    <AppText fill={!!icon} variant="eyebrow" tone={tone}>
+      {label}
+    </AppText>
+  );
+  return icon ? (
     <Stack row gap="sm">
-      <Stack fill>
-        <AppText variant="eyebrow" tone={tone}>
-          {label}
-        </AppText>
-      </Stack>
-      {icon && <Icon name={icon} size={size.iconSmall} tone={tone} />}
+      {words}
+      <Icon name={icon} size={size.iconSmall} tone={tone} />
     </Stack>
+  ) : (
+    words
   );
 }

@@ -30,9 +30,9 @@ export default function Notice({
         <Stack style={styles.icon}>
           <Icon name={icon} size={size.iconSmall} tone="heading" />
         </Stack>
-        <Stack fill>
-          <Words variant="small">{text}</Words>
-        </Stack>
+        <Words fill variant="small">
+          {text}
+        </Words>
       </Stack>
       {children}
     </Stack>

@@ -31,20 +31,28 @@ export default function Row({
 }: RowProps): ReactElement {
   const styles = useStyles();
   const {room} = useTheme();
+  const alone = !detail && !children;
+  const heading = (
+    <AppText fill={alone} variant="label" tone={done ? 'doneText' : 'heading'}>
+      {title}
+    </AppText>
+  );
   return (
     <Touch {...rest} style={[styles.row, done && styles.done, style]}>
       {icon && room >= LEAST_ROOM_FOR_ICON && <Icon name={icon} />}
-      <Stack fill>
-        <AppText variant="label" tone={done ? 'doneText' : 'heading'}>
-          {title}
-        </AppText>
-        {detail ? (
-          <AppText variant="caption" tone={done ? 'doneText' : 'muted'}>
-            {detail}
-          </AppText>
-        ) : null}
-        {children}
-      </Stack>
+      {alone ? (
+        heading
+      ) : (
+        <Stack fill>
+          {heading}
+          {detail ? (
+            <AppText variant="caption" tone={done ? 'doneText' : 'muted'}>
+              {detail}
+            </AppText>
+          ) : null}
+          {children}
+        </Stack>
+      )}
       {end ?? <Icon name="forward" size={size.iconSmall} tone="muted" />}
     </Touch>
   );

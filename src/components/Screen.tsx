@@ -1,14 +1,19 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, type ReactElement, type ReactNode} from 'react';
+import {
+  useCallback,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
   StatusBar,
-  StyleSheet,
   View,
+  type KeyboardAvoidingViewProps,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useTheme} from '../theme';
+import {themedStyles, useTheme} from '../theme';
 import type {Sky} from './Hero';
 
 interface Props {
@@ -17,8 +22,13 @@ interface Props {
   children: ReactNode;
 }
 
+// Edge to edge, Android no longer shrinks the window. On iOS the scroll view makes the room.
+const Frame: ComponentType<KeyboardAvoidingViewProps> =
+  Platform.OS === 'android' ? KeyboardAvoidingView : View;
+
 /** A screen's frame: clear of the status bar and the keyboard. */
 export default function Screen({sky, children}: Props): ReactElement {
+  const styles = useStyles();
   const {colors, isDark} = useTheme();
   const {top} = useSafeAreaInsets();
   const deep = isDark || sky !== undefined;
@@ -29,19 +39,20 @@ export default function Screen({sky, children}: Props): ReactElement {
     ),
   );
   return (
-    // Edge to edge, Android no longer shrinks the window. On iOS the scroll view makes the room.
-    <KeyboardAvoidingView
-      behavior={Platform.OS === 'android' ? 'padding' : undefined}
-      style={[styles.screen, {backgroundColor: colors.page}]}>
-      <View
-        style={{
-          height: top,
-          backgroundColor: colors[sky ? (`${sky}Top` as const) : 'page'],
-        }}
-      />
+    <Frame behavior="padding" style={styles.screen}>
+      {top > 0 && (
+        <View
+          style={{
+            height: top,
+            backgroundColor: colors[sky ? (`${sky}Top` as const) : 'page'],
+          }}
+        />
+      )}
       {children}
-    </KeyboardAvoidingView>
+    </Frame>
   );
 }
 
-const styles = StyleSheet.create({screen: {flex: 1}});
+const useStyles = themedStyles(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.page},
+}));

@@ -1,5 +1,5 @@
-import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import type {ComponentRef, ReactElement, ReactNode} from 'react';
+import {Platform, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStrings} from '../i18n/strings';
 import {GUTTER, radius, size, space, themedStyles} from '../theme';
@@ -17,6 +17,11 @@ interface Props {
   children: ReactNode;
 }
 
+// A browser's dialog would otherwise look for this button by trying to focus every view before it.
+const takeFocus = Platform.select({
+  web: (button: ComponentRef<typeof View> | null) => button?.focus(),
+});
+
 export default function Sheet({
   title,
   onClose,
@@ -31,12 +36,11 @@ export default function Sheet({
     <Overlay sheet title={title} onClose={onClose}>
       <View style={[styles.sheet, {paddingBottom: bottom}]}>
         <Stack row gap="md" style={styles.band}>
-          <Stack fill>
-            <AppText variant="panelTitle" tone="onDeep" heading={2}>
-              {title}
-            </AppText>
-          </Stack>
+          <AppText fill variant="panelTitle" tone="onDeep" heading={2}>
+            {title}
+          </AppText>
           <IconButton
+            ref={takeFocus}
             kind="onDeep"
             icon="close"
             label={t('common.close')}

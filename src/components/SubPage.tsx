@@ -27,11 +27,9 @@ export default function SubPage({title, children}: Props): ReactElement {
           onPress={() => navigation.goBack()}
           testID="back"
         />
-        <Stack fill>
-          <AppText variant="section" tone="heading" heading={1}>
-            {title}
-          </AppText>
-        </Stack>
+        <AppText fill variant="section" tone="heading" heading={1}>
+          {title}
+        </AppText>
       </Stack>
       <Scroll>{children}</Scroll>
     </Screen>

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ComponentRef, ReactElement, ReactNode, Ref} from 'react';
 import {
   Platform,
   Pressable,
@@ -10,11 +10,12 @@ import {
 import {size} from '../theme';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'children'> {
+  ref?: Ref<ComponentRef<typeof Pressable>>;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-// A browser redraws a style that depends on the press for hover and focus too, so page.css does the fading.
+// A browser redraws a style that depends on the press for hover and focus too, so web/touches.ts does the fading.
 const MARK_FOR_CSS = Platform.OS === 'web' && {dataSet: {touch: ''}};
 
 /** Whatever can be pressed: at least a thumb's size, and it fades under the finger. */

@@ -31,19 +31,24 @@ export type {Variant} from './typography';
 /** The text size and the phone's own font scale multiply, up to this. */
 const MOST_GROWTH = 2;
 
-export interface Theme {
+export interface Look {
   isDark: boolean;
+  textScale: TextScale;
+}
+
+export interface Theme extends Look {
   colors: Palette;
   type: Typography;
   /** Made when first asked for, since a screen uses few of the pairs. */
   text(variant: Variant, tone: Colour): TextStyle;
+  ground(fill: Colour): ViewStyle;
   maxFontScale: number;
   /** The page's width as if text were at its smallest. Layouts reflow by it. */
   room: number;
   /** Layers part by shadow in the light, and by a hairline in the dark. */
   lift(level: keyof typeof shadows): ViewStyle;
-  /** The same in the other palette, with the same text styles made. */
-  opposite(): Theme;
+  /** The same with another palette or text size, and the same text styles made. */
+  changed(look: Look): Theme;
 }
 
 function makeTheme(
@@ -56,21 +61,27 @@ function makeTheme(
   const colors = isDark ? dark : light;
   const type = typographyFor(textScale);
   const texts: Record<string, TextStyle> = {};
+  const grounds: Partial<Record<Colour, ViewStyle>> = {};
   return {
     isDark,
+    textScale,
     colors,
     type,
     text: (variant, tone) =>
       (texts[`${variant} ${tone}`] ??= StyleSheet.create({
         text: {...type[variant], color: colors[tone]},
       }).text),
+    ground: fill =>
+      (grounds[fill] ??= StyleSheet.create({
+        ground: {backgroundColor: colors[fill]},
+      }).ground),
     maxFontScale: MOST_GROWTH / growth,
     room: width / Math.min(growth * fontScale, MOST_GROWTH),
     lift: level => ({
       boxShadow: isDark ? `0 0 0 1px ${dark.hairline}` : shadows[level],
     }),
-    opposite() {
-      const other = themeFor(!isDark, textScale, fontScale, width);
+    changed(look) {
+      const other = themeFor(look.isDark, look.textScale, fontScale, width);
       for (const pair of Object.keys(texts)) {
         other.text(...(pair.split(' ') as [Variant, Colour]));
       }

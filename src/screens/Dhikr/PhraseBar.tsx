@@ -31,7 +31,7 @@ export default function PhraseBar(): ReactElement {
         <AppText
           variant={phrase.length > LONG_PHRASE ? 'smallStrong' : 'strong'}
           tone="heading"
-          style={styles.words}>
+          fill>
           {phrase}
         </AppText>
         <Icon name="down" size={size.iconSmall} />
@@ -68,5 +68,4 @@ const useStyles = themedStyles(({colors}) => ({
     borderColor: colors.softEdge,
     backgroundColor: colors.card,
   },
-  words: {flex: 1},
 }));

@@ -1,7 +1,8 @@
-import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
+import Later from '../../components/Later';
 import LongList from '../../components/LongList';
 import Pill from '../../components/Pill';
 import Stack from '../../components/Stack';
@@ -12,6 +13,7 @@ import {monthOf, type DateKey, type MonthKey} from '../../model/dates';
 import {loadMonth} from '../../store/actions/history';
 import {space} from '../../theme';
 import PastDayRow from './PastDayRow';
+import ReadAhead from './ReadAhead';
 
 /** One month at a time, so that ten years cost no more than one. `dates` has the latest first. */
 export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
@@ -29,11 +31,6 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
     months[months.indexOf(month) - 1],
     months[months.indexOf(month) + 1],
   ];
-
-  // The month before is the likeliest next, so it is read ahead.
-  useEffect(() => {
-    [month, earlier].forEach(each => each && dispatch(loadMonth(each)));
-  }, [dispatch, month, earlier]);
 
   // Read first, so that the rows are drawn once, with their notes.
   const turnTo = (next: MonthKey): Promise<void> =>
@@ -66,16 +63,15 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
           onPress={() => turnTo(earlier)}
           testID="past-earlier"
         />
-        <Stack fill>
-          <AppText
-            variant="section"
-            tone="brand"
-            centred
-            heading={2}
-            aria-live="polite">
-            {formatDate(month, 'month')}
-          </AppText>
-        </Stack>
+        <AppText
+          fill
+          variant="section"
+          tone="brand"
+          centred
+          heading={2}
+          aria-live="polite">
+          {formatDate(month, 'month')}
+        </AppText>
         <IconButton
           icon="forward"
           label={t('past.later')}
@@ -92,6 +88,9 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
           ))}
         </LongList>
       </Stack>
+      <Later key={month}>
+        <ReadAhead month={month} earlier={earlier} />
+      </Later>
     </>
   );
 }

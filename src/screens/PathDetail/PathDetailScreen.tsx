@@ -34,11 +34,9 @@ export default function PathDetailScreen({
         <Card fill={fill}>
           <Stack row gap="md">
             <Badge icon={icon} />
-            <Stack fill>
-              <AppText variant="label" tone="heading">
-                {path.theme}
-              </AppText>
-            </Stack>
+            <AppText fill variant="label" tone="heading">
+              {path.theme}
+            </AppText>
           </Stack>
           <PathMeter pathId={path.id} />
           {!locked(path) && <StartButton path={path} />}

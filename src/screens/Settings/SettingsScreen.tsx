@@ -6,7 +6,7 @@ import {UnhurriedTheme} from '../../theme';
 import FatwaNotice from '../shared/FatwaNotice';
 import Appearance from './Appearance';
 import DeleteAll from './DeleteAll';
-import OtherPalette from './OtherPalette';
+import OtherLooks from './OtherLooks';
 import Privacy from './Privacy';
 import Subscription from './Subscription';
 import YourDay from './YourDay';
@@ -24,7 +24,7 @@ export default function SettingsScreen(): ReactElement {
           <Privacy />
           <FatwaNotice />
           <DeleteAll />
-          <OtherPalette />
+          <OtherLooks />
         </UnhurriedTheme>
       </Later>
     </SubPage>

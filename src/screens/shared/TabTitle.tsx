@@ -14,11 +14,9 @@ interface Props {
 export default function TabTitle({title, children}: Props): ReactElement {
   return (
     <Stack row gap="sm" style={styles.bar}>
-      <Stack fill>
-        <AppText variant="title" tone="brand" heading={1}>
-          {title}
-        </AppText>
-      </Stack>
+      <AppText fill variant="title" tone="brand" heading={1}>
+        {title}
+      </AppText>
       {children}
       <SettingsButton />
     </Stack>
