@@ -148,4 +148,8 @@ test('someone back after a month is welcomed, with every day open', async ({
   ).toBeVisible();
   await press(page, 'today-path', 'path-day-7', 'path-task-done');
   await expect(shown(page, '2/7')).toBeVisible();
+
+  await page.getByRole('button', {name: 'Choose a new path'}).click();
+  await expect(page.getByTestId('path-inner-peace')).toBeVisible();
+  await expect(page.getByTestId('back')).toHaveCount(0);
 });

@@ -7,6 +7,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {memo, useMemo, type ReactElement} from 'react';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import OnboardingScreen from '../screens/Onboarding/OnboardingScreen';
+import {container} from '../screens/shared/showTab';
 import {useTheme} from '../theme';
 import type {StackRoutes} from '../types/routes';
 import {screenOnDemand} from './screenOnDemand';
@@ -41,6 +42,7 @@ function Navigator({onboarded}: {onboarded: boolean}): ReactElement {
   }, [colors, isDark]);
   return (
     <NavigationContainer
+      ref={container}
       theme={theme}
       direction="ltr"
       documentTitle={KEEP_TITLE}>

@@ -13,6 +13,7 @@ import {useBackButton} from '../../hooks/useBackButton';
 import {useStrings} from '../../i18n/strings';
 import {finishOnboarding, type Answers} from '../../store/actions/onboarding';
 import FatwaNotice from '../shared/FatwaNotice';
+import {showTab} from '../shared/showTab';
 import CityCard from './CityCard';
 import Footer from './Footer';
 import IntentionCard from './IntentionCard';
@@ -59,7 +60,7 @@ export default function OnboardingScreen(): ReactElement {
   function start(): void {
     dispatch(finishOnboarding(answers));
     if (redo) {
-      navigation.navigate('Tabs', {screen: 'Today'}, {pop: true});
+      showTab('Today');
     }
   }
 

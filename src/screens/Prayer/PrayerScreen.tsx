@@ -1,76 +1,18 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, useRef, type ReactElement} from 'react';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
-import EmptyState from '../../components/EmptyState';
-import Screen from '../../components/Screen';
-import Scroll, {type Scroller} from '../../components/Scroll';
-import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
-import {selectPrayerDate, selectTimesOn} from '../../store/selectors/prayer';
+import type {Scroller} from '../../components/Scroll';
 import type {TabRoutes} from '../../types/routes';
-import DayHero, {useSky} from '../shared/DayHero';
-import LastNightsIsha from './LastNightsIsha';
-import Marks from './Marks';
-import MethodLink from './MethodLink';
-import NextPrayerCard from './NextPrayerCard';
-import Qada from './Qada';
-import TimeNotes from './TimeNotes';
-import TimeStrip from './TimeStrip';
+import PrayerPage from './PrayerPage';
 
+/** Follows the route's params without redrawing the page. */
 export default function PrayerScreen({
   route: {params},
 }: BottomTabScreenProps<TabRoutes, 'Prayer'>): ReactElement {
-  const t = useStrings();
-  const navigation = useNavigation();
-  const date = useAppSelector(selectPrayerDate);
-  const hasTimes = useAppSelector(state => !!selectTimesOn(state, date));
-  const city = useAppSelector(state => state.profile.place?.name);
   const page = useRef<Scroller>(null);
   useLayoutEffect(() => {
     if (params?.show === 'times') {
       page.current?.scrollTo({y: 0, animated: false});
     }
   }, [params]);
-  return (
-    <Screen sky={useSky()}>
-      <Scroll
-        ref={page}
-        hero={
-          <DayHero
-            title={t('prayer.title')}
-            date={date}
-            cityTestID={hasTimes ? 'prayer-city' : undefined}
-          />
-        }>
-        {hasTimes ? (
-          <>
-            <TimeStrip date={date} />
-            <NextPrayerCard />
-          </>
-        ) : (
-          <Card fill="panel" lifted>
-            <EmptyState
-              icon="pin"
-              title={t('prayer.noCity')}
-              text={
-                city ? t('city.unknownZone', {city}) : t('prayer.noCityText')
-              }>
-              <Button
-                label={t('city.find')}
-                onPress={() => navigation.navigate('CityPicker')}
-                testID="prayer-city"
-              />
-            </EmptyState>
-          </Card>
-        )}
-        <LastNightsIsha />
-        <TimeNotes date={date} />
-        <Marks />
-        {hasTimes && <MethodLink />}
-        <Qada />
-      </Scroll>
-    </Screen>
-  );
+  return <PrayerPage ref={page} />;
 }

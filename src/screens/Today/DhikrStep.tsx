@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ProgressBar from '../../components/ProgressBar';
@@ -9,10 +8,10 @@ import {formatNumber} from '../../i18n/format';
 import {useStrings} from '../../i18n/strings';
 import {selectCompletions} from '../../store/selectors/dhikr';
 import {space} from '../../theme';
+import {showTab} from '../shared/showTab';
 
 function DhikrStep(): ReactElement {
   const t = useStrings();
-  const navigation = useNavigation();
   const done = useFocusedSelector(
     state => state.logs[state.clock.today]?.dhikrDone ?? false,
   );
@@ -31,7 +30,7 @@ function DhikrStep(): ReactElement {
       detail={t(done ? 'today.dhikrDone' : 'today.dhikr', numbers)}
       done={done}
       end={done ? <Tick checked /> : undefined}
-      onPress={() => navigation.navigate('Tabs', {screen: 'Dhikr'})}
+      onPress={() => showTab('Dhikr')}
       testID="today-dhikr">
       {!done && (
         <View style={styles.bar}>

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {shallowEqual} from 'react-redux';
 import AppText from '../../components/AppText';
@@ -13,11 +12,11 @@ import {
   selectNextPrayer,
 } from '../../store/selectors/prayer';
 import {size} from '../../theme';
+import {showTab} from '../shared/showTab';
 import {useNextPrayerWords} from '../shared/useNextPrayerWords';
 
 export default function NextPrayerPanel(): ReactElement {
   const t = useStrings();
-  const navigation = useNavigation();
   const next = useAppSelector(selectNextPrayer, shallowEqual);
   const farCity = useAppSelector(
     state => selectClocksDiffer(state) && state.profile.place?.name,
@@ -28,9 +27,7 @@ export default function NextPrayerPanel(): ReactElement {
       fill="panel"
       snug
       lifted
-      onPress={() =>
-        navigation.navigate('Tabs', {screen: 'Prayer', params: {show: 'times'}})
-      }
+      onPress={() => showTab('Prayer', {show: 'times'})}
       testID="today-prayer">
       <Stack row gap="md">
         <Badge icon={next?.prayer ?? 'prayer'} />

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
@@ -8,6 +7,7 @@ import {useStrings} from '../../i18n/strings';
 import {PATH_LENGTH} from '../../model/content';
 import type {PathProgress} from '../../model/records';
 import {space} from '../../theme';
+import {showTab} from './showTab';
 
 interface Props {
   progress: PathProgress;
@@ -16,7 +16,6 @@ interface Props {
 
 export default function PathClosing({progress, locked}: Props): ReactElement {
   const t = useStrings();
-  const navigation = useNavigation();
   return (
     <Stack gap="md" style={styles.closing}>
       <AppText variant="small" centred>
@@ -28,12 +27,7 @@ export default function PathClosing({progress, locked}: Props): ReactElement {
               : 'path.closingOpen',
         )}
       </AppText>
-      <Button
-        label={t('path.chooseNew')}
-        onPress={() =>
-          navigation.navigate('Tabs', {screen: 'Paths'}, {pop: true})
-        }
-      />
+      <Button label={t('path.chooseNew')} onPress={() => showTab('Paths')} />
     </Stack>
   );
 }
