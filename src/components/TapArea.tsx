@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {GUTTER} from '../theme';
 
 export interface TapAreaProps {
   label: string;
@@ -21,6 +22,9 @@ export interface TapAreaProps {
 }
 
 const ACTIONS = [{name: 'activate'}];
+
+// On Android, a finger that holds the phone by its edge would otherwise take all later ones with it.
+const TO_THE_EDGES = {left: GUTTER, right: GUTTER};
 
 /** False for as long as the frame is unknown. */
 const isOutside = (
@@ -47,7 +51,7 @@ export default function TapArea({
         x: nativeEvent.pageX - nativeEvent.locationX,
         y: nativeEvent.pageY - nativeEvent.locationY,
       };
-      return onTap();
+      return isOutside(frame.current, nativeEvent) ? undefined : onTap();
     }
     // iOS lists fingers that landed elsewhere at the same moment. Android gives every later finger
     // the first one's target, so there only its place on the page tells.
@@ -65,6 +69,7 @@ export default function TapArea({
       aria-label={label}
       accessibilityHint={hint}
       pointerEvents="box-only"
+      hitSlop={TO_THE_EDGES}
       onTouchStart={land}
       onLayout={({nativeEvent: {layout}}) => {
         frame.current = {width: layout.width, height: layout.height};

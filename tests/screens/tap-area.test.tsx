@@ -48,6 +48,19 @@ test.each([
   },
 );
 
+test('on Android, a finger on the phone’s edge is not counted, and taps made while it rests are', async () => {
+  fireEvent(area(), 'layout', {
+    nativeEvent: {layout: {x: 0, y: 0, width: 358, height: 500}},
+  });
+  const grip = {...HERE, pageX: 1, locationX: -15};
+  expect(area().props.hitSlop.left).toBeGreaterThan(-grip.locationX);
+  land(area(), [grip]);
+  land(area(), [HERE], [grip]);
+  land(area(), [HERE], [grip]);
+  await pass();
+  expect(count()).toHaveTextContent('2');
+});
+
 test('on iOS, a tap counts while a thumb rests elsewhere', async () => {
   land(area(), [HERE], [ELSEWHERE]);
   await pass();
