@@ -58,6 +58,7 @@ export function buildLicences(): void {
       read('node_modules/@expo-google-fonts/amiri-quran/LICENSE_FONT'),
     ],
     ...listedPackages().map(folder => [nameOf(folder), licenceOf(folder)]),
+    ['Native libraries', read('licences/native.txt')],
     // Packages under it carry only its short notice, and it asks for a whole copy.
     ['Apache License 2.0', read('licences/apache-2.0.txt')],
   ].map(([name, text]) => ({name, paragraphs: paragraphsOf(text)}));
