@@ -8,7 +8,7 @@ import {
 } from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {GUTTER, space} from '../theme';
+import {GUTTER, space, useTheme} from '../theme';
 import {OVERLAP} from './Hero';
 
 export type Scroller = ComponentRef<typeof ScrollView>;
@@ -23,8 +23,9 @@ interface Props {
 export default function Scroll({hero, ref, children}: Props): ReactElement {
   const {bottom} = useSafeAreaInsets();
   const body = useRef<ComponentRef<typeof View>>(null);
-  // Measuring makes a browser lay out a hidden tab ahead of its first opening.
-  useEffect(() => body.current?.measure(() => {}), []);
+  const theme = useTheme();
+  // Measuring makes a browser lay out a hidden page ahead of its opening.
+  useEffect(() => body.current?.measure(() => {}), [theme]);
   return (
     <ScrollView
       ref={ref}

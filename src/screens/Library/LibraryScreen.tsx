@@ -15,13 +15,14 @@ import TabTitle from '../shared/TabTitle';
 import LibraryRow from './LibraryRow';
 
 const SHELVES: Shelf[] = ['story', 'concept'];
-const FIRST_SCREENFUL = 7;
+const SCREENFUL = 7;
 
 export default function LibraryScreen(): ReactElement {
   const t = useStrings();
   const {locked} = useAccess();
   const open = useOpenItem();
-  const [shelf, setShelf] = useState<Shelf>('story');
+  const [picked, setPicked] = useState<Shelf | null>(null);
+  const shelf = picked ?? SHELVES[0];
   const [query, setQuery] = useState('');
   const items = useMemo(
     () => searchShelf(shelf, query, locked),
@@ -38,7 +39,7 @@ export default function LibraryScreen(): ReactElement {
               stretch
               label={t(`library.${each}`)}
               chosen={each === shelf}
-              onPress={() => setShelf(each)}
+              onPress={() => setPicked(each)}
               testID={`library-${each}`}
             />
           ))}
@@ -57,8 +58,9 @@ export default function LibraryScreen(): ReactElement {
         renderItem={({item}) => (
           <LibraryRow item={item} locked={locked(item)} onOpen={open} />
         )}
-        initialNumToRender={FIRST_SCREENFUL}
-        maxToRenderPerBatch={FIRST_SCREENFUL}
+        // The first shelf mounts in the background, so its whole window is ready when the tab opens.
+        initialNumToRender={picked ? SCREENFUL : 2 * SCREENFUL}
+        maxToRenderPerBatch={SCREENFUL}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
