@@ -65,11 +65,12 @@ textarea {
 }
 
 /*
- * In a browser, React Navigation throws away the layout of a screen behind the stack's top one. These keep
+ * In a browser, React Navigation throws away the layout of the stack's hidden screens. These keep
  * it and skip the painting. A rule for such a screen's children would restyle all of them at each switch.
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
+  z-index: -1;
   content-visibility: hidden;
 }
 #root [style*='display:'] {

@@ -10,6 +10,7 @@ import OnboardingScreen from '../screens/Onboarding/OnboardingScreen';
 import {container} from '../screens/shared/showTab';
 import {useTheme} from '../theme';
 import type {StackRoutes} from '../types/routes';
+import PreloadablePage from './PreloadablePage';
 import {screenOnDemand} from './screenOnDemand';
 import StackPage from './StackPage';
 import Tabs from './Tabs';
@@ -33,6 +34,16 @@ const renderPage = ({children}: {children: ReactElement}): ReactElement => (
   <StackPage>{children}</StackPage>
 );
 
+const renderPreloadable = ({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement => (
+  <StackPage>
+    <PreloadablePage>{children}</PreloadablePage>
+  </StackPage>
+);
+
 function Navigator({onboarded}: {onboarded: boolean}): ReactElement {
   const {isDark, colors} = useTheme();
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
@@ -53,7 +64,11 @@ function Navigator({onboarded}: {onboarded: boolean}): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Reading" component={ReadingScreen} />
-            <Stack.Screen name="PathDetail" component={PathDetailScreen} />
+            <Stack.Screen
+              name="PathDetail"
+              component={PathDetailScreen}
+              layout={renderPreloadable}
+            />
             <Stack.Screen name="PastDays" component={PastDaysScreen} />
             <Stack.Screen name="PastDay" component={PastDayScreen} />
             <Stack.Screen name="CityPicker" component={CityPickerScreen} />

@@ -8,9 +8,9 @@ import Later from '../components/Later';
 import {useServices} from '../hooks/useServices';
 import TodayScreen from '../screens/Today/TodayScreen';
 import type {TabRoutes} from '../types/routes';
+import PreloadablePage from './PreloadablePage';
 import {screenOnDemand} from './screenOnDemand';
 import TabBar from './TabBar';
-import TabPage from './TabPage';
 import WarmUp from './WarmUp';
 
 const DhikrScreen = screenOnDemand('Dhikr');
@@ -30,7 +30,7 @@ const renderBar = (props: BottomTabBarProps): ReactElement => (
 );
 
 const renderTab = ({children}: {children: ReactElement}): ReactElement => (
-  <TabPage>{children}</TabPage>
+  <PreloadablePage>{children}</PreloadablePage>
 );
 
 export default function Tabs(): ReactElement {

@@ -1,4 +1,6 @@
 import {act, screen, within} from '@testing-library/react-native';
+import {StatusBar} from 'react-native';
+import {walking} from '../../e2e/support/saved';
 import {CITIES} from '../support/records';
 import {SAMPLE} from '../store/sample';
 import {comeBack, holdNext, open, pass, phoneWith, press} from './support/app';
@@ -44,6 +46,53 @@ test('tabs that were mounted ahead are hidden from a screen reader', async () =>
   await open(inBerlin());
   expect(isMounted('mark-fajr')).toBe(true);
   expect(screen.queryByTestId('mark-fajr')).toBeNull();
+});
+
+describe('the path being walked', () => {
+  const onDayThree = () => open(phoneWith(walking('2027-01-13', [1, 2])));
+
+  test('is mounted ahead, unseen, and leaves the status bar to Today', async () => {
+    const setBarStyle = jest.spyOn(StatusBar, 'setBarStyle');
+    await onDayThree();
+    expect(isMounted('path-day-3')).toBe(true);
+    expect(screen.queryByTestId('path-day-3')).toBeNull();
+    expect(setBarStyle).toHaveBeenLastCalledWith('light-content');
+
+    await press('today-path-done', 'today-path');
+    expect(screen.getByTestId('path-task-done')).toBeChecked();
+    expect(setBarStyle).toHaveBeenLastCalledWith('dark-content');
+    await press('back');
+    expect(screen.getByTestId('today-verse')).toBeVisible();
+  });
+
+  test('gives way to another path', async () => {
+    await onDayThree();
+    await press(
+      'tab-paths',
+      'path-forgiveness',
+      'paywall-buy',
+      'path-forgiveness',
+    );
+    expect(screen.getByRole('heading', {name: 'Forgiveness'})).toBeVisible();
+    expect(screen.getByTestId('path-day-1')).toBeChecked();
+    expect(screen.getByTestId('path-day-3')).toBeDisabled();
+  });
+
+  test('opens on the first day that was left, if its week ends while it waits', async () => {
+    const phone = await onDayThree();
+    await press('today-path-done');
+    phone.clock.set('2027-01-25T09:00+01:00');
+    await comeBack(phone);
+    await press('today-path');
+    expect(screen.getByTestId('path-day-4')).toBeChecked();
+  });
+
+  test('goes with Delete all', async () => {
+    await onDayThree();
+    await press('open-settings', 'settings-delete', 'dialog-confirm');
+    expect(screen.getByTestId('onboarding-skip')).toBeVisible();
+    expect(isMounted('path-day-3')).toBe(false);
+  });
 });
 
 test('Past days shows the latest month while the earlier ones are still being listed', async () => {

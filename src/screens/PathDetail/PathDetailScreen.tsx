@@ -1,5 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
@@ -8,6 +8,7 @@ import SubPage from '../../components/SubPage';
 import {findPath} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
+import {isPathOver} from '../../model/paths';
 import type {StackRoutes} from '../../types/routes';
 import LockedState from '../shared/LockedState';
 import PathMeter from '../shared/PathMeter';
@@ -16,13 +17,13 @@ import StorageGate from '../shared/StorageGate';
 import PathWeek from './PathWeek';
 import StartButton from './StartButton';
 
-export default function PathDetailScreen({
-  route,
-}: NativeStackScreenProps<StackRoutes, 'PathDetail'>): ReactElement | null {
+const PathPage = memo(function Page({id}: {id: string}): ReactElement | null {
   const {locked} = useAccess();
-  const path = findPath(route.params.id);
-  const startDate = useAppSelector(
-    state => state.paths[route.params.id]?.startDate,
+  const path = findPath(id);
+  // The day to open on is chosen afresh when a week starts, and when it ends.
+  const stage = useAppSelector(
+    ({paths: {[id]: progress}, clock}) =>
+      progress && `${progress.startDate} ${isPathOver(progress, clock.today)}`,
   );
   if (!path) {
     return null;
@@ -41,12 +42,15 @@ export default function PathDetailScreen({
           <PathMeter pathId={path.id} />
           {!locked(path) && <StartButton path={path} />}
         </Card>
-        {locked(path) ? (
-          <LockedState />
-        ) : (
-          <PathWeek key={startDate} path={path} />
-        )}
+        {locked(path) ? <LockedState /> : <PathWeek key={stage} path={path} />}
       </StorageGate>
     </SubPage>
   );
+});
+
+/** A page that was mounted ahead gets a new route as it opens, which need not redraw it. */
+export default function PathDetailScreen({
+  route,
+}: NativeStackScreenProps<StackRoutes, 'PathDetail'>): ReactElement {
+  return <PathPage key={route.params.id} id={route.params.id} />;
 }

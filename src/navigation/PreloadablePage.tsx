@@ -12,7 +12,7 @@ interface State {
   failure?: {error: unknown};
 }
 
-/** A hidden tab's failure leaves the others usable. It is tried again, and reported, when that tab is opened. */
+/** A hidden page's failure leaves the others usable. It is tried again, and reported, when that page is opened. */
 class HeldFailure extends Component<Props, State> {
   state: State = {};
 
@@ -33,8 +33,8 @@ class HeldFailure extends Component<Props, State> {
   }
 }
 
-/** A tab that is mounted ahead of its first opening is drawn in the background. */
-export default function TabPage({
+/** A page that is mounted ahead of its first opening is drawn in the background. */
+export default function PreloadablePage({
   children,
 }: {
   children: ReactNode;
