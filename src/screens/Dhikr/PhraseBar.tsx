@@ -1,13 +1,14 @@
-import {useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Stack from '../../components/Stack';
 import Touch from '../../components/Touch';
 import {findItem} from '../../content';
-import {useAppSelector} from '../../hooks/store';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useOpenItem} from '../../hooks/useOpenItem';
 import {useStrings} from '../../i18n/strings';
+import {chooseDhikr} from '../../store/actions/dhikr';
 import {radius, size, space, themedStyles} from '../../theme';
 import PhraseSheet from './PhraseSheet';
 
@@ -16,11 +17,19 @@ const LONG_PHRASE = 24;
 export default function PhraseBar(): ReactElement {
   const t = useStrings();
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const open = useOpenItem();
   const phrase = useAppSelector(state => state.dhikr.phrase);
   const item = findItem(useAppSelector(state => state.dhikr.phraseId ?? ''));
   const [choosing, setChoosing] = useState(false);
   const [typed, setTyped] = useState('');
+  const choose = useCallback(
+    (chosen: string, phraseId: string | null): void => {
+      dispatch(chooseDhikr({phrase: chosen, phraseId}));
+      setChoosing(false);
+    },
+    [dispatch],
+  );
   return (
     <Stack row gap="sm">
       <Touch
@@ -48,6 +57,7 @@ export default function PhraseBar(): ReactElement {
         <PhraseSheet
           typed={typed}
           onType={setTyped}
+          onChoose={choose}
           onClose={() => setChoosing(false)}
         />
       )}

@@ -1,40 +1,28 @@
 import {useState, type ReactElement} from 'react';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import CheckRow from '../../components/CheckRow';
 import Field from '../../components/Field';
-import LongList from '../../components/LongList';
 import Sheet from '../../components/Sheet';
-import Stack from '../../components/Stack';
-import {PHRASE_IDS, getItem} from '../../content';
-import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
 import {LIMITS} from '../../model/records';
 import {readPhrase} from '../../model/text';
-import {chooseDhikr} from '../../store/actions/dhikr';
+import PhraseList from './PhraseList';
 
 interface Props {
   /** Held by the caller, so that closing the sheet loses nothing. */
   typed: string;
   onType(text: string): void;
+  onChoose(phrase: string, phraseId: string | null): void;
   onClose(): void;
 }
 
 export default function PhraseSheet({
   typed,
   onType,
+  onChoose,
   onClose,
 }: Props): ReactElement {
   const t = useStrings();
-  const dispatch = useAppDispatch();
-  const current = useAppSelector(state => state.dhikr);
-  const recent = useAppSelector(state => state.phrases);
   const [fault, setFault] = useState<'blank' | 'long' | null>(null);
-
-  function choose(phrase: string, phraseId: string | null): void {
-    dispatch(chooseDhikr({phrase, phraseId}));
-    onClose();
-  }
 
   function submit(): void {
     const reading = readPhrase(typed, LIMITS.phrase);
@@ -42,7 +30,7 @@ export default function PhraseSheet({
       setFault(reading.fault);
     } else {
       onType('');
-      choose(reading.phrase, null);
+      onChoose(reading.phrase, null);
     }
   }
 
@@ -66,34 +54,7 @@ export default function PhraseSheet({
         onPress={submit}
         testID="dhikr-use-phrase"
       />
-      <Stack gap="sm" role="radiogroup" aria-label={t('dhikr.phrases')}>
-        {recent.map(phrase => (
-          <CheckRow
-            key={phrase}
-            role="radio"
-            title={phrase}
-            detail={t('dhikr.recent')}
-            checked={current.phraseId === null && current.phrase === phrase}
-            onPress={() => choose(phrase, null)}
-          />
-        ))}
-        <LongList screenful={6}>
-          {PHRASE_IDS.map(getItem).map(({id, title, meaning, source}) => (
-            <CheckRow
-              key={id}
-              role="radio"
-              title={title}
-              detail={meaning}
-              checked={current.phraseId === id}
-              onPress={() => choose(title, id)}
-              testID={id}>
-              <AppText variant="caption" tone="brand">
-                {source}
-              </AppText>
-            </CheckRow>
-          ))}
-        </LongList>
-      </Stack>
+      <PhraseList onChoose={onChoose} />
     </Sheet>
   );
 }

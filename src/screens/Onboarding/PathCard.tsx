@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import CheckRow from '../../components/CheckRow';
+import LongList from '../../components/LongList';
 import Stack from '../../components/Stack';
 import {PATHS} from '../../content';
 import {useAppSelector} from '../../hooks/store';
@@ -38,23 +39,25 @@ export default function PathCard({answers, onAnswer}: CardProps): ReactElement {
         gap="sm"
         role="radiogroup"
         aria-label={t('onboarding.pathId.title')}>
-        {[...paths].map(path => (
-          <CheckRow
-            key={path.id}
-            role="radio"
-            icon={lookOf(path.id).icon}
-            title={
-              path.premium
-                ? path.title
-                : t('onboarding.pathId.free', {path: path.title})
-            }
-            detail={path.theme}
-            checked={answers.pathId === path.id}
-            {...(locked(path) && {end: <LockMark />})}
-            onPress={() => enter(path, () => choose(path))}
-            testID={`onboarding-path-${path.id}`}
-          />
-        ))}
+        <LongList screenful={6}>
+          {[...paths].map(path => (
+            <CheckRow
+              key={path.id}
+              role="radio"
+              icon={lookOf(path.id).icon}
+              title={
+                path.premium
+                  ? path.title
+                  : t('onboarding.pathId.free', {path: path.title})
+              }
+              detail={path.theme}
+              checked={answers.pathId === path.id}
+              {...(locked(path) && {end: <LockMark />})}
+              onPress={() => enter(path, () => choose(path))}
+              testID={`onboarding-path-${path.id}`}
+            />
+          ))}
+        </LongList>
       </Stack>
       {asking && (
         <RestartDialog

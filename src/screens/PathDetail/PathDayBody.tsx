@@ -1,16 +1,15 @@
 import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import CheckRow from '../../components/CheckRow';
 import Eyebrow from '../../components/Eyebrow';
 import Paragraphs from '../../components/Paragraphs';
 import SupplicationCard from '../../components/SupplicationCard';
 import {getItem} from '../../content';
-import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
 import type {PathDay} from '../../model/content';
-import {markPathDay} from '../../store/actions/paths';
 import {selectQuestionOn} from '../../store/selectors/today';
+import PathTask from './PathTask';
 
 interface Props {
   pathId: string;
@@ -20,11 +19,6 @@ interface Props {
 /** What follows a day's verse or hadith. */
 export default function PathDayBody({pathId, day}: Props): ReactElement {
   const t = useStrings();
-  const dispatch = useAppDispatch();
-  // Undefined until the path is started.
-  const done = useAppSelector(state =>
-    state.paths[pathId]?.completedDays.includes(day.dayIndex),
-  );
   const isTonights = useAppSelector(
     state => selectQuestionOn(state, state.clock.today) === day.eveningQuestion,
   );
@@ -41,18 +35,7 @@ export default function PathDayBody({pathId, day}: Props): ReactElement {
         item={getItem(day.duaId)}
         label={t('reading.kinds.dua')}
       />
-      <Card fill="panel">
-        <Eyebrow label={t('path.task')} />
-        <AppText tone="heading">{day.task}</AppText>
-        {done !== undefined && (
-          <CheckRow
-            title={t(done ? 'common.done' : 'path.markDone')}
-            checked={done}
-            onPress={() => dispatch(markPathDay(pathId, day.dayIndex, !done))}
-            testID="path-task-done"
-          />
-        )}
-      </Card>
+      <PathTask pathId={pathId} day={day} />
       <Card fill="night">
         <Eyebrow label={t('path.question')} tone="onDeepSoft" icon="isha" />
         <AppText variant="lead" tone="onDeep">

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Later from '../../components/Later';
 import QuotationCard from '../../components/QuotationCard';
@@ -12,7 +12,7 @@ interface Props {
   day: PathDay;
 }
 
-export default function PathDayView({pathId, day}: Props): ReactElement {
+function PathDayView({pathId, day}: Props): ReactElement {
   const t = useStrings();
   const text = getItem(day.textId);
   return (
@@ -34,3 +34,5 @@ export default function PathDayView({pathId, day}: Props): ReactElement {
     </>
   );
 }
+
+export default memo(PathDayView);
