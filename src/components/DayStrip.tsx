@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {GUTTER, radius, size, space, themedStyles} from '../theme';
 import AppText from './AppText';
@@ -7,74 +7,75 @@ import Stack from './Stack';
 import Touch from './Touch';
 
 export interface StripDay {
-  key: string;
+  id: string;
   caption: string;
   number: number;
   /** What a screen reader says. */
   label: string;
   state: 'open' | 'done' | 'locked';
   chosen: boolean;
-  onPress(): void;
   testID: string;
 }
 
 interface Props {
   label: string;
   days: StripDay[];
+  onChoose(id: string): void;
 }
 
 // Seven cells share a phone's width, which leaves their text little room to grow.
 const MOST_FONT_SCALE = 1.15;
 
-export default function DayStrip({label, days}: Props): ReactElement {
+const DayCell = memo(function Cell({
+  id,
+  caption,
+  number,
+  label,
+  state,
+  chosen,
+  onChoose,
+  testID,
+}: StripDay & Pick<Props, 'onChoose'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touch
+      role="radio"
+      aria-checked={chosen}
+      aria-label={label}
+      disabled={state === 'locked'}
+      onPress={() => onChoose(id)}
+      testID={testID}
+      style={styles.day}>
+      <AppText
+        variant="tab"
+        tone={chosen ? 'brand' : 'muted'}
+        maxFontSizeMultiplier={MOST_FONT_SCALE}>
+        {caption}
+      </AppText>
+      <View style={[styles.disc, styles[state], chosen && styles.chosenDisc]}>
+        <AppText
+          variant="smallStrong"
+          tone={chosen ? 'onBrand' : state === 'locked' ? 'muted' : 'heading'}
+          maxFontSizeMultiplier={MOST_FONT_SCALE}>
+          {number}
+        </AppText>
+        {state === 'done' && (
+          <View style={styles.mark}>
+            <Icon name="check" size={space.md} tone="doneText" />
+          </View>
+        )}
+      </View>
+    </Touch>
+  );
+});
+
+export default function DayStrip({label, days, onChoose}: Props): ReactElement {
   const styles = useStyles();
   return (
     <Stack row role="radiogroup" aria-label={label} style={styles.strip}>
-      {days.map(
-        ({
-          key,
-          caption,
-          number,
-          label: spoken,
-          state,
-          chosen,
-          onPress,
-          testID,
-        }) => (
-          <Touch
-            key={key}
-            role="radio"
-            aria-checked={chosen}
-            aria-label={spoken}
-            disabled={state === 'locked'}
-            onPress={onPress}
-            testID={testID}
-            style={styles.day}>
-            <AppText
-              variant="tab"
-              tone={chosen ? 'brand' : 'muted'}
-              maxFontSizeMultiplier={MOST_FONT_SCALE}>
-              {caption}
-            </AppText>
-            <View
-              style={[styles.disc, styles[state], chosen && styles.chosenDisc]}>
-              <AppText
-                variant="smallStrong"
-                tone={
-                  chosen ? 'onBrand' : state === 'locked' ? 'muted' : 'heading'
-                }
-                maxFontSizeMultiplier={MOST_FONT_SCALE}>
-                {number}
-              </AppText>
-              {state === 'done' && (
-                <View style={styles.mark}>
-                  <Icon name="check" size={space.md} tone="doneText" />
-                </View>
-              )}
-            </View>
-          </Touch>
-        ),
-      )}
+      {days.map(day => (
+        <DayCell key={day.id} {...day} onChoose={onChoose} />
+      ))}
     </Stack>
   );
 }

@@ -18,7 +18,7 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
   const t = useStrings();
   const today = useAppSelector(selectToday);
   const progress = useAppSelector(state => state.paths[path.id]);
-  const [picked, setPicked] = useState<number | null>(null);
+  const [picked, setPicked] = useState<string | null>(null);
 
   // Before a path is started, its first day can be read.
   const isOpen = (day: number): boolean =>
@@ -31,7 +31,7 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
       )?.dayIndex ?? 1,
   );
   const current = (progress && stepOn(progress, today)) ?? resumeAt;
-  const shown = picked !== null && isOpen(picked) ? picked : current;
+  const shown = picked && isOpen(Number(picked)) ? Number(picked) : current;
 
   function opening(day: number): string {
     if (!progress) {
@@ -50,7 +50,7 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
         ? 'done'
         : 'open';
     return {
-      key: String(day),
+      id: String(day),
       caption:
         progress && stepOn(progress, today)
           ? formatWeekday(openingDate(progress, day))
@@ -65,7 +65,6 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
             }),
       state,
       chosen: day === shown,
-      onPress: () => setPicked(day),
       testID: `path-day-${day}`,
     };
   });
@@ -74,7 +73,7 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
   return (
     <>
       <Stack gap="sm">
-        <DayStrip label={t('path.days')} days={days} />
+        <DayStrip label={t('path.days')} days={days} onChoose={setPicked} />
         {ahead.length > 0 && (
           <AppText variant="caption" tone="muted" centred>
             {progress ? ahead[0].label : t('path.preview')}
@@ -88,8 +87,8 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
         )}
         {ahead.length > 0 && (
           <Section title={t('path.ahead')}>
-            {ahead.map(({key, number, label}) => (
-              <Stack key={key}>
+            {ahead.map(({id, number, label}) => (
+              <Stack key={id}>
                 <AppText variant="label" tone="heading">
                   {path.days[number - 1].title}
                 </AppText>

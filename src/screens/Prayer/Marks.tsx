@@ -33,10 +33,14 @@ export default function Marks(): ReactElement {
     null,
   );
   useFocusEffect(useCallback(() => () => setPicked(null), []));
+  const pick = useCallback(
+    (date: DateKey): void => setPicked({date, on: today}),
+    [today],
+  );
   const shown = picked?.on === today ? picked.date : today;
 
   const days = dates.map((date, i): StripDay => ({
-    key: date,
+    id: date,
     caption: formatWeekday(date),
     number: Number(date.slice(-2)),
     label: whole[i]
@@ -44,13 +48,12 @@ export default function Marks(): ReactElement {
       : formatDate(date),
     state: whole[i] ? 'done' : 'open',
     chosen: date === shown,
-    onPress: () => setPicked({date, on: today}),
     testID: `marks-day-${date}`,
   }));
 
   return (
     <Section title={t('marks.title')}>
-      <DayStrip label={t('marks.days')} days={days} />
+      <DayStrip label={t('marks.days')} days={days} onChoose={pick} />
       <Card fill="panel" snug style={styles.panel}>
         <AppText
           variant="section"
