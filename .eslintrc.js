@@ -2,19 +2,60 @@
 const LAYERS = [
   'navigation',
   'screens',
-  'components',
+  'widgets',
   'hooks',
   'store',
   'services',
+  'components',
   'content',
   'model',
 ];
 const BASE = ['theme', 'i18n', 'types', 'assets'];
 
+const reaching = folders =>
+  folders.flatMap(folder =>
+    ['..', '../..', '../../..'].flatMap(up => [
+      `${up}/${folder}`,
+      `${up}/${folder}/**`,
+    ]),
+  );
+
+const DRAWING = reaching(['components', 'theme', 'assets']);
+
 const EXTRA = {
-  components: ['**/store/**', '**/hooks/store', 'react-redux'],
-  model: ['react', 'react-*', '@react-*/*', '@reduxjs/*'],
+  store: DRAWING,
+  services: DRAWING,
+  components: ['react-redux'],
+  content: DRAWING,
+  model: [...reaching(BASE), 'react', 'react-*', '@react-*/*', '@reduxjs/*'],
 };
+
+// Types and the browser both accept these, so only a phone would show the fault.
+const HERMES_LACKS = [
+  {property: 'toSorted'},
+  {property: 'formatToParts'},
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map(property => ({object: 'Intl', property})),
+].map(each => ({...each, message: 'Hermes lacks it, or has it wrong.'}));
+
+const LOCAL_DATE = [
+  ...['FullYear', 'Month', 'Date', 'Day', 'Hours', 'Minutes'].flatMap(part => [
+    `get${part}`,
+    `set${part}`,
+  ]),
+  'toLocaleDateString',
+  'toLocaleTimeString',
+].map(property => ({
+  property,
+  message: 'Hermes keeps the zone that it started in. Use model/zone.',
+}));
 
 const layerRule = (folder, above) => ({
   files: [`src/${folder}/**`],
@@ -23,15 +64,7 @@ const layerRule = (folder, above) => ({
     'no-restricted-imports': [
       'error',
       {
-        patterns: [
-          ...above.flatMap(layer =>
-            ['..', '../..', '../../..'].flatMap(up => [
-              `${up}/${layer}`,
-              `${up}/${layer}/**`,
-            ]),
-          ),
-          ...(EXTRA[folder] ?? []),
-        ],
+        patterns: [...reaching(above), ...(EXTRA[folder] ?? [])],
       },
     ],
   },
@@ -68,6 +101,13 @@ module.exports = {
           'error',
           {allowTypedFunctionExpressions: true},
         ],
+      },
+    },
+    {
+      files: ['App.tsx', 'src/**'],
+      excludedFiles: ['*.test.*'],
+      rules: {
+        'no-restricted-properties': ['error', ...HERMES_LACKS, ...LOCAL_DATE],
       },
     },
     {

@@ -2,7 +2,7 @@ import type {ComponentType, ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import type {ModalProps} from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useReducedMotion} from '../hooks/useReducedMotion';
+import {useReducedMotion} from '../theme/useReducedMotion';
 import {space, useTheme} from '../theme';
 import {onDemand} from './onDemand';
 

@@ -5,9 +5,9 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {memo, useMemo, type ReactElement} from 'react';
-import {useReducedMotion} from '../hooks/useReducedMotion';
+import {useReducedMotion} from '../theme/useReducedMotion';
 import OnboardingScreen from '../screens/Onboarding/OnboardingScreen';
-import {container} from '../screens/shared/showTab';
+import {container} from '../hooks/showTab';
 import {useTheme} from '../theme';
 import type {StackRoutes} from '../types/routes';
 import PreloadablePage from './PreloadablePage';

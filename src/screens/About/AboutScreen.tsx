@@ -6,8 +6,8 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import SubPage from '../../components/SubPage';
 import {useStrings} from '../../i18n/strings';
-import FatwaNotice from '../shared/FatwaNotice';
-import LegalLinks from '../shared/LegalLinks';
+import FatwaNotice from '../../widgets/legal/FatwaNotice';
+import LegalLinks from '../../widgets/legal/LegalLinks';
 
 const CREDITS = {
   tanzil: 'https://tanzil.net',

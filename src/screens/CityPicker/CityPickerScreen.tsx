@@ -5,8 +5,8 @@ import {useAppDispatch} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
 import type {City} from '../../model/prayers';
 import {chooseCity} from '../../store/actions/city';
-import CitySearch from '../shared/CitySearch';
-import EuropeCalendarDialog from '../shared/EuropeCalendarDialog';
+import CitySearch from '../../widgets/city/CitySearch';
+import EuropeCalendarDialog from '../../widgets/prayer/EuropeCalendarDialog';
 
 export default function CityPickerScreen(): ReactElement {
   const t = useStrings();

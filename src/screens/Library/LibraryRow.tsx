@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import Row from '../../components/Row';
 import type {ContentItem} from '../../model/content';
-import LockMark from '../shared/LockMark';
+import LockMark from '../../components/LockMark';
 
 interface Props {
   item: ContentItem;

@@ -11,7 +11,7 @@ import {useAccess} from '../../hooks/useAccess';
 import {useOpenItem} from '../../hooks/useOpenItem';
 import {useStrings} from '../../i18n/strings';
 import {GUTTER, space} from '../../theme';
-import TabTitle from '../shared/TabTitle';
+import TabTitle from '../../widgets/header/TabTitle';
 import LibraryRow from './LibraryRow';
 
 const SHELVES: Shelf[] = ['story', 'concept'];

@@ -3,7 +3,7 @@ import Button from '../../components/Button';
 import CheckRow from '../../components/CheckRow';
 import Stack from '../../components/Stack';
 import {useStrings} from '../../i18n/strings';
-import CitySearch, {whereIs} from '../shared/CitySearch';
+import CitySearch, {whereIs} from '../../widgets/city/CitySearch';
 import type {CardProps} from './types';
 
 export default function CityCard({

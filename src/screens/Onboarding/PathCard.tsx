@@ -8,9 +8,9 @@ import {useAccess} from '../../hooks/useAccess';
 import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {bestFitFirst} from '../../model/paths';
-import LockMark from '../shared/LockMark';
-import {lookOf} from '../shared/pathLook';
-import RestartDialog from '../shared/RestartDialog';
+import LockMark from '../../components/LockMark';
+import {lookOf} from '../../widgets/paths/pathLook';
+import RestartDialog from '../../widgets/paths/RestartDialog';
 import type {CardProps} from './types';
 
 export default function PathCard({answers, onAnswer}: CardProps): ReactElement {

@@ -12,7 +12,7 @@ import {useAppSelector} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
 import {useStrings} from '../../i18n/strings';
 import type {StackRoutes} from '../../types/routes';
-import StorageGate from '../shared/StorageGate';
+import StorageGate from '../../widgets/storage/StorageGate';
 
 export default function PastDayScreen({
   route,

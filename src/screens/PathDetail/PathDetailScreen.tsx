@@ -10,10 +10,10 @@ import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
 import {isPathOver} from '../../model/paths';
 import type {StackRoutes} from '../../types/routes';
-import LockedState from '../shared/LockedState';
-import PathMeter from '../shared/PathMeter';
-import {lookOf} from '../shared/pathLook';
-import StorageGate from '../shared/StorageGate';
+import LockedState from '../../widgets/premium/LockedState';
+import PathMeter from '../../widgets/paths/PathMeter';
+import {lookOf} from '../../widgets/paths/pathLook';
+import StorageGate from '../../widgets/storage/StorageGate';
 import PathWeek from './PathWeek';
 import StartButton from './StartButton';
 

@@ -11,7 +11,7 @@ import type {Path} from '../../model/content';
 import {addDays} from '../../model/dates';
 import {isDayOpen, isPathOver, openingDate, stepOn} from '../../model/paths';
 import {selectToday} from '../../store/selectors/records';
-import PathClosing from '../shared/PathClosing';
+import PathClosing from '../../widgets/paths/PathClosing';
 import PathDayView from './PathDayView';
 
 export default function PathWeek({path}: {path: Path}): ReactElement {

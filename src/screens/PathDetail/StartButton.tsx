@@ -10,7 +10,7 @@ import {isPathOver} from '../../model/paths';
 import {resumePath, startPath} from '../../store/actions/paths';
 import {selectToday} from '../../store/selectors/records';
 import {space} from '../../theme';
-import RestartDialog from '../shared/RestartDialog';
+import RestartDialog from '../../widgets/paths/RestartDialog';
 
 export default function StartButton({path}: {path: Path}): ReactElement {
   const t = useStrings();

@@ -9,9 +9,9 @@ import {useAccess} from '../../hooks/useAccess';
 import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {radius, space, themedStyles} from '../../theme';
-import LockMark from '../shared/LockMark';
-import PathMeter from '../shared/PathMeter';
-import {lookOf} from '../shared/pathLook';
+import LockMark from '../../components/LockMark';
+import PathMeter from '../../widgets/paths/PathMeter';
+import {lookOf} from '../../widgets/paths/pathLook';
 
 export default function PathTile({path}: {path: Path}): ReactElement {
   const t = useStrings();

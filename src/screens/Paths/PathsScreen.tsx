@@ -6,8 +6,8 @@ import Scroll from '../../components/Scroll';
 import Stack from '../../components/Stack';
 import {PATHS} from '../../content';
 import {useStrings} from '../../i18n/strings';
-import StorageGate from '../shared/StorageGate';
-import TabTitle from '../shared/TabTitle';
+import StorageGate from '../../widgets/storage/StorageGate';
+import TabTitle from '../../widgets/header/TabTitle';
 import PathTile from './PathTile';
 
 export default function PathsScreen(): ReactElement {

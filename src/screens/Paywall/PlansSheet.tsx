@@ -14,8 +14,8 @@ import {useStrings} from '../../i18n/strings';
 import type {PlanId} from '../../model/records';
 import type {Plan} from '../../services/types';
 import {buyPlan, restorePurchase} from '../../store/actions/billing';
-import LegalLinks from '../shared/LegalLinks';
-import {useBillingCall} from '../shared/useBillingCall';
+import LegalLinks from '../../widgets/legal/LegalLinks';
+import {useBillingCall} from '../../widgets/premium/useBillingCall';
 
 interface Props {
   offered: Loaded<Plan[]>;

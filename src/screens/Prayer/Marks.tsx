@@ -14,7 +14,7 @@ import {editableDates, isMarked} from '../../model/marks';
 import {PRAYERS} from '../../model/prayers';
 import {selectPrayerDate} from '../../store/selectors/prayer';
 import {space} from '../../theme';
-import StorageGate from '../shared/StorageGate';
+import StorageGate from '../../widgets/storage/StorageGate';
 import MarkRow from './MarkRow';
 
 export default function Marks(): ReactElement {

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import Row from '../../components/Row';
 import {useStrings} from '../../i18n/strings';
-import {useMethodSummary} from '../shared/useMethodSummary';
+import {useMethodSummary} from '../../widgets/prayer/useMethodSummary';
 
 export default function MethodLink(): ReactElement {
   const t = useStrings();

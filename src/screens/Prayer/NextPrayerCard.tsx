@@ -7,7 +7,7 @@ import {useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
 import {selectNextPrayer} from '../../store/selectors/prayer';
 import {radius, space} from '../../theme';
-import {useNextPrayerWords} from '../shared/useNextPrayerWords';
+import {useNextPrayerWords} from '../../widgets/prayer/useNextPrayerWords';
 import Countdown from './Countdown';
 
 export default function NextPrayerCard(): ReactElement | null {

@@ -8,7 +8,7 @@ import Scroll, {type Scroller} from '../../components/Scroll';
 import {useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
 import {selectPrayerDate, selectTimesOn} from '../../store/selectors/prayer';
-import DayHero, {useSky} from '../shared/DayHero';
+import DayHero, {useSky} from '../../widgets/header/DayHero';
 import LastNightsIsha from './LastNightsIsha';
 import Marks from './Marks';
 import MethodLink from './MethodLink';

@@ -11,7 +11,7 @@ import {useStrings} from '../../i18n/strings';
 import {LIMITS, type QadaCount} from '../../model/records';
 import {qadaSet} from '../../store/slices/qada';
 import {space} from '../../theme';
-import StorageGate from '../shared/StorageGate';
+import StorageGate from '../../widgets/storage/StorageGate';
 import QadaRow from './QadaRow';
 
 export default function Qada(): ReactElement {

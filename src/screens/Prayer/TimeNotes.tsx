@@ -12,7 +12,7 @@ import {
   selectTimesOn,
   selectUsesEuropeCalendar,
 } from '../../store/selectors/prayer';
-import EuropeCalendarDialog from '../shared/EuropeCalendarDialog';
+import EuropeCalendarDialog from '../../widgets/prayer/EuropeCalendarDialog';
 
 /** What someone should know before relying on today's times. */
 export default function TimeNotes({

@@ -8,7 +8,7 @@ import {useStrings} from '../../i18n/strings';
 import {METHODS, type Method} from '../../model/prayers';
 import {selectEuropeFit} from '../../store/selectors/prayer';
 import {methodChosen, preferencesChanged} from '../../store/slices/profile';
-import EuropeCalendarDialog from '../shared/EuropeCalendarDialog';
+import EuropeCalendarDialog from '../../widgets/prayer/EuropeCalendarDialog';
 
 export default function MethodChoice(): ReactElement {
   const t = useStrings();

@@ -10,7 +10,7 @@ import {getItem} from '../../content';
 import {useAccess} from '../../hooks/useAccess';
 import {useStrings} from '../../i18n/strings';
 import type {StackRoutes} from '../../types/routes';
-import LockedState from '../shared/LockedState';
+import LockedState from '../../widgets/premium/LockedState';
 import Article from './Article';
 
 export default function ReadingScreen({

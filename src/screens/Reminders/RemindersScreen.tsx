@@ -8,7 +8,7 @@ import {useServices} from '../../hooks/useServices';
 import {useStrings} from '../../i18n/strings';
 import type {ReminderAccess} from '../../services/types';
 import {selectTimeSettings} from '../../store/selectors/prayer';
-import StorageGate from '../shared/StorageGate';
+import StorageGate from '../../widgets/storage/StorageGate';
 import ReminderList from './ReminderList';
 
 export default function RemindersScreen(): ReactElement {

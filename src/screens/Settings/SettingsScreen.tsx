@@ -3,7 +3,7 @@ import Later from '../../components/Later';
 import SubPage from '../../components/SubPage';
 import {useStrings} from '../../i18n/strings';
 import {UnhurriedTheme} from '../../theme';
-import FatwaNotice from '../shared/FatwaNotice';
+import FatwaNotice from '../../widgets/legal/FatwaNotice';
 import Appearance from './Appearance';
 import DeleteAll from './DeleteAll';
 import OtherLooks from './OtherLooks';

@@ -8,7 +8,7 @@ import {useServices} from '../../hooks/useServices';
 import {useStrings} from '../../i18n/strings';
 import {restorePurchase, showPaywall} from '../../store/actions/billing';
 import {selectPremium} from '../../store/selectors/records';
-import {useBillingCall} from '../shared/useBillingCall';
+import {useBillingCall} from '../../widgets/premium/useBillingCall';
 
 export default function Subscription(): ReactElement {
   const t = useStrings();

@@ -4,7 +4,7 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import {useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
-import {useMethodSummary} from '../shared/useMethodSummary';
+import {useMethodSummary} from '../../widgets/prayer/useMethodSummary';
 
 export default function YourDay(): ReactElement {
   const t = useStrings();

@@ -8,7 +8,7 @@ import {formatNumber} from '../../i18n/format';
 import {useStrings} from '../../i18n/strings';
 import {selectCompletions} from '../../store/selectors/dhikr';
 import {space} from '../../theme';
-import {showTab} from '../shared/showTab';
+import {showTab} from '../../hooks/showTab';
 
 function DhikrStep(): ReactElement {
   const t = useStrings();

@@ -12,8 +12,8 @@ import {
   selectNextPrayer,
 } from '../../store/selectors/prayer';
 import {size} from '../../theme';
-import {showTab} from '../shared/showTab';
-import {useNextPrayerWords} from '../shared/useNextPrayerWords';
+import {showTab} from '../../hooks/showTab';
+import {useNextPrayerWords} from '../../widgets/prayer/useNextPrayerWords';
 
 export default function NextPrayerPanel(): ReactElement {
   const t = useStrings();

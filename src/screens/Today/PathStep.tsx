@@ -15,9 +15,9 @@ import {
   selectToday,
 } from '../../store/selectors/records';
 import {selectStepOn} from '../../store/selectors/today';
-import LockMark from '../shared/LockMark';
-import PathClosing from '../shared/PathClosing';
-import {lookOf} from '../shared/pathLook';
+import LockMark from '../../components/LockMark';
+import PathClosing from '../../widgets/paths/PathClosing';
+import {lookOf} from '../../widgets/paths/pathLook';
 
 function PathStep(): ReactElement {
   const t = useStrings();

@@ -6,7 +6,7 @@ import {useAppSelector} from '../../hooks/store';
 import {useStrings} from '../../i18n/strings';
 import {selectDayIsDone} from '../../store/selectors/today';
 import {space} from '../../theme';
-import StorageGate from '../shared/StorageGate';
+import StorageGate from '../../widgets/storage/StorageGate';
 import DhikrStep from './DhikrStep';
 import PathStep from './PathStep';
 

@@ -9,7 +9,7 @@ import {useOpenItem} from '../../hooks/useOpenItem';
 import {useStrings} from '../../i18n/strings';
 import type {ContentItem} from '../../model/content';
 import {size} from '../../theme';
-import LockMark from '../shared/LockMark';
+import LockMark from '../../components/LockMark';
 
 interface Props {
   story: ContentItem;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import Icon from '../../components/Icon';
-import {useStrings} from '../../i18n/strings';
+import Icon from './Icon';
+import {useStrings} from '../i18n/strings';
 import {size} from '../../theme';
 
 export default function LockMark(): ReactElement {

@@ -2,7 +2,7 @@ import {
   CommonActions,
   createNavigationContainerRef,
 } from '@react-navigation/native';
-import type {TabRoutes} from '../../types/routes';
+import type {TabRoutes} from '../types/routes';
 
 export const container = createNavigationContainerRef();
 

@@ -7,7 +7,7 @@ import {useStrings} from '../../i18n/strings';
 import {PATH_LENGTH} from '../../model/content';
 import type {PathProgress} from '../../model/records';
 import {space} from '../../theme';
-import {showTab} from './showTab';
+import {showTab} from '../../hooks/showTab';
 
 interface Props {
   progress: PathProgress;
