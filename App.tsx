@@ -4,23 +4,21 @@ import {
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
-import {StringsProvider} from './src/i18n/strings';
+import './src/i18n';
 import Root from './src/navigation/Root';
 import type {Services} from './src/services/types';
 import {createAppStore} from './src/store';
-import {openDay} from './src/store/actions/day';
+import {loadToday} from './src/store/actions/day';
 
 /** Starts reading today's records at once, and gives the component that shows them. */
 export default function createApp(services: Services): () => ReactElement {
   const store = createAppStore(services);
-  store.dispatch(openDay());
+  store.dispatch(loadToday());
   return function App() {
     return (
       <Provider store={store}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StringsProvider>
             <Root />
-          </StringsProvider>
         </SafeAreaProvider>
       </Provider>
     );

@@ -1,11 +1,9 @@
-import './openStorage';
+import {createRoot} from 'react-dom/client';
 import createApp from '../App';
 import {sampleBilling} from '../src/services/billing/sample';
 import {commonServices} from '../src/services/common';
 import {localReminders} from '../src/services/reminders/local';
 import OpenElsewhere from './OpenElsewhere';
-import {root} from './root';
-import './touches';
 
 const App = createApp({
   ...commonServices(),
@@ -13,6 +11,7 @@ const App = createApp({
   reminders: localReminders(),
 });
 
+const root = createRoot(document.getElementById('root') as HTMLElement);
 root.render(<App />);
 
 // Two tabs would each save their own idea of the records, so the older one steps back.

@@ -33,16 +33,6 @@ body {
   -webkit-tap-highlight-color: transparent;
 }
 
-/* A tap would otherwise place a caret, which the browser seeks through every hidden screen. */
-[data-touch] {
-  user-select: none;
-}
-
-/* The same fade as in src/components/Touch.tsx. touches.ts sets the mark. */
-[data-pressed]:not([aria-disabled='true']) {
-  opacity: 0.72;
-}
-
 /* The width matches `size.column` in src/theme/metrics.ts. */
 #root {
   display: flex;
@@ -62,17 +52,4 @@ button,
 input,
 textarea {
   text-rendering: inherit;
-}
-
-/*
- * In a browser, React Navigation throws away the layout of the stack's hidden screens. These keep
- * it and skip the painting. A rule for such a screen's children would restyle all of them at each switch.
- */
-#root [aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  z-index: -1;
-  content-visibility: hidden;
-}
-#root [style*='display:'] {
-  contain: strict;
 }

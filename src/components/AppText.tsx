@@ -31,7 +31,8 @@ function AppText({
       {...(heading && {role: 'heading', 'aria-level': heading})}
       {...rest}
       style={[
-        theme.text(variant, tone),
+        theme.type[variant],
+        {color: theme.colors[tone]},
         centred && styles.centred,
         fill && styles.fill,
         tabular && styles.tabular,

@@ -23,10 +23,10 @@ export default function Card({
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
-  const theme = useTheme();
+  const {colors} = useTheme();
   const look = [
     styles.card,
-    theme.ground(fill),
+    {backgroundColor: colors[fill]},
     fill === 'soft' && styles.edged,
     snug && styles.snug,
     lifted && styles.lifted,

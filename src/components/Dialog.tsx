@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
-import {useStrings} from '../i18n/strings';
 import {radius, size, space, themedStyles} from '../theme';
 import AppText from './AppText';
 import Button from './Button';
@@ -29,7 +29,7 @@ export default function Dialog({
   onClose,
   children,
 }: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   return (
     <Overlay title={title} onClose={onClose}>

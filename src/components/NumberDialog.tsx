@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {formatNumber} from '../i18n/format';
-import {useStrings} from '../i18n/strings';
 import {readWholeNumber, type NumberFault} from '../model/numbers';
 import Dialog from './Dialog';
 import Field from './Field';
@@ -22,17 +22,17 @@ export default function NumberDialog({
   onSave,
   onClose,
 }: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const [typed, setTyped] = useState(String(value));
   const [fault, setFault] = useState<NumberFault | null>(null);
   const range = {least: formatNumber(least), most: formatNumber(most)};
 
   function save(): void {
-    const reading = readWholeNumber(typed, least, most);
-    if ('fault' in reading) {
-      setFault(reading.fault);
+    const parsed = readWholeNumber(typed, least, most);
+    if ('fault' in parsed) {
+      setFault(parsed.fault);
     } else {
-      onSave(reading.value);
+      onSave(parsed.value);
       onClose();
     }
   }

@@ -2,16 +2,12 @@ import type {ComponentType, ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import type {ModalProps} from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useReducedMotion} from '../theme/useReducedMotion';
 import {space, useTheme} from '../theme';
-import {onDemand} from './onDemand';
+import {useReducedMotion} from '../theme/useReducedMotion';
 
-const Modal = onDemand(
-  async () =>
-    (await import('react-native-modal')).default as ComponentType<
-      Partial<ModalProps>
-    >,
-);
+// The library's code runs when the first dialog opens, so launch does without it.
+const loadModal = (): ComponentType<Partial<ModalProps>> =>
+  require('react-native-modal').default;
 
 interface Props {
   title: string;
@@ -28,6 +24,7 @@ export default function Overlay({
   onClose,
   children,
 }: Props): ReactElement {
+  const Modal = loadModal();
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
   return (

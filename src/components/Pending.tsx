@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {useStrings} from '../i18n/strings';
 import {space, useTheme} from '../theme';
 import Button from './Button';
 import Notice from './Notice';
@@ -14,7 +14,7 @@ interface Props {
 
 /** Stands in for something that is loading, or could not be loaded. */
 export default function Pending({failed, message, retry}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const {colors} = useTheme();
   return failed ? (
     <Notice alert text={message}>

@@ -1,14 +1,7 @@
-import {
-  useEffect,
-  useRef,
-  type ComponentRef,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import type {ComponentRef, ReactElement, ReactNode, Ref} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {GUTTER, space, useTheme} from '../theme';
+import {GUTTER, space} from '../theme';
 import {OVERLAP} from './Hero';
 
 export type Scroller = ComponentRef<typeof ScrollView>;
@@ -22,10 +15,6 @@ interface Props {
 
 export default function Scroll({hero, ref, children}: Props): ReactElement {
   const {bottom} = useSafeAreaInsets();
-  const body = useRef<ComponentRef<typeof View>>(null);
-  const theme = useTheme();
-  // Measuring makes a browser lay out a hidden page ahead of its opening.
-  useEffect(() => body.current?.measure(() => {}), [theme]);
   return (
     <ScrollView
       ref={ref}
@@ -34,7 +23,6 @@ export default function Scroll({hero, ref, children}: Props): ReactElement {
       automaticallyAdjustKeyboardInsets>
       {hero}
       <View
-        ref={body}
         style={[
           styles.body,
           hero ? styles.overlapping : null,

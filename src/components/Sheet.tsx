@@ -1,7 +1,7 @@
-import type {ComponentRef, ReactElement, ReactNode} from 'react';
-import {Platform, ScrollView, View} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useStrings} from '../i18n/strings';
 import {GUTTER, radius, size, space, themedStyles} from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -17,11 +17,6 @@ interface Props {
   children: ReactNode;
 }
 
-// A browser's dialog would otherwise look for this button by trying to focus every view before it.
-const takeFocus = Platform.select({
-  web: (button: ComponentRef<typeof View> | null) => button?.focus(),
-});
-
 export default function Sheet({
   title,
   onClose,
@@ -29,7 +24,7 @@ export default function Sheet({
   footer,
   children,
 }: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   return (
@@ -40,7 +35,6 @@ export default function Sheet({
             {title}
           </AppText>
           <IconButton
-            ref={takeFocus}
             kind="onDeep"
             icon="close"
             label={t('common.close')}

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useStrings} from '../i18n/strings';
+import {useTranslation} from 'react-i18next';
 import type {ContentItem} from '../model/content';
 import type {Colour} from '../theme';
 import AppText from './AppText';
@@ -13,11 +13,11 @@ export default function SourceLine({
   item: {source, quran},
   tone,
 }: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   return (
     <AppText variant="caption" tone={tone} centred>
       {quran
-        ? t(quran.excerpt ? 'reading.excerpt' : 'reading.passage', {
+        ? t(quran.excerpt ? 'item.excerpt' : 'item.passage', {
             source,
             surah: quran.surah,
           })

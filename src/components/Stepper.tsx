@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useStrings} from '../i18n/strings';
 import {radius, size, space, themedStyles} from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -33,7 +33,7 @@ export default function Stepper({
   onType,
   testID,
 }: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   const number = (
     <AppText

@@ -2,9 +2,9 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {formatTime} from '../i18n/format';
-import {useStrings} from '../i18n/strings';
 import {DAY, MINUTE, minutesOf, timeOf} from '../model/dates';
 import {useTheme} from '../theme';
 import Dialog from './Dialog';
@@ -31,7 +31,7 @@ export default function TimeRow({
   onChange,
   testID,
 }: TimeRowProps): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const {isDark} = useTheme();
   const [draft, setDraft] = useState<Date | null>(null);
   const close = (): void => setDraft(null);

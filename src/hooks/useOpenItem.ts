@@ -13,7 +13,7 @@ export function useOpenItem(): (item: ContentItem) => void {
   return useCallback(
     item =>
       enter(item, () => {
-        navigation.navigate('Reading', {id: item.id});
+        navigation.navigate('Item', {id: item.id});
         if (item.kind === 'story' || item.kind === 'concept') {
           dispatch(noteUsage('library_item_opened'));
         }

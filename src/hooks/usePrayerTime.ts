@@ -1,6 +1,6 @@
+import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import {formatTime} from '../i18n/format';
-import {useStrings} from '../i18n/strings';
 import type {DateKey} from '../model/dates';
 import type {TimeName} from '../model/prayers';
 import {wallClock} from '../model/zone';
@@ -20,7 +20,7 @@ export function usePrayerTime(
   date: DateKey,
   name: TimeName,
 ): PrayerTime | null {
-  const t = useStrings();
+  const {t} = useTranslation();
   const zone = useAppSelector(selectPrayerZone);
   const uses24Hours = useAppSelector(state => state.clock.uses24Hours);
   const [at, estimated] = useAppSelector(state => {

@@ -1,7 +1,6 @@
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import en from './en.json';
-import {remembering} from './remembering';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -9,15 +8,13 @@ declare module 'i18next' {
   }
 }
 
-// Strings take only plain `{{values}}`. Hermes has no Intl.PluralRules, so none takes a `count`.
+// Hermes has no Intl.PluralRules. i18next then uses one and other, which is right for English.
 i18next.use(initReactI18next).init({
   lng: 'en',
   resources: {en: {translation: en}},
   initAsync: false,
-  // Each of these would be searched on every look-up, and the strings use none.
-  fallbackLng: false,
-  nsSeparator: false,
+  fallbackLng: 'en',
   interpolation: {escapeValue: false},
 });
 
-export const t = remembering(i18next.t);
+export const {t} = i18next;

@@ -4,90 +4,58 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {memo, useMemo, type ReactElement} from 'react';
-import {useReducedMotion} from '../theme/useReducedMotion';
-import OnboardingScreen from '../screens/Onboarding/OnboardingScreen';
-import {container} from '../hooks/showTab';
+import type {ComponentType, ReactElement} from 'react';
 import {useTheme} from '../theme';
+import {useReducedMotion} from '../theme/useReducedMotion';
 import type {StackRoutes} from '../types/routes';
-import PreloadablePage from './PreloadablePage';
-import {screenOnDemand} from './screenOnDemand';
-import StackPage from './StackPage';
-import Tabs from './Tabs';
 
-const AboutScreen = screenOnDemand('About');
-const LicencesScreen = screenOnDemand('Licences');
-const CityPickerScreen = screenOnDemand('CityPicker');
-const PastDayScreen = screenOnDemand('PastDay');
-const PastDaysScreen = screenOnDemand('PastDays');
-const PathDetailScreen = screenOnDemand('PathDetail');
-const PrayerOptionsScreen = screenOnDemand('PrayerOptions');
-const ReadingScreen = screenOnDemand('Reading');
-const RemindersScreen = screenOnDemand('Reminders');
-const SettingsScreen = screenOnDemand('Settings');
+type Page = Exclude<keyof StackRoutes, 'Onboarding'>;
+
+// A page's code runs when it is first opened.
+const PAGES: Record<Page, () => ComponentType> = {
+  Tabs: () => require('./Tabs').default,
+  Item: () => require('../screens/Item/ItemScreen').default,
+  PathDetail: () => require('../screens/PathDetail/PathDetailScreen').default,
+  PastDays: () => require('../screens/PastDays/PastDaysScreen').default,
+  PastDay: () => require('../screens/PastDays/PastDayScreen').default,
+  CityPicker: () => require('../screens/CityPicker/CityPickerScreen').default,
+  PrayerOptions: () =>
+    require('../screens/PrayerOptions/PrayerOptionsScreen').default,
+  Settings: () => require('../screens/Settings/SettingsScreen').default,
+  Reminders: () => require('../screens/Reminders/RemindersScreen').default,
+  Questions: () => require('../screens/Onboarding/OnboardingScreen').default,
+  About: () => require('../screens/About/AboutScreen').default,
+  Licences: () => require('../screens/About/LicencesScreen').default,
+  Licence: () => require('../screens/About/LicenceScreen').default,
+};
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const KEEP_TITLE = {enabled: false};
 
-const renderPage = ({children}: {children: ReactElement}): ReactElement => (
-  <StackPage>{children}</StackPage>
-);
-
-const renderPreloadable = ({
-  children,
+export default function Navigator({
+  onboarded,
 }: {
-  children: ReactElement;
-}): ReactElement => (
-  <StackPage>
-    <PreloadablePage>{children}</PreloadablePage>
-  </StackPage>
-);
-
-function Navigator({onboarded}: {onboarded: boolean}): ReactElement {
+  onboarded: boolean;
+}): ReactElement {
   const {isDark, colors} = useTheme();
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
-  const theme = useMemo(() => {
-    const base = isDark ? DarkTheme : DefaultTheme;
-    return {...base, colors: {...base.colors, background: colors.page}};
-  }, [colors, isDark]);
+  const base = isDark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
-      ref={container}
-      theme={theme}
+      theme={{...base, colors: {...base.colors, background: colors.page}}}
       direction="ltr"
       documentTitle={KEEP_TITLE}>
       <Stack.Navigator
-        screenLayout={renderPage}
-        screenOptions={{headerShown: false, animation}}>
+        screenOptions={{headerShown: false, freezeOnBlur: true, animation}}>
         {onboarded ? (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Reading" component={ReadingScreen} />
-            <Stack.Screen
-              name="PathDetail"
-              component={PathDetailScreen}
-              layout={renderPreloadable}
-            />
-            <Stack.Screen name="PastDays" component={PastDaysScreen} />
-            <Stack.Screen name="PastDay" component={PastDayScreen} />
-            <Stack.Screen name="CityPicker" component={CityPickerScreen} />
-            <Stack.Screen
-              name="PrayerOptions"
-              component={PrayerOptionsScreen}
-            />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="Reminders" component={RemindersScreen} />
-            <Stack.Screen name="Questions" component={OnboardingScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="Licences" component={LicencesScreen} />
-          </>
+          (Object.keys(PAGES) as Page[]).map(name => (
+            <Stack.Screen key={name} name={name} getComponent={PAGES[name]} />
+          ))
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Onboarding" getComponent={PAGES.Questions} />
         )}
       </Stack.Navigator>
     </NavigationContainer>
   );
 }
-
-export default memo(Navigator);

@@ -1,27 +1,32 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import ErrorBoundary from '../components/ErrorBoundary';
 import Fallback from '../components/Fallback';
-import Later from '../components/Later';
 import {useAppDispatch, useAppSelector} from '../hooks/store';
-import {useStrings} from '../i18n/strings';
-import StorageGate from '../widgets/storage/StorageGate';
-import UnsavedBanner from '../widgets/storage/UnsavedBanner';
+import Paywall from '../screens/Paywall/Paywall';
+import {keepCurrent} from '../store/actions/lifecycle';
 import {selectStage} from '../store/selectors/records';
 import {uiChanged} from '../store/slices/ui';
-import {ThemeProvider, UnhurriedTheme} from '../theme';
-import KeepCurrent from './KeepCurrent';
+import {ThemeProvider} from '../theme';
+import StorageGate from '../widgets/storage/StorageGate';
+import UnsavedBanner from '../widgets/storage/UnsavedBanner';
 import Navigator from './Navigator';
-import PaywallHost from './PaywallHost';
 
 /** Chooses what the app shows, from what could be read. */
 export default function Root(): ReactElement | null {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const stage = useAppSelector(selectStage);
   const theme = useAppSelector(state => state.profile.theme);
   const textScale = useAppSelector(state => state.profile.textScale);
+  const paywallOpen = useAppSelector(state => state.ui.paywallOpen);
+  const loaded = stage !== 'loading';
+  useEffect(
+    () => (loaded ? dispatch(keepCurrent()) : undefined),
+    [dispatch, loaded],
+  );
 
-  return stage !== 'loading' ? (
+  return loaded ? (
     <ThemeProvider choice={theme} textScale={textScale}>
       {stage === 'unreadable' ? (
         <Fallback
@@ -32,17 +37,11 @@ export default function Root(): ReactElement | null {
       ) : (
         <ErrorBoundary
           onFailure={() => dispatch(uiChanged({paywallOpen: false}))}>
-          {/* The navigator's own colours lie under the page in front. */}
-          <UnhurriedTheme shown={false}>
-            <Navigator onboarded={stage === 'ready'} />
-          </UnhurriedTheme>
-          <PaywallHost />
+          <Navigator onboarded={stage === 'ready'} />
+          {paywallOpen && <Paywall />}
         </ErrorBoundary>
       )}
       <UnsavedBanner />
-      <Later>
-        <KeepCurrent />
-      </Later>
     </ThemeProvider>
   ) : null;
 }

@@ -1,10 +1,10 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touch from '../components/Touch';
-import {useStrings} from '../i18n/strings';
 import {size, space, themedStyles} from '../theme';
 import type {TabRoutes} from '../types/routes';
 
@@ -22,7 +22,7 @@ const TabButton = memo(function Button({
   current,
   open,
 }: ButtonProps): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   const id = name.toLowerCase() as Lowercase<keyof TabRoutes>;
   const tone = current ? 'brand' : 'muted';

@@ -1,6 +1,6 @@
 import {PermissionsAndroid, Platform} from 'react-native';
 import type {AuthorizationResult} from 'react-native-geolocation-service';
-import {PATIENCE, readPosition} from './position';
+import {POSITION_OPTIONS, readPosition} from './position';
 import type {LocationResult, Locator} from './types';
 
 type Library = typeof import('react-native-geolocation-service');
@@ -23,7 +23,7 @@ async function locate(): Promise<LocationResult> {
     return {status: answer === 'disabled' ? 'unavailable' : 'denied'};
   }
   return readPosition(geolocation, {
-    ...PATIENCE,
+    ...POSITION_OPTIONS,
     accuracy: {android: 'balanced', ios: 'reduced'},
   });
 }

@@ -1,9 +1,9 @@
-import {PATIENCE, readPosition} from './position';
+import {POSITION_OPTIONS, readPosition} from './position';
 import type {Locator} from './types';
 
 export const deviceLocator: Locator = {
   locate: () =>
-    readPosition(navigator.geolocation, PATIENCE).catch(() => ({
+    readPosition(navigator.geolocation, POSITION_OPTIONS).catch(() => ({
       status: 'unavailable',
     })),
 };

@@ -14,7 +14,7 @@ const PERMISSION_DENIED = 1;
 const TIMEOUT = 3;
 
 /** Only a city is wanted, so a recent fix will do. */
-export const PATIENCE = {timeout: 15_000, maximumAge: 10 * MINUTE};
+export const POSITION_OPTIONS = {timeout: 15_000, maximumAge: 10 * MINUTE};
 
 function failure(code: number): LocationResult {
   if (code === PERMISSION_DENIED) {

@@ -2,9 +2,9 @@
 import {createAction} from '@reduxjs/toolkit';
 import type {DateKey} from '../model/dates';
 import type {DailyLog, DhikrSession, PathProgress} from '../model/records';
-import type {Readings} from './persistence/reader';
+import type {ReadResults} from './persistence/reader';
 
-export const recordsRead = createAction<Readings>('recordsRead');
+export const recordsRead = createAction<ReadResults>('recordsRead');
 
 export const recordsErased = createAction('recordsErased');
 

@@ -2,7 +2,7 @@ import {combineReducers, type UnknownAction} from '@reduxjs/toolkit';
 import {isStepDone} from '../model/paths';
 import {recordsErased, recordsRead} from './events';
 import {splitKey} from './persistence/keys';
-import type {Readings} from './persistence/reader';
+import type {ReadResults} from './persistence/reader';
 import {clock} from './slices/clock';
 import {dhikr, phrases, sessions} from './slices/dhikr';
 import {entitlement} from './slices/entitlement';
@@ -36,17 +36,17 @@ export type RootState = ReturnType<typeof slices>;
 
 const EMPTY = slices(undefined, {type: 'init'});
 
-function withReadings(state: RootState, readings: Readings): RootState {
+function withResults(state: RootState, results: ReadResults): RootState {
   let next = state;
-  for (const [key, reading] of readings) {
-    if (reading.status === 'open') {
+  for (const [key, result] of results) {
+    if (result.status === 'loaded') {
       const place = splitKey(key);
       next = {
         ...next,
         [place[0]]:
           place.length === 1
-            ? (reading.value ?? EMPTY[place[0]])
-            : {...next[place[0]], [place[1]]: reading.value},
+            ? (result.value ?? EMPTY[place[0]])
+            : {...next[place[0]], [place[1]]: result.value},
       };
     }
   }
@@ -83,7 +83,7 @@ export function rootReducer(
 ): RootState {
   if (recordsErased.match(action)) {
     const keys = Object.fromEntries(
-      Object.keys(state.storage.keys).map(key => [key, 'open' as const]),
+      Object.keys(state.storage.keys).map(key => [key, 'loaded' as const]),
     );
     // Someone who has refused usage events is not opted back in.
     const {shareUsage} = state.profile;
@@ -96,6 +96,6 @@ export function rootReducer(
   }
   const next = slices(state, action);
   return recordsRead.match(action)
-    ? withReadings(next, action.payload)
+    ? withResults(next, action.payload)
     : withMirrors(next);
 }

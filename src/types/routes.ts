@@ -12,7 +12,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Reading: {id: string};
+  Item: {id: string};
   PathDetail: {id: string};
   PastDays: undefined;
   PastDay: {date: string};
@@ -23,6 +23,7 @@ export type StackRoutes = {
   Questions: undefined;
   About: undefined;
   Licences: undefined;
+  Licence: {index: number};
 };
 
 declare global {

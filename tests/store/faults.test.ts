@@ -1,7 +1,7 @@
 import {addDays, datesFrom} from '../../src/model/dates';
 import {createAppStore} from '../../src/store';
 import {buyPlan} from '../../src/store/actions/billing';
-import {openDay} from '../../src/store/actions/day';
+import {loadToday} from '../../src/store/actions/day';
 import {chooseDhikr, countDhikr} from '../../src/store/actions/dhikr';
 import {markPrayer} from '../../src/store/actions/marks';
 import {finishOnboarding} from '../../src/store/actions/onboarding';
@@ -122,7 +122,7 @@ describe.each(KEYS)('the record %s', key => {
     phone.clock.set('2027-01-15T10:00+01:00');
     const again = await launch(phone);
     mend();
-    await again.act(openDay([key]));
+    await again.act(loadToday([key]));
     expect(unreadable(again)).toEqual([]);
     // Reminders gain new notification ids, and the log's flags follow the edits.
     const settled = value =>
@@ -134,7 +134,7 @@ describe.each(KEYS)('the record %s', key => {
 
   it('can be set aside once damaged, which keeps a copy and lets it be saved again', async () => {
     const app = await launch(samplePhone({[key]: cutShort}));
-    await app.act(setAside([key]), openDay());
+    await app.act(setAside([key]), loadToday());
     expect(unreadable(app)).toEqual([]);
     await changeEverything(app);
     await app.act(finishOnboarding({}));
@@ -151,7 +151,7 @@ describe('reading', () => {
     const phone = samplePhone();
     const release = holdAnswers(phone.storage, 'getMany');
     const store = createAppStore(phone);
-    store.dispatch(openDay());
+    store.dispatch(loadToday());
     await pass(60_000);
     expect(selectStage(store.getState())).toBe('loading');
     expect(disk(phone)).toEqual(SAMPLE_ROWS);
@@ -215,7 +215,7 @@ describe('reading', () => {
     const app = await launch(phone);
     await app.act(buyPlan('6m'));
     mend();
-    await app.act(openDay());
+    await app.act(loadToday());
     expect(selectPremium(app.state)).toBe(true);
     expect(saved(phone, 'entitlement').plan).toBe('6m');
   });

@@ -1,5 +1,5 @@
 import {createAppStore} from '../../src/store';
-import {openDay} from '../../src/store/actions/day';
+import {loadToday} from '../../src/store/actions/day';
 import {listLoggedDates} from '../../src/store/actions/history';
 import {decode, encode} from '../../src/store/persistence/format';
 import {
@@ -23,7 +23,7 @@ describe('the saved sample of format 1', () => {
   it('opens whole, and opening it rewrites nothing', async () => {
     const phone = samplePhone();
     const store = createAppStore(phone);
-    await store.dispatch(openDay(keys));
+    await store.dispatch(loadToday(keys));
     await settle();
     const state = store.getState();
     expect(
@@ -42,7 +42,7 @@ describe('the saved sample of format 1', () => {
   it('is opened by one read, which leaves older history alone', async () => {
     const phone = samplePhone();
     const read = jest.spyOn(phone.storage, 'getMany');
-    await createAppStore(phone).dispatch(openDay());
+    await createAppStore(phone).dispatch(loadToday());
     expect(read.mock.calls).toEqual([[keysFor(TODAY)]]);
     expect(keysFor(TODAY)).toHaveLength(22);
   });
@@ -87,10 +87,10 @@ describe('migration', () => {
 
   it('reads back what it writes, and tells an absent record from a damaged one', () => {
     expect(decode('phrases', encode(['\ud83d', '\0"\\']))).toEqual({
-      status: 'open',
+      status: 'loaded',
       value: ['\ud83d', '\0"\\'],
     });
-    expect(decode('phrases', null)).toEqual({status: 'open', value: undefined});
+    expect(decode('phrases', null)).toEqual({status: 'loaded', value: undefined});
     expect(decode('phrases', '')).toEqual({status: 'damaged'});
   });
 });

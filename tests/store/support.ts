@@ -1,6 +1,6 @@
 /* eslint-env jest */
 import {createAppStore} from '../../src/store';
-import {openDay} from '../../src/store/actions/day';
+import {loadToday} from '../../src/store/actions/day';
 import {keepCurrent} from '../../src/store/actions/lifecycle';
 import {testServices} from '../support/harness';
 import {returningProfile, stored} from '../support/records';
@@ -44,7 +44,7 @@ export async function launch(phone = phoneWith()) {
     ]),
   );
   const store = createAppStore({...phone, storage});
-  await store.dispatch(openDay());
+  await store.dispatch(loadToday());
   const stop = store.dispatch(keepCurrent());
   running.set(phone, () => {
     alive = false;

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import Paragraphs from '../../components/Paragraphs';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import SubPage from '../../components/SubPage';
-import {useStrings} from '../../i18n/strings';
 import FatwaNotice from '../../widgets/legal/FatwaNotice';
 import LegalLinks from '../../widgets/legal/LegalLinks';
 
@@ -15,7 +15,7 @@ const CREDITS = {
 } as const;
 
 export default function AboutScreen(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <SubPage title={t('about.title')}>

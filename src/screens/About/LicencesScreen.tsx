@@ -1,22 +1,28 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import LongList from '../../components/LongList';
-import Stack from '../../components/Stack';
-import SubPage from '../../components/SubPage';
+import {useTranslation} from 'react-i18next';
+import List from '../../components/List';
+import PageBar from '../../components/PageBar';
+import Row from '../../components/Row';
+import Screen from '../../components/Screen';
 import {LICENCES} from '../../content/licences';
-import {useStrings} from '../../i18n/strings';
-import LicenceRow from './LicenceRow';
 
 export default function LicencesScreen(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
+  const navigation = useNavigation();
   return (
-    <SubPage title={t('about.licences')}>
-      <Stack gap="sm">
-        <LongList screenful={12}>
-          {LICENCES.map(licence => (
-            <LicenceRow key={licence.name} {...licence} />
-          ))}
-        </LongList>
-      </Stack>
-    </SubPage>
+    <Screen>
+      <PageBar title={t('about.licences')} />
+      <List
+        data={LICENCES}
+        renderItem={({item, index}) => (
+          <Row
+            title={item.title}
+            onPress={() => navigation.navigate('Licence', {index})}
+            testID="licence"
+          />
+        )}
+      />
+    </Screen>
   );
 }

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import SubPage from '../../components/SubPage';
 import {useAppDispatch} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import type {City} from '../../model/prayers';
 import {chooseCity} from '../../store/actions/city';
 import CitySearch from '../../widgets/city/CitySearch';
 import EuropeCalendarDialog from '../../widgets/prayer/EuropeCalendarDialog';
 
 export default function CityPickerScreen(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [asking, setAsking] = useState(false);

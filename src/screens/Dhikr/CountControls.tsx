@@ -1,16 +1,16 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Stack from '../../components/Stack';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {isMidCount, isUntouched} from '../../model/dhikr';
 import {newSession} from '../../store/actions/dhikr';
 import {tapUndone} from '../../store/slices/dhikr';
 
 export default function CountControls(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const atZero = useAppSelector(state => state.dhikr.count === 0);
   const untouched = useAppSelector(state => isUntouched(state.dhikr));

@@ -4,11 +4,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
 import AppText from '../../components/AppText';
 import TapArea from '../../components/TapArea';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {countDhikr} from '../../store/actions/dhikr';
 import {radius, themedStyles} from '../../theme';
 import Ring from './Ring';
@@ -23,7 +23,7 @@ const ROOM_FOR_HINT = 190;
 
 /** The only part that a tap redraws. The number goes first, and the ring follows it. */
 export default function CountSurface({ring, children}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const counted = useAppSelector(state => state.dhikr.count);

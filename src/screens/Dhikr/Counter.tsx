@@ -2,7 +2,6 @@ import {useCallback, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {findItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
-import {useMeasured, type Box} from '../../hooks/useMeasured';
 import {space, useTheme} from '../../theme';
 import CountSurface from './CountSurface';
 import Words from './Words';
@@ -29,12 +28,16 @@ export default function Counter(): ReactElement {
   const side = Math.min(area.width, leftBy(form)) - 2 * space.lg;
 
   const keepHeight = useCallback(
-    ({height}: Box) => setHeights(known => ({...known, [form]: height})),
+    (height: number) => setHeights(known => ({...known, [form]: height})),
     [form],
   );
 
   return (
-    <View style={styles.area} {...useMeasured(setArea)}>
+    <View
+      style={styles.area}
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.height > 0 && setArea(layout)
+      }>
       <CountSurface ring={Math.max(0, Math.min(side, LARGEST_RING))}>
         {item && form !== 'none' && (
           <Words

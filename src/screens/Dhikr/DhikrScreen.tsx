@@ -1,23 +1,23 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {selectDhikrKeys} from '../../store/selectors/dhikr';
 import {GUTTER, space} from '../../theme';
-import StorageGate from '../../widgets/storage/StorageGate';
 import TabTitle from '../../widgets/header/TabTitle';
-import Rounds from './Rounds';
+import StorageGate from '../../widgets/storage/StorageGate';
 import CountControls from './CountControls';
 import Counter from './Counter';
 import PhraseBar from './PhraseBar';
+import Rounds from './Rounds';
 import Targets from './Targets';
 
 /** Nothing here scrolls, so a finger that slides still counts. */
 export default function DhikrScreen(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const keys = useAppSelector(selectDhikrKeys, shallowEqual);
   return (
     <Screen>

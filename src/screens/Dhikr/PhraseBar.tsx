@@ -1,4 +1,5 @@
 import {useCallback, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
@@ -7,7 +8,6 @@ import Touch from '../../components/Touch';
 import {findItem} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useOpenItem} from '../../hooks/useOpenItem';
-import {useStrings} from '../../i18n/strings';
 import {chooseDhikr} from '../../store/actions/dhikr';
 import {radius, size, space, themedStyles} from '../../theme';
 import PhraseSheet from './PhraseSheet';
@@ -15,7 +15,7 @@ import PhraseSheet from './PhraseSheet';
 const LONG_PHRASE = 24;
 
 export default function PhraseBar(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const open = useOpenItem();

@@ -1,18 +1,17 @@
 import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import CheckRow from '../../components/CheckRow';
-import LongList from '../../components/LongList';
 import Stack from '../../components/Stack';
 import {PHRASE_IDS, getItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 
 interface Props {
   onChoose(phrase: string, phraseId: string | null): void;
 }
 
 function PhraseList({onChoose}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const current = useAppSelector(state => state.dhikr);
   const recent = useAppSelector(state => state.phrases);
   return (
@@ -27,22 +26,20 @@ function PhraseList({onChoose}: Props): ReactElement {
           onPress={() => onChoose(phrase, null)}
         />
       ))}
-      <LongList screenful={6}>
-        {PHRASE_IDS.map(getItem).map(({id, title, meaning, source}) => (
-          <CheckRow
-            key={id}
-            role="radio"
-            title={title}
-            detail={meaning}
-            checked={current.phraseId === id}
-            onPress={() => onChoose(title, id)}
-            testID={id}>
-            <AppText variant="caption" tone="brand">
-              {source}
-            </AppText>
-          </CheckRow>
-        ))}
-      </LongList>
+      {PHRASE_IDS.map(getItem).map(({id, title, meaning, source}) => (
+        <CheckRow
+          key={id}
+          role="radio"
+          title={title}
+          detail={meaning}
+          checked={current.phraseId === id}
+          onPress={() => onChoose(title, id)}
+          testID={id}>
+          <AppText variant="caption" tone="brand">
+            {source}
+          </AppText>
+        </CheckRow>
+      ))}
     </Stack>
   );
 }

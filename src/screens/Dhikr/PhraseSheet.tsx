@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
 import Sheet from '../../components/Sheet';
-import {useStrings} from '../../i18n/strings';
 import {LIMITS} from '../../model/records';
 import {readPhrase} from '../../model/text';
 import PhraseList from './PhraseList';
@@ -21,16 +21,16 @@ export default function PhraseSheet({
   onChoose,
   onClose,
 }: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const [fault, setFault] = useState<'blank' | 'long' | null>(null);
 
   function submit(): void {
-    const reading = readPhrase(typed, LIMITS.phrase);
-    if ('fault' in reading) {
-      setFault(reading.fault);
+    const parsed = readPhrase(typed, LIMITS.phrase);
+    if ('fault' in parsed) {
+      setFault(parsed.fault);
     } else {
       onType('');
-      onChoose(reading.phrase, null);
+      onChoose(parsed.phrase, null);
     }
   }
 

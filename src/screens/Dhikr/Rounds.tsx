@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {selectCompletions, selectUnfinished} from '../../store/selectors/dhikr';
 import {radius, useTheme} from '../../theme';
 import RoundsSheet from './RoundsSheet';
@@ -11,7 +11,7 @@ const ROOM_FOR_BOTH = 345;
 
 /** Opens today's sessions, once there are any. A paused count is always named, so that it is not taken for lost. */
 export default function Rounds(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const {room} = useTheme();
   const rounds = useAppSelector(state => selectCompletions(state).length);
   const paused = useAppSelector(state => selectUnfinished(state).length);

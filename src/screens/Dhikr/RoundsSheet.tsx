@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import AppText from '../../components/AppText';
 import Row from '../../components/Row';
@@ -7,7 +8,6 @@ import Stack from '../../components/Stack';
 import Tick from '../../components/Tick';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatNumber, formatTime} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import {wallClock} from '../../model/zone';
 import {resumeSession} from '../../store/actions/dhikr';
 import {selectCompletions, selectUnfinished} from '../../store/selectors/dhikr';
@@ -18,7 +18,7 @@ export default function RoundsSheet({
 }: {
   onClose(): void;
 }): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const completions = useAppSelector(selectCompletions, shallowEqual);

@@ -1,16 +1,16 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import NumberDialog from '../../components/NumberDialog';
 import Pill from '../../components/Pill';
 import PillGroup from '../../components/PillGroup';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatNumber} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import {TARGET_PRESETS} from '../../model/dhikr';
 import {LIMITS} from '../../model/records';
 import {chooseDhikr} from '../../store/actions/dhikr';
 
 export default function Targets(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const current = useAppSelector(state => state.dhikr.target);
   const [typing, setTyping] = useState(false);

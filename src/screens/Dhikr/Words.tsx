@@ -3,14 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import ArabicText from '../../components/ArabicText';
 import SourceLine from '../../components/SourceLine';
-import {useMeasured, type Box} from '../../hooks/useMeasured';
 import type {ContentItem} from '../../model/content';
 import {space} from '../../theme';
 
 interface Props {
   item: ContentItem;
   withArabic: boolean;
-  onMeasured(box: Box): void;
+  onMeasured(height: number): void;
 }
 
 const LONGEST_TITLE = 40;
@@ -23,7 +22,11 @@ export default function Words({
   // The bar above names a long phrase by its first words only, so here it is spelled out.
   const long = (item.transliteration ?? '').length > LONGEST_TITLE;
   return (
-    <View style={styles.words} {...useMeasured(onMeasured)}>
+    <View
+      style={styles.words}
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.height > 0 && onMeasured(layout.height)
+      }>
       {withArabic && (
         <ArabicText text={item.arabic ?? ''} tone="heading" small={long} />
       )}

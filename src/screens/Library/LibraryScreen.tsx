@@ -1,4 +1,5 @@
 import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import Field from '../../components/Field';
@@ -9,7 +10,6 @@ import Stack from '../../components/Stack';
 import {searchShelf, type Shelf} from '../../content/library';
 import {useAccess} from '../../hooks/useAccess';
 import {useOpenItem} from '../../hooks/useOpenItem';
-import {useStrings} from '../../i18n/strings';
 import {GUTTER, space} from '../../theme';
 import TabTitle from '../../widgets/header/TabTitle';
 import LibraryRow from './LibraryRow';
@@ -18,7 +18,7 @@ const SHELVES: Shelf[] = ['story', 'concept'];
 const SCREENFUL = 7;
 
 export default function LibraryScreen(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const {locked} = useAccess();
   const open = useOpenItem();
   const [picked, setPicked] = useState<Shelf | null>(null);

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import CheckRow from '../../components/CheckRow';
 import Stack from '../../components/Stack';
-import {useStrings} from '../../i18n/strings';
 import CitySearch, {whereIs} from '../../widgets/city/CitySearch';
 import type {CardProps} from './types';
 
@@ -10,7 +10,7 @@ export default function CityCard({
   answers: {city},
   onAnswer,
 }: CardProps): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const forget = (): void => onAnswer({city: undefined});
   return city ? (
     <Stack gap="sm">

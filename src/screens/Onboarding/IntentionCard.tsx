@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import CheckRow from '../../components/CheckRow';
 import type {IconName} from '../../components/Icon';
 import Stack from '../../components/Stack';
-import {useStrings} from '../../i18n/strings';
 import {INTENTIONS, type Intention} from '../../model/content';
 import type {CardProps} from './types';
 
@@ -19,7 +19,7 @@ export default function IntentionCard({
   answers: {intentions = []},
   onAnswer,
 }: CardProps): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
 
   function toggle(intention: Intention): void {
     const chosen = INTENTIONS.filter(

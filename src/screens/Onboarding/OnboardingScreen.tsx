@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -10,10 +11,9 @@ import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useBackButton} from '../../hooks/useBackButton';
-import {useStrings} from '../../i18n/strings';
+import {useShowTab} from '../../hooks/useShowTab';
 import {finishOnboarding, type Answers} from '../../store/actions/onboarding';
 import FatwaNotice from '../../widgets/legal/FatwaNotice';
-import {showTab} from '../../hooks/showTab';
 import CityCard from './CityCard';
 import Footer from './Footer';
 import IntentionCard from './IntentionCard';
@@ -30,7 +30,8 @@ const CARDS = [
 
 /** Serves the first launch and "Redo". Nothing is saved before Start. */
 export default function OnboardingScreen(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
+  const showTab = useShowTab();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const profile = useAppSelector(state => state.profile);

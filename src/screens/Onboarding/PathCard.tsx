@@ -1,20 +1,19 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import CheckRow from '../../components/CheckRow';
-import LongList from '../../components/LongList';
+import LockMark from '../../components/LockMark';
 import Stack from '../../components/Stack';
 import {PATHS} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
-import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {bestFitFirst} from '../../model/paths';
-import LockMark from '../../components/LockMark';
 import {lookOf} from '../../widgets/paths/pathLook';
 import RestartDialog from '../../widgets/paths/RestartDialog';
 import type {CardProps} from './types';
 
 export default function PathCard({answers, onAnswer}: CardProps): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const {locked, enter} = useAccess();
   const {intentions, activePathId} = useAppSelector(state => state.profile);
   const progress = useAppSelector(state => state.paths);
@@ -39,25 +38,23 @@ export default function PathCard({answers, onAnswer}: CardProps): ReactElement {
         gap="sm"
         role="radiogroup"
         aria-label={t('onboarding.pathId.title')}>
-        <LongList screenful={6}>
-          {[...paths].map(path => (
-            <CheckRow
-              key={path.id}
-              role="radio"
-              icon={lookOf(path.id).icon}
-              title={
-                path.premium
-                  ? path.title
-                  : t('onboarding.pathId.free', {path: path.title})
-              }
-              detail={path.theme}
-              checked={answers.pathId === path.id}
-              {...(locked(path) && {end: <LockMark />})}
-              onPress={() => enter(path, () => choose(path))}
-              testID={`onboarding-path-${path.id}`}
-            />
-          ))}
-        </LongList>
+        {[...paths].map(path => (
+          <CheckRow
+            key={path.id}
+            role="radio"
+            icon={lookOf(path.id).icon}
+            title={
+              path.premium
+                ? path.title
+                : t('onboarding.pathId.free', {path: path.title})
+            }
+            detail={path.theme}
+            checked={answers.pathId === path.id}
+            {...(locked(path) && {end: <LockMark />})}
+            onPress={() => enter(path, () => choose(path))}
+            testID={`onboarding-path-${path.id}`}
+          />
+        ))}
       </Stack>
       {asking && (
         <RestartDialog

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Stack from '../../components/Stack';
-import {useStrings} from '../../i18n/strings';
 import {radius, size, space, themedStyles} from '../../theme';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
 }
 
 export default function StepDots({step, steps}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   return (
     <Stack

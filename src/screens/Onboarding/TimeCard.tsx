@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import CheckRow from '../../components/CheckRow';
 import Stack from '../../components/Stack';
-import {useStrings} from '../../i18n/strings';
 import {DAY_PARTS} from '../../model/records';
 import type {CardProps} from './types';
 
 export default function TimeCard({answers, onAnswer}: CardProps): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   return (
     <Stack
       gap="sm"

@@ -1,23 +1,20 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import IconButton from '../../components/IconButton';
-import Later from '../../components/Later';
-import LongList from '../../components/LongList';
 import Pill from '../../components/Pill';
 import Stack from '../../components/Stack';
 import {useAppDispatch} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import {monthOf, type DateKey, type MonthKey} from '../../model/dates';
 import {loadMonth} from '../../store/actions/history';
 import {space} from '../../theme';
 import PastDayRow from './PastDayRow';
-import ReadAhead from './ReadAhead';
 
 /** One month at a time, so that ten years cost no more than one. `dates` has the latest first. */
 export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const months = useMemo(() => [...new Set(dates.map(monthOf))], [dates]);
   const years = [...new Set(months.map(each => each.slice(0, 4)))];
@@ -32,9 +29,9 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
     months[months.indexOf(month) + 1],
   ];
 
-  // Read first, so that the rows are drawn once, with their notes.
-  const turnTo = (next: MonthKey): Promise<void> =>
-    dispatch(loadMonth(next)).then(() => setPicked(next));
+  useEffect(() => {
+    dispatch(loadMonth(month));
+  }, [dispatch, month]);
 
   return (
     <>
@@ -50,7 +47,7 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
             label={year}
             chosen={month.startsWith(year)}
             onPress={() =>
-              turnTo(months.find(each => each.startsWith(year)) ?? month)
+              setPicked(months.find(each => each.startsWith(year)) ?? month)
             }
           />
         ))}
@@ -60,7 +57,7 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
           icon="back"
           label={t('past.earlier')}
           disabled={!earlier}
-          onPress={() => turnTo(earlier)}
+          onPress={() => setPicked(earlier)}
           testID="past-earlier"
         />
         <AppText
@@ -76,21 +73,16 @@ export default function MonthList({dates}: {dates: DateKey[]}): ReactElement {
           icon="forward"
           label={t('past.later')}
           disabled={!later}
-          onPress={() => turnTo(later)}
+          onPress={() => setPicked(later)}
           testID="past-later"
         />
       </Stack>
       <Stack gap="sm">
-        <LongList screenful={9} page={month}>
-          {shown.map((date, place) => (
-            // Keyed by place, so that another month rewrites rows instead of mounting them.
-            <PastDayRow key={place} date={date} />
-          ))}
-        </LongList>
+        {shown.map((date, place) => (
+          // Keyed by place, so that another month rewrites rows instead of mounting them.
+          <PastDayRow key={place} date={date} />
+        ))}
       </Stack>
-      <Later key={month}>
-        <ReadAhead month={month} earlier={earlier} />
-      </Later>
     </>
   );
 }

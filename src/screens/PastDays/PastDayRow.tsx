@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Row from '../../components/Row';
 import {findItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import {openingOf} from '../../model/text';
 import {selectUnreadable} from '../../store/selectors/records';
@@ -12,7 +12,7 @@ import {selectUnreadable} from '../../store/selectors/records';
 const PREVIEW_LENGTH = 70;
 
 function PastDayRow({date}: {date: DateKey}): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const log = useAppSelector(state => state.logs[date]);
   const unreadable = useAppSelector(

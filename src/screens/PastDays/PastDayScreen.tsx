@@ -1,23 +1,22 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Eyebrow from '../../components/Eyebrow';
-import Later from '../../components/Later';
 import QuotationCard from '../../components/QuotationCard';
 import SubPage from '../../components/SubPage';
 import SupplicationCard from '../../components/SupplicationCard';
 import {findItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import type {StackRoutes} from '../../types/routes';
 import StorageGate from '../../widgets/storage/StorageGate';
 
 export default function PastDayScreen({
   route,
 }: NativeStackScreenProps<StackRoutes, 'PastDay'>): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const {date} = route.params;
   const log = useAppSelector(state => state.logs[date]);
   const verse = findItem(log?.verseId ?? '');
@@ -48,20 +47,14 @@ export default function PastDayScreen({
             </AppText>
           </Card>
         ))}
-        <Later now={notes.length === 0}>
-          {verse && (
-            <QuotationCard
-              item={verse}
-              label={t('reading.kinds.verse')}
-              withReflection
-            />
-          )}
-        </Later>
-        <Later>
-          {dua && (
-            <SupplicationCard item={dua} label={t('reading.kinds.dua')} />
-          )}
-        </Later>
+        {verse && (
+          <QuotationCard
+            item={verse}
+            label={t('item.kinds.verse')}
+            withReflection
+          />
+        )}
+        {dua && <SupplicationCard item={dua} label={t('item.kinds.dua')} />}
       </StorageGate>
     </SubPage>
   );

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import Pending from '../../components/Pending';
 import SubPage from '../../components/SubPage';
-import {useStrings} from '../../i18n/strings';
 import MonthList from './MonthList';
 import {usePastDates} from './usePastDates';
 
 export default function PastDaysScreen(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const {value: dates, failed, retry} = usePastDates();
   return (
     <SubPage title={t('past.title')}>

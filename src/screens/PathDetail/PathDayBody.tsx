@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Eyebrow from '../../components/Eyebrow';
@@ -6,7 +7,6 @@ import Paragraphs from '../../components/Paragraphs';
 import SupplicationCard from '../../components/SupplicationCard';
 import {getItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import type {PathDay} from '../../model/content';
 import {selectQuestionOn} from '../../store/selectors/today';
 import PathTask from './PathTask';
@@ -18,7 +18,7 @@ interface Props {
 
 /** What follows a day's verse or hadith. */
 export default function PathDayBody({pathId, day}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const isTonights = useAppSelector(
     state => selectQuestionOn(state, state.clock.today) === day.eveningQuestion,
   );
@@ -31,10 +31,7 @@ export default function PathDayBody({pathId, day}: Props): ReactElement {
           {t('path.alsoFrom', {source: reading.source})}
         </AppText>
       ) : null}
-      <SupplicationCard
-        item={getItem(day.duaId)}
-        label={t('reading.kinds.dua')}
-      />
+      <SupplicationCard item={getItem(day.duaId)} label={t('item.kinds.dua')} />
       <PathTask pathId={pathId} day={day} />
       <Card fill="night">
         <Eyebrow label={t('path.question')} tone="onDeepSoft" icon="isha" />

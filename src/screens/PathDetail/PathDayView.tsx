@@ -1,9 +1,8 @@
 import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
-import Later from '../../components/Later';
 import QuotationCard from '../../components/QuotationCard';
 import {getItem} from '../../content';
-import {useStrings} from '../../i18n/strings';
 import type {PathDay} from '../../model/content';
 import PathDayBody from './PathDayBody';
 
@@ -13,7 +12,7 @@ interface Props {
 }
 
 function PathDayView({pathId, day}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const text = getItem(day.textId);
   return (
     <>
@@ -23,14 +22,10 @@ function PathDayView({pathId, day}: Props): ReactElement {
       <QuotationCard
         item={text}
         label={t(
-          text.kind === 'verse'
-            ? 'reading.kinds.verse'
-            : 'reading.kinds.hadith',
+          text.kind === 'verse' ? 'item.kinds.verse' : 'item.kinds.hadith',
         )}
       />
-      <Later>
-        <PathDayBody pathId={pathId} day={day} />
-      </Later>
+      <PathDayBody pathId={pathId} day={day} />
     </>
   );
 }

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import CheckRow from '../../components/CheckRow';
 import Eyebrow from '../../components/Eyebrow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import type {PathDay} from '../../model/content';
 import {markPathDay} from '../../store/actions/paths';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export default function PathTask({pathId, day}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   // Undefined until the path is started.
   const done = useAppSelector(state =>

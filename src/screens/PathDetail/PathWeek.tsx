@@ -1,12 +1,11 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import DayStrip, {type StripDay} from '../../components/DayStrip';
-import Later from '../../components/Later';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
 import {formatDate, formatWeekday} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {addDays} from '../../model/dates';
 import {isDayOpen, isPathOver, openingDate, stepOn} from '../../model/paths';
@@ -15,7 +14,7 @@ import PathClosing from '../../widgets/paths/PathClosing';
 import PathDayView from './PathDayView';
 
 export default function PathWeek({path}: {path: Path}): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const today = useAppSelector(selectToday);
   const progress = useAppSelector(state => state.paths[path.id]);
   const [picked, setPicked] = useState<string | null>(null);
@@ -81,25 +80,23 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
         )}
       </Stack>
       <PathDayView pathId={path.id} day={path.days[shown - 1]} />
-      <Later>
-        {progress && isPathOver(progress, today) && (
-          <PathClosing progress={progress} />
-        )}
-        {ahead.length > 0 && (
-          <Section title={t('path.ahead')}>
-            {ahead.map(({id, number, label}) => (
-              <Stack key={id}>
-                <AppText variant="label" tone="heading">
-                  {path.days[number - 1].title}
-                </AppText>
-                <AppText variant="caption" tone="muted">
-                  {label}
-                </AppText>
-              </Stack>
-            ))}
-          </Section>
-        )}
-      </Later>
+      {progress && isPathOver(progress, today) && (
+        <PathClosing progress={progress} />
+      )}
+      {ahead.length > 0 && (
+        <Section title={t('path.ahead')}>
+          {ahead.map(({id, number, label}) => (
+            <Stack key={id}>
+              <AppText variant="label" tone="heading">
+                {path.days[number - 1].title}
+              </AppText>
+              <AppText variant="caption" tone="muted">
+                {label}
+              </AppText>
+            </Stack>
+          ))}
+        </Section>
+      )}
     </>
   );
 }

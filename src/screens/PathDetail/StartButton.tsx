@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {isPathOver} from '../../model/paths';
 import {resumePath, startPath} from '../../store/actions/paths';
@@ -13,7 +13,7 @@ import {space} from '../../theme';
 import RestartDialog from '../../widgets/paths/RestartDialog';
 
 export default function StartButton({path}: {path: Path}): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const progress = useAppSelector(state => state.paths[path.id]);

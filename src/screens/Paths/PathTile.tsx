@@ -1,20 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
+import LockMark from '../../components/LockMark';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
-import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {radius, space, themedStyles} from '../../theme';
-import LockMark from '../../components/LockMark';
-import PathMeter from '../../widgets/paths/PathMeter';
 import {lookOf} from '../../widgets/paths/pathLook';
+import PathMeter from '../../widgets/paths/PathMeter';
 
 export default function PathTile({path}: {path: Path}): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const {locked, enter} = useAccess();

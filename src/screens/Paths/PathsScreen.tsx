@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import Stack from '../../components/Stack';
 import {PATHS} from '../../content';
-import {useStrings} from '../../i18n/strings';
-import StorageGate from '../../widgets/storage/StorageGate';
 import TabTitle from '../../widgets/header/TabTitle';
+import StorageGate from '../../widgets/storage/StorageGate';
 import PathTile from './PathTile';
 
 export default function PathsScreen(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   return (
     <Screen>
       <TabTitle title={t('tabs.Paths')} />

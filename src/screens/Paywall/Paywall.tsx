@@ -1,5 +1,4 @@
 import {useCallback, useEffect, type ReactElement} from 'react';
-import Later from '../../components/Later';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useLoaded} from '../../hooks/useLoaded';
 import {useServices} from '../../hooks/useServices';
@@ -22,10 +21,5 @@ export default function Paywall(): ReactElement {
     }
   }, [close, premium]);
 
-  // The sheet waits an instant for the plans, so that a quick store needs no spinner.
-  return (
-    <Later now={!!offered.value}>
-      <PlansSheet offered={offered} onClose={close} />
-    </Later>
-  );
+  return <PlansSheet offered={offered} onClose={close} />;
 }

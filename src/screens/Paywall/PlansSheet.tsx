@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import CheckRow from '../../components/CheckRow';
@@ -10,7 +11,6 @@ import {CONCEPT_IDS, PATHS, POOLS} from '../../content';
 import {useAppDispatch} from '../../hooks/store';
 import type {Loaded} from '../../hooks/useLoaded';
 import {useServices} from '../../hooks/useServices';
-import {useStrings} from '../../i18n/strings';
 import type {PlanId} from '../../model/records';
 import type {Plan} from '../../services/types';
 import {buyPlan, restorePurchase} from '../../store/actions/billing';
@@ -26,7 +26,7 @@ export default function PlansSheet({
   offered: {value: plans, failed, retry},
   onClose,
 }: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {billing} = useServices();
   const {busy, message, run} = useBillingCall();

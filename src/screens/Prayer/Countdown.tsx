@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useLayoutEffect, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import {useServices} from '../../hooks/useServices';
-import {useStrings} from '../../i18n/strings';
 import {twoDigits, type Instant} from '../../model/dates';
 
 const SECONDS_SHOWN_FROM = 10 * 60;
@@ -16,7 +16,7 @@ function secondsLeft(until: Instant, now: Instant): number {
 
 /** It keeps its own time, so a tick redraws nothing else. It is not a live region, and stays silent. */
 export default function Countdown({until}: {until: Instant}): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const {clock} = useServices();
   const focused = useIsFocused();
   const [left, setLeft] = useState(() => secondsLeft(until, clock.now()));

@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {addDays} from '../../model/dates';
 import {
   selectIsLateNight,
   selectPrayerDate,
 } from '../../store/selectors/prayer';
-import {areOpen} from '../../store/selectors/records';
+import {areLoaded} from '../../store/selectors/records';
 import MarkRow from './MarkRow';
 
 export default function LastNightsIsha(): ReactElement | null {
-  const t = useStrings();
+  const {t} = useTranslation();
   const yesterday = addDays(useAppSelector(selectPrayerDate), -1);
   const offered = useAppSelector(
-    state => selectIsLateNight(state) && areOpen(state, `marks/${yesterday}`),
+    state => selectIsLateNight(state) && areLoaded(state, `marks/${yesterday}`),
   );
   return offered ? (
     <MarkRow

@@ -1,8 +1,8 @@
 import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import CheckRow from '../../components/CheckRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {usePrayerTime} from '../../hooks/usePrayerTime';
-import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import {isMarked} from '../../model/marks';
 import type {Prayer} from '../../model/prayers';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 function MarkRow({date, prayer, title, testID}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const time = usePrayerTime(date, prayer)?.words;
   const done = useAppSelector(state => isMarked(state.marks[date], prayer));

@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import AppText from '../../components/AppText';
@@ -8,7 +9,6 @@ import DayStrip, {type StripDay} from '../../components/DayStrip';
 import Section from '../../components/Section';
 import {useAppSelector} from '../../hooks/store';
 import {formatDate, formatWeekday} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import {editableDates, isMarked} from '../../model/marks';
 import {PRAYERS} from '../../model/prayers';
@@ -18,7 +18,7 @@ import StorageGate from '../../widgets/storage/StorageGate';
 import MarkRow from './MarkRow';
 
 export default function Marks(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const today = useAppSelector(selectPrayerDate);
   const dates = editableDates(today);
   const whole = useAppSelector(

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Row from '../../components/Row';
-import {useStrings} from '../../i18n/strings';
 import {useMethodSummary} from '../../widgets/prayer/useMethodSummary';
 
 export default function MethodLink(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <Row

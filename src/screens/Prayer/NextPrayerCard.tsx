@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {selectNextPrayer} from '../../store/selectors/prayer';
 import {radius, space} from '../../theme';
 import {useNextPrayerWords} from '../../widgets/prayer/useNextPrayerWords';
 import Countdown from './Countdown';
 
 export default function NextPrayerCard(): ReactElement | null {
-  const t = useStrings();
+  const {t} = useTranslation();
   const next = useAppSelector(selectNextPrayer, shallowEqual);
   const words = useNextPrayerWords(next);
   return (

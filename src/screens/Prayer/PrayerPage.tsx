@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import Scroll, {type Scroller} from '../../components/Scroll';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {selectPrayerDate, selectTimesOn} from '../../store/selectors/prayer';
 import DayHero, {useSky} from '../../widgets/header/DayHero';
 import LastNightsIsha from './LastNightsIsha';
@@ -18,7 +18,7 @@ import TimeNotes from './TimeNotes';
 import TimeStrip from './TimeStrip';
 
 function PrayerPage({ref}: {ref: Ref<Scroller>}): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const date = useAppSelector(selectPrayerDate);
   const hasTimes = useAppSelector(state => !!selectTimesOn(state, date));

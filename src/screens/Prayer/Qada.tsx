@@ -1,4 +1,5 @@
 import {useCallback, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -7,7 +8,6 @@ import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatNumber} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import {LIMITS, type QadaCount} from '../../model/records';
 import {qadaSet} from '../../store/slices/qada';
 import {space} from '../../theme';
@@ -15,7 +15,7 @@ import StorageGate from '../../widgets/storage/StorageGate';
 import QadaRow from './QadaRow';
 
 export default function Qada(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const counts = useAppSelector(state => state.qada);
   const [typing, setTyping] = useState<QadaCount | null>(null);

@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Stepper from '../../components/Stepper';
 import {formatNumber} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import {LIMITS, type QadaCount} from '../../model/records';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
 }
 
 function QadaRow({owed, onChange, onType}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   return (
     <Stepper
       label={t(`prayers.${owed.prayer}`)}

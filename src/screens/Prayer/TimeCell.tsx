@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import {useAppSelector} from '../../hooks/store';
 import {usePrayerTime} from '../../hooks/usePrayerTime';
-import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import type {TimeName} from '../../model/prayers';
 import {selectNextPrayer} from '../../store/selectors/prayer';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export default function TimeCell({date, name}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   const time = usePrayerTime(date, name);
   // Only a time that the strip shows is outlined. Another day's is named in the card below.

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import {TIME_NAMES} from '../../model/prayers';
 import {
@@ -20,7 +20,7 @@ export default function TimeNotes({
 }: {
   date: DateKey;
 }): ReactElement | null {
-  const t = useStrings();
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const day = useAppSelector(state => selectTimesOn(state, date));
   const city = useAppSelector(state => state.profile.place?.name);

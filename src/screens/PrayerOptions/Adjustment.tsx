@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Stepper from '../../components/Stepper';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatSigned} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import {MAX_ADJUSTMENT, type Prayer} from '../../model/prayers';
 import {adjustPrayer} from '../../store/actions/times';
 
 export default function Adjustment({prayer}: {prayer: Prayer}): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const minutes = useAppSelector(state => state.profile.adjustments[prayer]);
   return (

@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Section from '../../components/Section';
 import Stepper from '../../components/Stepper';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useHijri} from '../../hooks/useHijri';
 import {formatSigned} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import {LIMITS} from '../../model/records';
 import {selectToday} from '../../store/selectors/records';
 import {preferencesChanged} from '../../store/slices/profile';
 
 export default function HijriShift(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const shift = useAppSelector(state => state.profile.hijriShift);
   const hijri = useHijri(useAppSelector(selectToday));

@@ -1,17 +1,17 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import CheckRow from '../../components/CheckRow';
 import Section from '../../components/Section';
 import Stack from '../../components/Stack';
 import SwitchRow from '../../components/SwitchRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {METHODS, type Method} from '../../model/prayers';
 import {selectEuropeFit} from '../../store/selectors/prayer';
 import {methodChosen, preferencesChanged} from '../../store/slices/profile';
 import EuropeCalendarDialog from '../../widgets/prayer/EuropeCalendarDialog';
 
 export default function MethodChoice(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const method = useAppSelector(state => state.profile.method);
   const europeCalendar = useAppSelector(state => state.profile.europeCalendar);

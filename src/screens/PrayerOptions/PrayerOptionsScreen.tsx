@@ -1,15 +1,14 @@
 import type {ReactElement} from 'react';
-import Later from '../../components/Later';
+import {useTranslation} from 'react-i18next';
 import Section from '../../components/Section';
 import SubPage from '../../components/SubPage';
-import {useStrings} from '../../i18n/strings';
 import {PRAYERS} from '../../model/prayers';
 import Adjustment from './Adjustment';
 import HijriShift from './HijriShift';
 import MethodChoice from './MethodChoice';
 
 export default function PrayerOptionsScreen(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   return (
     <SubPage title={t('options.title')}>
       <MethodChoice />
@@ -18,9 +17,7 @@ export default function PrayerOptionsScreen(): ReactElement {
           <Adjustment key={prayer} prayer={prayer} />
         ))}
       </Section>
-      <Later>
-        <HijriShift />
-      </Later>
+      <HijriShift />
     </SubPage>
   );
 }

@@ -1,9 +1,9 @@
 import {memo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Stepper from '../../components/Stepper';
 import SwitchRow from '../../components/SwitchRow';
 import TimeRow from '../../components/TimeRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {LIMITS, type Reminder} from '../../model/records';
 import {switchReminder} from '../../store/actions/reminders';
 import {reminderChanged} from '../../store/slices/reminders';
@@ -13,7 +13,7 @@ function ReminderRow({
 }: {
   reminder: Reminder;
 }): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const uses24Hours = useAppSelector(state => state.clock.uses24Hours);
   const suggested = useAppSelector(state => state.profile.preferredTime === id);

@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Section from '../../components/Section';
 import SubPage from '../../components/SubPage';
 import {useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
-import {useStrings} from '../../i18n/strings';
 import type {ReminderAccess} from '../../services/types';
 import {selectTimeSettings} from '../../store/selectors/prayer';
 import StorageGate from '../../widgets/storage/StorageGate';
 import ReminderList from './ReminderList';
 
 export default function RemindersScreen(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const {reminders: service} = useServices();
   const hasCity = useAppSelector(state => selectTimeSettings(state) !== null);
   const {remindersRefused, remindersMayBeLate, remindersFailed} =

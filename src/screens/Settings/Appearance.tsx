@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Pill from '../../components/Pill';
 import PillGroup from '../../components/PillGroup';
 import Section from '../../components/Section';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {TEXT_SCALES, THEME_CHOICES} from '../../model/records';
 import {preferencesChanged} from '../../store/slices/profile';
 
 export default function Appearance(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const chosen = useAppSelector(state => state.profile);
   return (

@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import {useAppDispatch} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {eraseEverything} from '../../store/actions/records';
 
 export default function DeleteAll(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [step, setStep] = useState<'idle' | 'asking' | 'erasing' | 'failed'>(
     'idle',

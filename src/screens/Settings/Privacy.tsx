@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
-import {useStrings} from '../../i18n/strings';
 import {preferencesChanged} from '../../store/slices/profile';
 
 export default function Privacy(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const {analytics} = useServices();

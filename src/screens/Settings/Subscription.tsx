@@ -1,17 +1,17 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
-import {useStrings} from '../../i18n/strings';
 import {restorePurchase, showPaywall} from '../../store/actions/billing';
 import {selectPremium} from '../../store/selectors/records';
 import {useBillingCall} from '../../widgets/premium/useBillingCall';
 
 export default function Subscription(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {billing} = useServices();
   const plan = useAppSelector(state =>

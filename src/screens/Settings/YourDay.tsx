@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {useMethodSummary} from '../../widgets/prayer/useMethodSummary';
 
 export default function YourDay(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const city = useAppSelector(state => state.profile.place?.name);
   const on = useAppSelector(

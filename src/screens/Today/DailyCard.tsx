@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import QuotationCard from '../../components/QuotationCard';
 import SupplicationCard from '../../components/SupplicationCard';
 import {findItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {useOpenItem} from '../../hooks/useOpenItem';
-import {useStrings} from '../../i18n/strings';
 import StoryCard from './StoryCard';
 
 /** One of the three items in today's log. It follows only its id, so writing a note leaves it alone. */
@@ -13,7 +13,7 @@ export default function DailyCard({
 }: {
   slot: 'verseId' | 'duaId' | 'storyId';
 }): ReactElement | null {
-  const t = useStrings();
+  const {t} = useTranslation();
   const open = useOpenItem();
   const item = findItem(
     useAppSelector(state => state.logs[state.clock.today]?.[slot] ?? ''),

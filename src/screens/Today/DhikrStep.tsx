@@ -1,22 +1,23 @@
 import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import ProgressBar from '../../components/ProgressBar';
 import Row from '../../components/Row';
 import Tick from '../../components/Tick';
-import {useFocusedSelector} from '../../hooks/useFocusedSelector';
+import {useAppSelector} from '../../hooks/store';
+import {useShowTab} from '../../hooks/useShowTab';
 import {formatNumber} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import {selectCompletions} from '../../store/selectors/dhikr';
 import {space} from '../../theme';
-import {showTab} from '../../hooks/showTab';
 
 function DhikrStep(): ReactElement {
-  const t = useStrings();
-  const done = useFocusedSelector(
+  const {t} = useTranslation();
+  const showTab = useShowTab();
+  const done = useAppSelector(
     state => state.logs[state.clock.today]?.dhikrDone ?? false,
   );
   // Once the task is done, the row keeps to the round that did it.
-  const {phrase, count, target} = useFocusedSelector(
+  const {phrase, count, target} = useAppSelector(
     state => selectCompletions(state).at(-1) ?? state.dhikr,
   );
   const numbers = {

@@ -1,15 +1,15 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Eyebrow from '../../components/Eyebrow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
 import {formatDate} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import {eveningDate, type Writing} from '../../model/dayParts';
 import {LIMITS} from '../../model/records';
-import {areOpen, selectToday} from '../../store/selectors/records';
+import {areLoaded, selectToday} from '../../store/selectors/records';
 import {selectQuestionOn} from '../../store/selectors/today';
 import {answerWritten, gratitudeWritten} from '../../store/slices/logs';
 import NoteField from './NoteField';
@@ -20,7 +20,7 @@ export default function Evening(): ReactElement | null {
   const [writing, setWriting] = useState<Writing | null>(null);
   const date = useAppSelector(state => eveningDate(state.clock, writing));
   const writable = useAppSelector(
-    state => date !== null && areOpen(state, `logs/${date}`),
+    state => date !== null && areLoaded(state, `logs/${date}`),
   );
   return date && writable ? (
     <EveningCard
@@ -37,7 +37,7 @@ function EveningCard({
   date: DateKey;
   onWrite(): void;
 }): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const answer = useAppSelector(state => state.logs[date]?.eveningAnswer);
   const gratitude = useAppSelector(state => state.logs[date]?.gratitude);

@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -6,17 +8,16 @@ import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {
   selectClocksDiffer,
   selectNextPrayer,
 } from '../../store/selectors/prayer';
 import {size} from '../../theme';
-import {showTab} from '../../hooks/showTab';
 import {useNextPrayerWords} from '../../widgets/prayer/useNextPrayerWords';
 
 export default function NextPrayerPanel(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
+  const navigation = useNavigation();
   const next = useAppSelector(selectNextPrayer, shallowEqual);
   const farCity = useAppSelector(
     state => selectClocksDiffer(state) && state.profile.place?.name,
@@ -27,7 +28,9 @@ export default function NextPrayerPanel(): ReactElement {
       fill="panel"
       snug
       lifted
-      onPress={() => showTab('Prayer', {show: 'times'})}
+      onPress={() =>
+        navigation.navigate('Tabs', {screen: 'Prayer', params: {show: 'times'}})
+      }
       testID="today-prayer">
       <Stack row gap="md">
         <Badge icon={next?.prayer ?? 'prayer'} />

@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Field from '../../components/Field';
 import Stack from '../../components/Stack';
 import {formatNumber} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import {countCharacters, exceeds} from '../../model/text';
 
 interface Props {
@@ -27,7 +27,7 @@ export default function NoteField({
   onChange,
   testID,
 }: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const [refused, setRefused] = useState(false);
   const used =
     value.length >= limit * NEAR_THE_LIMIT ? countCharacters(value) : 0;

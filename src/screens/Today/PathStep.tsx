@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import CheckRow from '../../components/CheckRow';
+import LockMark from '../../components/LockMark';
 import Row from '../../components/Row';
 import {PATHS} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
-import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 import {bestFitFirst, isPathOver} from '../../model/paths';
 import {markPathDay} from '../../store/actions/paths';
@@ -15,12 +16,11 @@ import {
   selectToday,
 } from '../../store/selectors/records';
 import {selectStepOn} from '../../store/selectors/today';
-import LockMark from '../../components/LockMark';
 import PathClosing from '../../widgets/paths/PathClosing';
 import {lookOf} from '../../widgets/paths/pathLook';
 
 function PathStep(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const {locked, enter} = useAccess();

@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Row from '../../components/Row';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {DAY} from '../../model/dates';
 
 const OFFERED_FOR = 3 * DAY;
 
 /** Suggests the reminder for the user's time of day, for their first few days only. */
 export default function ReminderOffer(): ReactElement | null {
-  const t = useStrings();
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const part = useAppSelector(({profile, reminders, clock}) =>
     clock.now - Date.parse(profile.onboardedAt ?? '') < OFFERED_FOR &&

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {selectDayIsDone} from '../../store/selectors/today';
 import {space} from '../../theme';
 import StorageGate from '../../widgets/storage/StorageGate';
@@ -11,7 +11,7 @@ import DhikrStep from './DhikrStep';
 import PathStep from './PathStep';
 
 export default function Steps(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const done = useAppSelector(selectDayIsDone);
   return (
     <Card fill="panel" snug>

@@ -1,15 +1,15 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
+import LockMark from '../../components/LockMark';
 import Stack from '../../components/Stack';
 import {useAccess} from '../../hooks/useAccess';
 import {useOpenItem} from '../../hooks/useOpenItem';
-import {useStrings} from '../../i18n/strings';
 import type {ContentItem} from '../../model/content';
 import {size} from '../../theme';
-import LockMark from '../../components/LockMark';
 
 interface Props {
   story: ContentItem;
@@ -17,7 +17,7 @@ interface Props {
 }
 
 export default function StoryCard({story, testID}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const open = useOpenItem();
   const {locked} = useAccess();
   return (

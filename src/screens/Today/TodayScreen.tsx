@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import Later from '../../components/Later';
+import {useTranslation} from 'react-i18next';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {keysFor} from '../../store/persistence/keys';
 import {selectToday} from '../../store/selectors/records';
 import DayHero, {useSky} from '../../widgets/header/DayHero';
@@ -17,7 +16,7 @@ import ReminderOffer from './ReminderOffer';
 import Steps from './Steps';
 
 export default function TodayScreen(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const eveningFirst = useAppSelector(
@@ -31,19 +30,17 @@ export default function TodayScreen(): ReactElement {
         {eveningFirst && <Evening />}
         <DailyCard slot="verseId" />
         <DailyCard slot="duaId" />
-        <Later>
-          <Steps />
-          <DailyCard slot="storyId" />
-          {!eveningFirst && <Evening />}
-          <ReminderOffer />
-          <Row
-            icon="calendar"
-            title={t('past.title')}
-            detail={t('past.invitation')}
-            onPress={() => navigation.navigate('PastDays')}
-            testID="open-past-days"
-          />
-        </Later>
+        <Steps />
+        <DailyCard slot="storyId" />
+        {!eveningFirst && <Evening />}
+        <ReminderOffer />
+        <Row
+          icon="calendar"
+          title={t('past.title')}
+          detail={t('past.invitation')}
+          onPress={() => navigation.navigate('PastDays')}
+          testID="open-past-days"
+        />
       </Scroll>
     </Screen>
   );

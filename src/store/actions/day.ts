@@ -7,7 +7,7 @@ import type {Clock} from '../../services/types';
 import {dayPrepared} from '../events';
 import {keysFor, type RecordKey} from '../persistence/keys';
 import {selectDhikrKeys} from '../selectors/dhikr';
-import {areOpen, selectStage} from '../selectors/records';
+import {areLoaded, selectStage} from '../selectors/records';
 import {clockMoved, type ClockState} from '../slices/clock';
 import type {AppThunk} from '../types';
 import {newSession} from './dhikr';
@@ -49,7 +49,7 @@ export const prepareDay = (): AppThunk => (dispatch, getState) => {
   dispatch(
     dayPrepared({
       log,
-      shown: areOpen(state, `logs/${today}`) ? shown : state.rotation,
+      shown: areLoaded(state, `logs/${today}`) ? shown : state.rotation,
     }),
   );
   if (hasHadItsDay(state.dhikr, today)) {
@@ -58,7 +58,7 @@ export const prepareDay = (): AppThunk => (dispatch, getState) => {
 };
 
 /** Reads what the phone's date needs, and `more`, before the screens are told of that date. */
-export const openDay =
+export const loadToday =
   (more: RecordKey[] = []): AppThunk<Promise<void>> =>
   (dispatch, getState, {clock, storageTurn}) =>
     storageTurn(async () => {
@@ -85,6 +85,6 @@ export const followClock =
     if (reading.today === shown.today) {
       dispatch(clockMoved(reading));
     } else {
-      await dispatch(openDay());
+      await dispatch(loadToday());
     }
   };

@@ -3,7 +3,7 @@ import {beginSession, type DhikrChoice} from '../../model/dhikr';
 import {dhikrSessionSchema, type DhikrSession} from '../../model/records';
 import {sessionReplaced} from '../events';
 import {selectDhikrKeys, selectUnfinished} from '../selectors/dhikr';
-import {areOpen} from '../selectors/records';
+import {areLoaded} from '../selectors/records';
 import {tapCounted} from '../slices/dhikr';
 import type {AppThunk} from '../types';
 
@@ -24,7 +24,7 @@ const replaceSession =
   (dispatch, getState) => {
     const state = getState();
     if (
-      areOpen(state, ...selectDhikrKeys(state)) &&
+      areLoaded(state, ...selectDhikrKeys(state)) &&
       dhikrSessionSchema.safeParse(next).success
     ) {
       dispatch(

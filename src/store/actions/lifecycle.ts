@@ -3,24 +3,24 @@ import {appOpened} from '../events';
 import {entitlementChecked} from '../slices/entitlement';
 import type {AppThunk} from '../types';
 import {checkEntitlement} from './billing';
-import {followClock, openDay} from './day';
+import {followClock, loadToday} from './day';
 import {saveNow} from './records';
 import {noteUsage} from './usage';
 
 const SECOND = 1000;
 
 /** The work of an opening that the first paint does not wait for. */
-const greet = (): AppThunk => dispatch => {
+const noteOpening = (): AppThunk => dispatch => {
   dispatch(appOpened());
   dispatch(noteUsage('app_opened'));
   dispatch(checkEntitlement());
 };
 
-/** Follows the clock, the foreground and the store's billing. Call it once `openDay` has ended. */
+/** Follows the clock, the foreground and the store's billing. Call it once `loadToday` has ended. */
 export const keepCurrent =
   (): AppThunk<Unsubscribe> =>
   (dispatch, _, {clock, billing}) => {
-    dispatch(greet());
+    dispatch(noteOpening());
     const ticking = setInterval(() => dispatch(followClock()), SECOND);
     const subscriptions = [
       billing.onEntitlement(entitlement =>
@@ -28,8 +28,8 @@ export const keepCurrent =
       ),
       clock.onForeground(async () => {
         dispatch(saveNow());
-        await dispatch(openDay());
-        dispatch(greet());
+        await dispatch(loadToday());
+        dispatch(noteOpening());
       }),
     ];
     return () => {

@@ -2,16 +2,16 @@ import {findPath} from '../../content';
 import {isLocked} from '../../model/access';
 import {beginPath, markDay} from '../../model/paths';
 import {pathActivated} from '../events';
-import {areOpen, selectPremium} from '../selectors/records';
+import {areLoaded, selectPremium} from '../selectors/records';
 import {progressChanged} from '../slices/paths';
 import type {AppThunk, RootState} from '../types';
 
-function canWalk(state: RootState, pathId: string): boolean {
+function mayChange(state: RootState, pathId: string): boolean {
   const path = findPath(pathId);
   return (
     path !== undefined &&
     !isLocked(path, selectPremium(state)) &&
-    areOpen(state, 'paths')
+    areLoaded(state, 'paths')
   );
 }
 
@@ -19,7 +19,7 @@ function canWalk(state: RootState, pathId: string): boolean {
 export const startPath =
   (pathId: string): AppThunk =>
   (dispatch, getState) => {
-    if (canWalk(getState(), pathId)) {
+    if (mayChange(getState(), pathId)) {
       dispatch(pathActivated(beginPath(pathId, getState().clock.today)));
     }
   };
@@ -29,7 +29,7 @@ export const resumePath =
   (pathId: string): AppThunk =>
   (dispatch, getState) => {
     const progress = getState().paths[pathId];
-    if (progress && canWalk(getState(), pathId)) {
+    if (progress && mayChange(getState(), pathId)) {
       dispatch(pathActivated(progress));
     }
   };
@@ -39,7 +39,7 @@ export const markPathDay =
   (dispatch, getState) => {
     const state = getState();
     const progress = state.paths[pathId];
-    if (progress && canWalk(state, pathId)) {
+    if (progress && mayChange(state, pathId)) {
       dispatch(
         progressChanged(markDay(progress, day, done, state.clock.today)),
       );

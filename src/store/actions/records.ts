@@ -1,7 +1,7 @@
 import {recordsErased, recordsRead} from '../events';
 import type {RecordKey} from '../persistence/keys';
 import {readKeys} from '../persistence/reader';
-import {areOpen} from '../selectors/records';
+import {areLoaded} from '../selectors/records';
 import {entitlement, entitlementChecked} from '../slices/entitlement';
 import type {AppThunk} from '../types';
 
@@ -9,13 +9,13 @@ import type {AppThunk} from '../types';
 export const readMissing =
   (keys: RecordKey[]): AppThunk<Promise<void>> =>
   async (dispatch, getState, {storage}) => {
-    const missing = keys.filter(key => !areOpen(getState(), key));
+    const missing = keys.filter(key => !areLoaded(getState(), key));
     if (missing.length === 0) {
       return;
     }
-    const readings = await readKeys(storage, missing);
+    const results = await readKeys(storage, missing);
     const heard = getState().entitlement;
-    dispatch(recordsRead(readings));
+    dispatch(recordsRead(results));
     // What billing said in this run is newer than a stored entitlement that is read late.
     if (heard !== entitlement.getInitialState()) {
       dispatch(entitlementChecked(heard));

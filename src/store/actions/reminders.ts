@@ -1,6 +1,6 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
-import {planReminders} from '../../model/reminderPlan';
 import type {Reminder} from '../../model/records';
+import {planReminders} from '../../model/reminderPlan';
 import {appOpened, recordsErased} from '../events';
 import {notificationsFor} from '../notifications';
 import {
@@ -8,7 +8,7 @@ import {
   selectTimeSettings,
   selectTimes,
 } from '../selectors/prayer';
-import {areOpen} from '../selectors/records';
+import {areLoaded} from '../selectors/records';
 import {reminderChanged, remindersScheduled} from '../slices/reminders';
 import {uiChanged} from '../slices/ui';
 import type {AppThunk, RootState} from '../types';
@@ -85,7 +85,7 @@ export const reschedule =
   (dispatch, getState, {remindersTurn}) =>
     remindersTurn(async () => {
       // With the settings unreadable, what is already scheduled is better than nothing.
-      if (!signal.aborted && areOpen(getState(), 'profile', 'reminders')) {
+      if (!signal.aborted && areLoaded(getState(), 'profile', 'reminders')) {
         const remindersFailed = await dispatch(scheduleAll(signal)).then(
           () => false,
           () => true,

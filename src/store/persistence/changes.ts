@@ -16,5 +16,5 @@ export function changedRecords(
       }
     }
   }
-  return changes.filter(([key]) => after.storage.keys[key] === 'open');
+  return changes.filter(([key]) => after.storage.keys[key] === 'loaded');
 }

@@ -10,7 +10,8 @@ const MIGRATIONS: Migration[] = [];
 export type ReadFault = 'failed' | 'damaged' | 'newer';
 
 /** `value` is undefined where nothing has been stored. */
-export type Reading = {status: 'open'; value: unknown} | {status: ReadFault};
+export type ReadResult =
+  {status: 'loaded'; value: unknown} | {status: ReadFault};
 
 const envelope = z.object({format: z.number().int().min(1), data: z.unknown()});
 
@@ -21,9 +22,9 @@ export function decode(
   key: RecordKey,
   stored: string | null,
   migrations: Migration[] = MIGRATIONS,
-): Reading {
+): ReadResult {
   if (stored === null) {
-    return {status: 'open', value: undefined};
+    return {status: 'loaded', value: undefined};
   }
   try {
     const {format, data} = envelope.parse(JSON.parse(stored));
@@ -33,7 +34,7 @@ export function decode(
     const current = migrations
       .slice(format - 1)
       .reduce((older, migrate) => migrate(key, older), data);
-    return {status: 'open', value: schemaOf(key).parse(current)};
+    return {status: 'loaded', value: schemaOf(key).parse(current)};
   } catch {
     return {status: 'damaged'};
   }

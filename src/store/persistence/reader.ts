@@ -1,14 +1,14 @@
 import type {KeyValueStore} from '../../services/types';
-import {decode, type Reading} from './format';
+import {decode, type ReadResult} from './format';
 import type {RecordKey} from './keys';
 
-export type Readings = [RecordKey, Reading][];
+export type ReadResults = [RecordKey, ReadResult][];
 
 /** Never rejects. Where a batch fails, each key is tried alone, so that one bad row blocks no other. */
 export async function readKeys(
   storage: KeyValueStore,
   keys: RecordKey[],
-): Promise<Readings> {
+): Promise<ReadResults> {
   try {
     const stored = await storage.getMany(keys);
     return keys.map(key => [key, decode(key, stored[key] ?? null)]);

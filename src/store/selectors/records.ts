@@ -18,14 +18,14 @@ export const selectActiveProgress = (
   state: RootState,
 ): PathProgress | undefined => state.paths[state.profile.activePathId ?? ''];
 
-export const areOpen = (state: RootState, ...keys: RecordKey[]): boolean =>
-  keys.every(key => state.storage.keys[key] === 'open');
+export const areLoaded = (state: RootState, ...keys: RecordKey[]): boolean =>
+  keys.every(key => state.storage.keys[key] === 'loaded');
 
 export const selectUnreadable = (
   state: RootState,
   keys: RecordKey[],
 ): RecordKey[] =>
-  keys.filter(key => (state.storage.keys[key] ?? 'open') !== 'open');
+  keys.filter(key => (state.storage.keys[key] ?? 'loaded') !== 'loaded');
 
 /** The dates whose logs are in memory, latest first. */
 export const selectReadDates = ({logs}: RootState): DateKey[] =>
@@ -40,7 +40,7 @@ export function selectStage(state: RootState): Stage {
   if (state.clock.today === '') {
     return 'loading';
   }
-  if (!areOpen(state, 'profile')) {
+  if (!areLoaded(state, 'profile')) {
     return 'unreadable';
   }
   return state.profile.onboardedAt ? 'ready' : 'onboarding';

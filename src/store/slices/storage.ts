@@ -1,11 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {recordsRead} from '../events';
-import type {Reading} from '../persistence/format';
+import type {ReadResult} from '../persistence/format';
 import type {RecordKey} from '../persistence/keys';
 
 export interface StorageState {
-  /** Only an open key is ever written. One not listed has not been read. */
-  keys: Partial<Record<RecordKey, Reading['status']>>;
+  /** Only a loaded key is ever written. One not listed has not been read. */
+  keys: Partial<Record<RecordKey, ReadResult['status']>>;
   unsaved: boolean;
 }
 

@@ -1,4 +1,5 @@
 import {useMemo, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
@@ -7,7 +8,6 @@ import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
 import {useLoaded} from '../../hooks/useLoaded';
-import {useStrings} from '../../i18n/strings';
 import type {City} from '../../model/prayers';
 import {isKnownZone} from '../../model/zone';
 import LocateButton from './LocateButton';
@@ -26,7 +26,7 @@ export default function CitySearch({
 }: {
   onPick(city: City): void;
 }): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const zone = useAppSelector(state => state.clock.zone);
   const {value: cities, failed, retry} = useLoaded(loadCities);
   const [query, setQuery] = useState('');

@@ -1,9 +1,9 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import {useServices} from '../../hooks/useServices';
 import {formatNumber} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import type {City} from '../../model/prayers';
 
 interface Nearest {
@@ -24,7 +24,7 @@ export default function LocateButton({
   onFound,
   onProblem,
 }: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const {locator} = useServices();
   const [busy, setBusy] = useState(false);
   const [distant, setDistant] = useState<Nearest | null>(null);

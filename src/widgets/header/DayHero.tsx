@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Hero, {type Sky} from '../../components/Hero';
 import Icon from '../../components/Icon';
@@ -8,7 +9,6 @@ import Touch from '../../components/Touch';
 import {useAppSelector} from '../../hooks/store';
 import {useHijri} from '../../hooks/useHijri';
 import {formatDate} from '../../i18n/format';
-import {useStrings} from '../../i18n/strings';
 import type {DateKey} from '../../model/dates';
 import {isNight} from '../../model/dayParts';
 import {radius, size, space, themedStyles} from '../../theme';
@@ -29,7 +29,7 @@ export default function DayHero({
   date,
   cityTestID,
 }: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const city = useAppSelector(state => state.profile.place?.name);

@@ -1,14 +1,14 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import IconButton from '../../components/IconButton';
-import {useStrings} from '../../i18n/strings';
 
 export default function SettingsButton({
   onDeep,
 }: {
   onDeep?: boolean;
 }): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const navigation = useNavigation();
   // Every tab has one and stays mounted, so only the one in view takes the id.
   const focused = useIsFocused();

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Eyebrow from '../../components/Eyebrow';
-import {useStrings} from '../../i18n/strings';
 
 export default function FatwaNotice(): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   return (
     <Card fill="soft" testID="fatwa-notice">
       <Eyebrow label={t('fatwa.title')} />

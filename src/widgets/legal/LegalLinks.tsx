@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet} from 'react-native';
 import {legal} from '../../../app.json';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
-import {useStrings} from '../../i18n/strings';
 
 /** The publisher's pages, which the stores require inside the app. Each shows once app.json has its address. */
 export default function LegalLinks(): ReactElement | null {
-  const t = useStrings();
+  const {t} = useTranslation();
   const pages = (['privacyPolicy', 'termsOfUse'] as const).filter(
     page => legal[page],
   );

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
-import {useStrings} from '../../i18n/strings';
+import {useShowTab} from '../../hooks/useShowTab';
 import {PATH_LENGTH} from '../../model/content';
 import type {PathProgress} from '../../model/records';
 import {space} from '../../theme';
-import {showTab} from '../../hooks/showTab';
 
 interface Props {
   progress: PathProgress;
@@ -15,7 +15,8 @@ interface Props {
 }
 
 export default function PathClosing({progress, locked}: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
+  const showTab = useShowTab();
   return (
     <Stack gap="md" style={styles.closing}>
       <AppText variant="small" centred>

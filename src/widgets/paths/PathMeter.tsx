@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import ProgressBar from '../../components/ProgressBar';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {PATH_LENGTH} from '../../model/content';
 
 export default function PathMeter({pathId}: {pathId: string}): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const done = useAppSelector(
     state => state.paths[pathId]?.completedDays.length ?? 0,
   );

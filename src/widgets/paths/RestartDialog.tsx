@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Dialog from '../../components/Dialog';
-import {useStrings} from '../../i18n/strings';
 import type {Path} from '../../model/content';
 
 interface Props {
@@ -14,7 +14,7 @@ export default function RestartDialog({
   onConfirm,
   onClose,
 }: Props): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   return (
     <Dialog
       title={t('path.restartTitle')}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import Dialog from '../../components/Dialog';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {selectEuropeFit} from '../../store/selectors/prayer';
 import {methodChosen, preferencesChanged} from '../../store/slices/profile';
 
@@ -10,7 +10,7 @@ export default function EuropeCalendarDialog({
 }: {
   onClose(): void;
 }): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const unchecked = useAppSelector(selectEuropeFit) === 'unchecked';
   return (

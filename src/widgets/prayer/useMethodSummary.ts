@@ -1,10 +1,10 @@
+import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {selectUsesEuropeCalendar} from '../../store/selectors/prayer';
 
 /** The method and every option in force, in a line. */
 export function useMethodSummary(): string {
-  const t = useStrings();
+  const {t} = useTranslation();
   const method = useAppSelector(state => state.profile.method);
   const hanafiAsr = useAppSelector(state => state.profile.hanafiAsr);
   const adjustments = useAppSelector(state => state.profile.adjustments);

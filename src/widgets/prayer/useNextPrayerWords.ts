@@ -1,13 +1,13 @@
+import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/store';
 import {usePrayerTime} from '../../hooks/usePrayerTime';
-import {useStrings} from '../../i18n/strings';
 import type {NextPrayer} from '../../model/times';
 import {wallClock} from '../../model/zone';
 import {selectPrayerDate, selectPrayerZone} from '../../store/selectors/prayer';
 
 /** "Asr at 15:39", or "Fajr tomorrow at 06:08". */
 export function useNextPrayerWords(next: NextPrayer | null): string | null {
-  const t = useStrings();
+  const {t} = useTranslation();
   const zone = useAppSelector(selectPrayerZone);
   const today = useAppSelector(selectPrayerDate);
   const time = usePrayerTime(next?.date ?? today, next?.prayer ?? 'fajr');

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useStrings} from '../../i18n/strings';
+import {useTranslation} from 'react-i18next';
 import type {BillingOutcome} from '../../store/actions/billing';
 
 type Call = 'buy' | 'restore' | 'manage';
@@ -12,7 +12,7 @@ interface BillingCall {
 }
 
 export function useBillingCall(): BillingCall {
-  const t = useStrings();
+  const {t} = useTranslation();
   const [busy, setBusy] = useState<Call | null>(null);
   const [outcome, setOutcome] = useState<BillingOutcome | void>();
   return {

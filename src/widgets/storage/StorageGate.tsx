@@ -1,11 +1,11 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
-import {openDay} from '../../store/actions/day';
+import {loadToday} from '../../store/actions/day';
 import {setAside} from '../../store/actions/records';
 import {splitKey, type RecordKey} from '../../store/persistence/keys';
 import {selectUnreadable} from '../../store/selectors/records';
@@ -29,7 +29,7 @@ export default function StorageGate({keys, children}: Props): ReactElement {
 }
 
 function Unreadable({keys}: {keys: RecordKey[]}): ReactElement {
-  const t = useStrings();
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const statuses = useAppSelector(state => state.storage.keys);
   const [asking, setAsking] = useState(false);
@@ -46,7 +46,7 @@ function Unreadable({keys}: {keys: RecordKey[]}): ReactElement {
   function beginAgain(): void {
     setAsking(false);
     dispatch(setAside(damaged)).then(
-      () => dispatch(openDay()),
+      () => dispatch(loadToday()),
       () => setFailed(true),
     );
   }
@@ -63,7 +63,7 @@ function Unreadable({keys}: {keys: RecordKey[]}): ReactElement {
       <Button
         kind="quiet"
         label={t('common.retry')}
-        onPress={() => dispatch(openDay(keys))}
+        onPress={() => dispatch(loadToday(keys))}
       />
       {damaged.length > 0 && (
         <Button

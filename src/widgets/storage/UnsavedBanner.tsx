@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import AlertText from '../../components/AlertText';
 import {useAppSelector} from '../../hooks/store';
-import {useStrings} from '../../i18n/strings';
 import {GUTTER, space, themedStyles} from '../../theme';
 
 /** Stays under every screen until a write succeeds. The writer retries by itself. */
 export default function UnsavedBanner(): ReactElement | null {
-  const t = useStrings();
+  const {t} = useTranslation();
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const unsaved = useAppSelector(state => state.storage.unsaved);

@@ -1,5 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Paragraphs from '../../components/Paragraphs';
 import QuotationCard from '../../components/QuotationCard';
@@ -8,18 +9,17 @@ import SubPage from '../../components/SubPage';
 import SupplicationCard from '../../components/SupplicationCard';
 import {getItem} from '../../content';
 import {useAccess} from '../../hooks/useAccess';
-import {useStrings} from '../../i18n/strings';
 import type {StackRoutes} from '../../types/routes';
 import LockedState from '../../widgets/premium/LockedState';
 import Article from './Article';
 
-export default function ReadingScreen({
+export default function ItemScreen({
   route,
-}: NativeStackScreenProps<StackRoutes, 'Reading'>): ReactElement {
-  const t = useStrings();
+}: NativeStackScreenProps<StackRoutes, 'Item'>): ReactElement {
+  const {t} = useTranslation();
   const {locked} = useAccess();
   const item = getItem(route.params.id);
-  const kind = t(`reading.kinds.${item.kind}`);
+  const kind = t(`item.kinds.${item.kind}`);
   if (!item.arabic) {
     return (
       <SubPage title={kind}>
@@ -31,20 +31,18 @@ export default function ReadingScreen({
   return (
     <SubPage title={kind}>
       {recited ? (
-        <SupplicationCard item={item} label={t('reading.toRecite')} />
+        <SupplicationCard item={item} label={t('item.toRecite')} />
       ) : (
         <QuotationCard item={item} label={item.title} />
       )}
       {item.body ? (
         <Section
-          title={t(
-            recited ? 'reading.background' : 'reading.kinds.reflection',
-          )}>
+          title={t(recited ? 'item.background' : 'item.kinds.reflection')}>
           <Paragraphs text={item.body} />
         </Section>
       ) : null}
       <AppText variant="caption" tone="muted">
-        {t('reading.ourMeaning')}
+        {t('item.ourMeaning')}
       </AppText>
     </SubPage>
   );
