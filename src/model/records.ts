@@ -137,5 +137,9 @@ export const entitlementSchema = z.object({
   plan: z.enum(PLAN_IDS).nullable(),
   expiresAt: datetime.nullable(),
   checkedAt: datetime,
+  /** When it renews or ends, where the store says. */
+  term: z.object({renews: z.boolean(), on: datetime}).optional(),
+  /** The account has a subscription that grants nothing for now, and must not be sold another. */
+  held: z.enum(['pending', 'suspended']).optional(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;

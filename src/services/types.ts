@@ -106,9 +106,22 @@ export interface Analytics {
   track(name: UsageEvent): void;
 }
 
+export interface LogEntry {
+  place: `${'storage' | 'billing' | 'reminders' | 'location' | 'copy' | 'screen'}.${string}`;
+  kind: string;
+}
+
+/** Never leaves the device, and never holds what the user wrote. */
+export interface Log {
+  error(place: LogEntry['place'], error: unknown): void;
+}
+
 export interface Services {
+  log: Log;
   clock: Clock;
   storage: KeyValueStore;
+  /** Holds only a refusal of usage events, apart from the records so that it outlives them. */
+  refusals: KeyValueStore;
   haptics: Haptics;
   locator: Locator;
   billing: BillingService;

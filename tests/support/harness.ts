@@ -1,5 +1,6 @@
 import {localAnalytics} from '../../src/services/analytics';
 import {localBilling} from '../../src/services/billing/local';
+import {localLog} from '../../src/services/log';
 import {localReminders} from '../../src/services/reminders/local';
 
 /** Storage in memory. `rows` outlives a store, as a disk outlives a process. */
@@ -44,8 +45,10 @@ export function testServices({
 } = {}) {
   const clock = manualClock(at, zone);
   return {
+    log: localLog(() => {}),
     clock,
     storage: memoryStorage(rows),
+    refusals: memoryStorage(),
     haptics: {light: jest.fn(), strong: jest.fn()},
     locator: {locate: jest.fn(async () => ({status: 'denied'}))},
     billing: localBilling(clock, memoryStorage()),
