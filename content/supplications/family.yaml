@@ -9,8 +9,8 @@
     Our Lord, give us in our spouses and our descendants a joy to our eyes, and make us an example for those who are
     mindful of You.
   note: >-
-    The Quran lists this among the prayers of the servants of the Most Merciful. It is worded for “us”, so it can
-    take in every household you care about.
+    The Quran lists this among the prayers of the servants of the Most Merciful. It is worded for “us”, so you need
+    no spouse or child of your own to say it: it can take in every household you care about.
 
 - id: dua-steadfast-in-prayer
   title: To keep up the prayer
@@ -23,7 +23,7 @@
     supplication.
   note: >-
     Ibrahim, peace be upon him, asked this after thanking Allah for the sons given to him in old age. Even then he
-    was asking for help with his own prayer.
+    began with his own prayer, and that first request is yours whether or not you have children.
 
 - id: dua-forgive-me-and-my-parents
   title: For parents and all believers
@@ -34,8 +34,9 @@
   meaning: >-
     Our Lord, forgive me, my parents and the believers on the day the reckoning takes place.
   note: >-
-    These words end a long prayer of Ibrahim, peace be upon him. The circle widens as it goes, from himself to his
-    parents to everyone who believes.
+    These words end a long prayer of Ibrahim, peace be upon him, widening from himself to his parents to everyone
+    who believes. Praying for a parent never means putting up with harm. If yours do not share your faith, a scholar
+    can tell you how to pray for them.
 
 - id: dua-mercy-for-parents
   title: Mercy for those who raised me
@@ -47,8 +48,9 @@
   meaning: >-
     My Lord, have mercy on them both, as they brought me up when I was small.
   note: >-
-    Allah teaches this prayer in a passage about caring for parents as they grow old. You can say it whether yours
-    are near, far away or no longer living.
+    Allah teaches this prayer in a passage about caring for parents as they grow old. Yours may be near, far away or
+    no longer living. If they were absent or hurt you, these words may be hard. They do not call harm care, and you
+    can keep yourself safe and ask for help.
 
 - id: dua-for-good-descendants
   title: The prayer of Zakariyya
@@ -60,8 +62,9 @@
   meaning: >-
     My Lord, give me good descendants as a gift from You. You are the One who hears prayer.
   note: >-
-    Zakariyya, peace be upon him, kept finding provision with Maryam, peace be upon her, and she told him that it
-    came from Allah. There and then he asked for a child.
+    Zakariyya, peace be upon him, asked this when he was old and had no child. If you are waiting for a child, have
+    lost one or do not expect any, that is no measure of you or of your prayers. You can keep in mind any child you
+    love, or leave these words for another day.
 
 - id: dua-for-three-generations
   title: For the generations on either side
@@ -77,7 +80,8 @@
     surrender to You.
   note: >-
     The Quran gives this prayer to a person who has reached forty, just after recalling what their mother went
-    through to carry and bear them. It looks back to parents and ahead to those still to come.
+    through to carry and bear them. Whatever your age, and whether or not you have children, it begins with thanks
+    for what you have been given.
 
 - id: dua-accept-this-from-us
   title: For work done together
@@ -116,8 +120,9 @@
   meaning: >-
     I take refuge in Allah’s perfect words from every devil and venomous creature, and from every eye that harms.
   note: >-
-    The Prophet ﷺ sought protection for Hasan and Husayn, may Allah be pleased with them, in these words. He told
-    them that their forefather Ibrahim had done the same for Ismail and Ishaq, peace be upon them.
+    The Prophet ﷺ sought protection for his grandsons Hasan and Husayn, may Allah be pleased with them, in these
+    words. He said that Ibrahim had done the same for Ismail and Ishaq, peace be upon them. You can say them with
+    any child in mind.
 
 - id: dua-for-those-who-fed-us
   title: For a household that has fed you

@@ -140,8 +140,8 @@
   quran: 59:10
   words: 6-23
   transliteration: >-
-    Rabbanaghfir lanā wa li’ikhwāninal-ladhīna sabaqūnā bil-īmān, wa lā taj‘al fī qulūbinā ghillan lilladhīna āmanū,
-    rabbanā innaka ra’ūfun rahīm.
+    Rabbanaghfir lanā wa li’ikhwāninal-ladhīna sabaqūnā bil-īmān, wa lā taj‘al fī qulūbinā ghillan lil-ladhīna
+    āmanū, rabbanā innaka ra’ūfun rahīm.
   meaning: >-
     Our Lord, forgive us and our brothers and sisters who came to faith before us, and put no rancour in our hearts
     towards those who believe. Our Lord, You are kind and merciful.

@@ -42,7 +42,7 @@
     as life handed back.
 
 - id: dua-by-you-we-reach-morning
-  title: At the start of the day
+  title: Through You, morning and evening
   intentions: [gratitude, peace]
   arabic: >-
     اللَّهُمَّ بِكَ أَصْبَحْنَا وَبِكَ أَمْسَيْنَا وَبِكَ نَحْيَا وَبِكَ نَمُوتُ وَإِلَيْكَ الْمَصِيرُ
@@ -53,8 +53,8 @@
     O Allah, through You we reach the morning and through You we reach the evening. Through You we live and through
     You we die, and the journey ends with You.
   note: >-
-    The Prophet ﷺ taught his companions to say this when morning came. The form for nightfall names the evening
-    first and ends with wa ilaykan-nushūr, “and to You is the rising”.
+    The Prophet ﷺ taught his companions a form of this for each end of the day. In the evening, swap asbahnā and
+    amsaynā, and end with wa ilaykan-nushūr, “and to You is the rising”.
 
 - id: dua-fed-and-sheltered
   title: For food and shelter
@@ -86,7 +86,7 @@
     past sins.
 
 - id: dua-when-good-comes
-  title: When something goes well
+  title: For every good thing completed
   intentions: [gratitude]
   arabic: >-
     الْحَمْدُ لِلَّهِ الَّذِي بِنِعْمَتِهِ تَتِمُّ الصَّالِحَاتُ
@@ -161,7 +161,7 @@
   title: For knowledge that is of use
   intentions: [gratitude]
   arabic: >-
-    اللَّهُمَّ إِنِّي أَسْأَلُكَ عِلْمًا نَافِعًا، وَرِزْقًا طَيِّبًا، وَعَمَلاً مُتَقَبَّلاً
+    اللَّهُمَّ إِنِّي أَسْأَلُكَ عِلْمًا نَافِعًا، وَرِزْقًا طَيِّبًا، وَعَمَلًا مُتَقَبَّلًا
   source: Sunan Ibn Majah 925 (sahih, al-Albani)
   transliteration: >-
     Allāhumma innī as’aluka ‘ilman nāfi‘ā, wa rizqan tayyibā, wa ‘amalan mutaqabbalā.

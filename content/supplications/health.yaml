@@ -3,18 +3,19 @@
   intentions: [health]
   arabic: >-
     أَذْهِبِ الْبَاسَ رَبَّ النَّاسِ، اشْفِ وَأَنْتَ الشَّافِي لَا شِفَاءَ إِلَّا شِفَاؤُكَ، شِفَاءً لَا يُغَادِرُ سَقَمًا
-  source: Sahih al-Bukhari 5675
+  source: Sahih al-Bukhari 5675; Sahih al-Bukhari 5743
   transliteration: >-
     Adh-hibil-bāsa rabban-nās, ishfi wa antash-shāfī, lā shifā’a illā shifā’uk, shifā’an lā yughādiru saqamā.
   meaning: >-
     Take away the suffering, Lord of all people. Heal, for You are the Healer. There is no healing but Yours: a
     healing that leaves no illness behind.
   note: >-
-    Aisha, may Allah be pleased with her, said that the Prophet ﷺ prayed this when he visited someone ill, or when
-    someone ill was brought to him.
+    Aisha, may Allah be pleased with her, said that the Prophet ﷺ prayed this for people who were ill, his own
+    family among them. Say it for yourself or for anyone on your mind, alongside their treatment. An illness that
+    stays is no sign of a poor prayer.
 
 - id: dua-for-pain
-  title: When something hurts
+  title: For what you feel and what you fear
   intentions: [health]
   arabic: >-
     أَعُوذُ بِاللَّهِ وَقُدْرَتِهِ مِنْ شَرِّ مَا أَجِدُ وَأُحَاذِرُ
@@ -36,11 +37,12 @@
   transliteration: >-
     Allāhumma ‘āfinī fī badanī. Allāhumma ‘āfinī fī sam‘ī. Allāhumma ‘āfinī fī basarī. Lā ilāha illā ant.
   meaning: >-
-    O Allah, keep me well in my body. O Allah, keep me well in my hearing. O Allah, keep me well in my sight. There
-    is no god but You.
+    O Allah, give me wellbeing in my body. O Allah, give me wellbeing in my hearing. O Allah, give me wellbeing in
+    my sight. There is no god but You.
   note: >-
-    Abu Bakra, may Allah be pleased with him, said this three times each morning and evening. When his son asked
-    about it, he explained that he had heard it from the Prophet ﷺ and loved to follow his way.
+    Abu Bakra, may Allah be pleased with him, said this three times each morning and evening, because he had heard
+    it from the Prophet ﷺ and loved to follow his way. It belongs as much to someone who lives with illness or
+    disability as to someone who is well.
 
 - id: dua-pardon-and-wellbeing
   title: For pardon and wellbeing
@@ -105,14 +107,15 @@
   title: The call of Ayyub
   intentions: [health, patience]
   quran: 21:83
-  words: 5-10
   transliteration: >-
-    Annī massaniyad-durru wa anta arhamur-rāhimīn.
+    Wa Ayyūba idh nādā rabbahū annī massaniyad-durru wa anta arhamur-rāhimīn.
   meaning: >-
-    Suffering has touched me, and You are the most merciful of all who show mercy.
+    Remember Ayyub, when he called to his Lord, “Suffering has touched me, and You are the most merciful of all who
+    show mercy.”
   note: >-
-    Ayyub, peace be upon him, called to his Lord with these words. He said plainly that he was suffering and named
-    Allah’s mercy, and the next verse says that he was answered.
+    The words of Ayyub, peace be upon him, are the second half of this verse. He said plainly that he was suffering,
+    and the next verse says that he was answered. If your own illness goes on, that does not mean that you are
+    unheard or at fault: he suffered, and he was a prophet.
 
 - id: dua-body-and-soul-returned
   title: For a body that has woken
@@ -163,15 +166,15 @@
     helplessness, idleness and frail old age, among other things, and then turns to the soul.
 
 - id: dua-perfect-words
-  title: For safety wherever you stop
+  title: Refuge in His perfect words
   intentions: [health]
   arabic: >-
     أَعُوذُ بِكَلِمَاتِ اللَّهِ التَّامَّاتِ مِنْ شَرِّ مَا خَلَقَ
-  source: Sahih Muslim 2708
+  source: Sahih Muslim 2708; Sahih Muslim 2709
   transliteration: >-
     A‘ūdhu bikalimātillāhit-tāmmāti min sharri mā khalaq.
   meaning: >-
     I take refuge in Allah’s perfect words from the harm in what He has created.
   note: >-
-    Khawla bint Hakim, may Allah be pleased with her, heard the Prophet ﷺ teach this as a protection for anyone who
-    stops to stay somewhere.
+    The Prophet ﷺ taught this as a protection wherever you stay. He also gave it to a man who had been stung by a
+    scorpion, as words to say when evening comes.

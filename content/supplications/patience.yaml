@@ -66,7 +66,8 @@
     better in its place.
   note: >-
     Umm Salama, may Allah be pleased with her, learned this from the Prophet ﷺ. When her husband died she wondered
-    who could be better than him, and she said the words all the same.
+    who could be better than him, and she said the words all the same. Saying them does not ask you to stop
+    grieving, or to love anyone less.
 
 - id: dua-best-character
   title: For good character
@@ -113,7 +114,7 @@
     Our Lord, pour patience over us, and when You take us, let it be as people surrendered to You.
   note: >-
     Pharaoh’s magicians had only just believed when he threatened them with death. They answered him and then turned
-    to Allah with these words.
+    to Allah with these words. The last request is to keep faith to the end of life, however far off that is.
 
 - id: dua-no-more-than-we-can-bear
   title: When the load is heavy
@@ -125,11 +126,12 @@
   meaning: >-
     Our Lord, do not load us with what we have no strength for. Pardon us, forgive us and have mercy on us.
   note: >-
-    These words come in the last verse of Surah al-Baqarah. That verse opens by saying that Allah asks of no soul
-    more than it can manage. Asking Him for a lighter load goes well with asking people for a hand.
+    These words come in the last verse of Surah al-Baqarah, which opens by saying that Allah asks of no soul more
+    than it can manage, and ends by asking His help against those who disbelieve. Asking Him for a lighter load goes
+    well with asking people for a hand.
 
 - id: dua-neither-wrong-nor-be-wronged
-  title: Before going among people
+  title: Neither to wrong nor be wronged
   intentions: [patience]
   arabic: >-
     اللَّهُمَّ إِنِّي أَعُوذُ بِكَ أَنْ أَضِلَّ أَوْ أُضَلَّ أَوْ أَزِلَّ أَوْ أُزَلَّ أَوْ أَظْلِمَ أَوْ أُظْلَمَ أَوْ أَجْهَلَ أَوْ يُجْهَلَ عَلَيَّ

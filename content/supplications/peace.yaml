@@ -9,8 +9,9 @@
     Our Lord, give us good in this world and good in the life to come, and shield us from the punishment of the
     Fire.
   note: >-
-    The Quran gives this as the prayer of people who ask for both lives at once. It leaves the good unnamed, so you
-    can say it even when you are unsure what to ask for.
+    The Quran gives this as the prayer of people who ask for both lives at once. The Prophet ﷺ taught it to a man
+    worn thin by illness (Sahih Muslim 2688). It leaves the good unnamed, so you can say it even when you are unsure
+    what to ask for.
 
 - id: dua-from-worry-and-grief
   title: Refuge from worry and grief
@@ -78,7 +79,7 @@
     يَا حَيُّ يَا قَيُّومُ بِرَحْمَتِكَ أَسْتَغِيثُ
   source: Jami at-Tirmidhi 3524 (hasan, al-Albani)
   transliteration: >-
-    Yā Hayyu yā Qayyūm, birahmatika astaghīth.
+    Yā hayyu yā qayyūm, birahmatika astaghīth.
   meaning: >-
     O Living One, O Sustainer of all, by Your mercy I call for help.
   note: >-
@@ -139,8 +140,9 @@
     right my hereafter, to which I return. Make life an increase for me in everything good, and make death a rest
     for me from everything bad.
   note: >-
-    Abu Hurayra, may Allah be pleased with him, reports this among the prayers of the Prophet ﷺ. Earning a living
-    has its own line, between faith and the life to come.
+    Abu Hurayra, may Allah be pleased with him, reports this among the prayers of the Prophet ﷺ. It asks for a life
+    that grows in good, and for rest whenever its end comes. It does not ask for that end. If you find yourself
+    wishing for it, please tell someone you trust, or a doctor, today.
 
 - id: dua-stepping-out-in-trust
   title: Stepping out in trust
