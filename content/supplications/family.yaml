@@ -96,19 +96,6 @@
     Ibrahim and his son Ismail, peace be upon them, said this as they raised the foundations of the Kaaba. They
     asked for the work to be accepted while it was still going on.
 
-- id: dua-a-blessed-landing
-  title: For a blessed place to settle
-  intentions: [family]
-  quran: 23:29
-  words: 2-8
-  transliteration: >-
-    Rabbi anzilnī munzalan mubārakan wa anta khayrul-munzilīn.
-  meaning: >-
-    My Lord, set me down in a blessed place, for You are the best of those who give a place to stay.
-  note: >-
-    Nuh, peace be upon him, was told to say this when he and those with him had boarded the ark. It fits a move, or
-    any arrival somewhere new.
-
 - id: dua-protection-for-children
   title: Protection for children
   intentions: [family, health]
@@ -124,46 +111,167 @@
     words. He said that Ibrahim had done the same for Ismail and Ishaq, peace be upon them. You can say them with
     any child in mind.
 
-- id: dua-for-those-who-fed-us
-  title: For a household that has fed you
-  intentions: [family, gratitude]
+- id: dua-salawat-ibrahimiyya
+  title: Blessings on two households
+  intentions: [family, peace]
   arabic: >-
-    اللَّهُمَّ بَارِكْ لَهُمْ فِي مَا رَزَقْتَهُمْ وَاغْفِرْ لَهُمْ وَارْحَمْهُمْ
-  source: Sahih Muslim 2042
+    اللَّهُمَّ صَلِّ عَلَى مُحَمَّدٍ، وَعَلَى آلِ مُحَمَّدٍ، كَمَا صَلَّيْتَ عَلَى إِبْرَاهِيمَ وَعَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ، اللَّهُمَّ بَارِكْ عَلَى مُحَمَّدٍ، وَعَلَى آلِ مُحَمَّدٍ، كَمَا بَارَكْتَ عَلَى إِبْرَاهِيمَ، وَعَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ
+  source: Sahih al-Bukhari 3370
   transliteration: >-
-    Allāhumma bārik lahum fī mā razaqtahum, waghfir lahum, warhamhum.
+    Allāhumma salli ‘alā Muhammadin wa ‘alā āli Muhammad, kamā sallayta ‘alā Ibrāhīma wa ‘alā āli Ibrāhīm, innaka
+    hamīdun majīd. Allāhumma bārik ‘alā Muhammadin wa ‘alā āli Muhammad, kamā bārakta ‘alā Ibrāhīma wa ‘alā āli
+    Ibrāhīm, innaka hamīdun majīd.
   meaning: >-
-    O Allah, bless them in what You have provided for them, forgive them and have mercy on them.
+    O Allah, bless Muhammad ﷺ and the family of Muhammad ﷺ, as You blessed Ibrahim and the family of Ibrahim. You
+    are worthy of praise and full of glory. O Allah, give lasting good to Muhammad ﷺ and the family of Muhammad ﷺ,
+    as You gave it to Ibrahim and the family of Ibrahim. You are worthy of praise and full of glory.
   note: >-
-    The Prophet ﷺ had eaten with a family and was leaving when the father took hold of his mount’s bridle and asked
-    him to pray for them. This is what he said.
+    The companions asked the Prophet ﷺ how to pray for blessings on him and his household, and he taught them this.
+    Kab ibn Ujra, may Allah be pleased with him, later passed it on by asking, “Shall I give you a present?”
 
-- id: dua-at-a-parting
-  title: When someone you love leaves
+- id: dua-salawat-for-his-wives-and-children
+  title: For the family of the Prophet ﷺ
   intentions: [family]
   arabic: >-
-    أَسْتَوْدِعُكَ اللَّهَ الَّذِي لَا تَضِيعُ وَدَائِعُهُ
-  source: Sunan Ibn Majah 2825 (sahih, al-Albani)
+    اللَّهُمَّ صَلِّ عَلَى مُحَمَّدٍ وَأَزْوَاجِهِ وَذُرِّيَّتِهِ، كَمَا صَلَّيْتَ عَلَى آلِ إِبْرَاهِيمَ، وَبَارِكْ عَلَى مُحَمَّدٍ وَأَزْوَاجِهِ وَذُرِّيَّتِهِ، كَمَا بَارَكْتَ عَلَى آلِ إِبْرَاهِيمَ، إِنَّكَ حَمِيدٌ مَجِيدٌ
+  source: Sahih al-Bukhari 3369
   transliteration: >-
-    Astawdi‘ukallāhal-ladhī lā tadī‘u wadā’i‘uh.
+    Allāhumma salli ‘alā Muhammadin wa azwājihī wa dhurriyyatih, kamā sallayta ‘alā āli Ibrāhīm, wa bārik ‘alā
+    Muhammadin wa azwājihī wa dhurriyyatih, kamā bārakta ‘alā āli Ibrāhīm, innaka hamīdun majīd.
   meaning: >-
-    I leave you in the care of Allah, with whom nothing left in trust is lost.
+    O Allah, bless Muhammad ﷺ, his wives and his descendants, as You blessed the family of Ibrahim. And give lasting
+    good to Muhammad ﷺ, his wives and his descendants, as You gave it to the family of Ibrahim. You are worthy of
+    praise and full of glory.
   note: >-
-    Abu Hurayra, may Allah be pleased with him, remembered the Prophet ﷺ seeing him off with these words. They are
-    worded for a man; to a woman, begin with astawdi‘ukillāhal-ladhī.
+    Abu Humayd, may Allah be pleased with him, reports that the Prophet ﷺ was asked how people should pray for
+    blessings on him. The question was about him alone, and his answer brought in his family.
 
-- id: dua-for-our-living-and-our-dead
-  title: For our living and our dead
+- id: dua-for-all-who-enter-my-house
+  title: For everyone who comes through the door
   intentions: [family, forgiveness]
-  arabic: >-
-    اللَّهُمَّ اغْفِرْ لِحَيِّنَا وَمَيِّتِنَا وَشَاهِدِنَا وَغَائِبِنَا وَصَغِيرِنَا وَكَبِيرِنَا وَذَكَرِنَا وَأُنْثَانَا
-  source: Sunan Ibn Majah 1498 (sahih, al-Albani)
+  quran: 71:28
+  words: 1-10
   transliteration: >-
-    Allāhummaghfir lihayyinā wa mayyitinā, wa shāhidinā wa ghā’ibinā, wa saghīrinā wa kabīrinā, wa dhakarinā wa
-    unthānā.
+    Rabbighfir lī wa liwālidayya wa liman dakhala baytiya mu’minan wa lil-mu’minīna wal-mu’mināt.
   meaning: >-
-    O Allah, forgive our living and our dead, those of us here and those away, our young and our old, our men and
-    our women.
+    My Lord, forgive me, my parents, whoever enters my house as a believer, and all believing men and women.
   note: >-
-    This is the opening of what the Prophet ﷺ would say in the funeral prayer. The mourners are prayed for along
-    with the one they have lost.
+    Nuh, peace be upon him, prays this in the last verse of the surah named after him. The verse ends with a plea
+    against the wrongdoers who had long refused him. This first part moves outwards from his parents to his guests,
+    and then to believers he would never meet.
+
+- id: dua-for-me-and-my-brother
+  title: For me and my brother
+  intentions: [family, forgiveness]
+  quran: 7:151
+  words: 2-11
+  transliteration: >-
+    Rabbighfir lī wa li’akhī wa adkhilnā fī rahmatik, wa anta arhamur-rāhimīn.
+  meaning: >-
+    My Lord, forgive me and my brother, and bring us into Your mercy. You are the most merciful of all who show
+    mercy.
+  note: >-
+    Musa had been angry with his brother Harun, peace be upon them. Once he had heard Harun’s side, he prayed for
+    them both, and named himself first. Think of a brother of your own, by birth or in faith.
+
+- id: dua-surrendered-together
+  title: For faith that is shared and handed on
+  intentions: [family]
+  quran: 2:128
+  transliteration: >-
+    Rabbanā waj‘alnā muslimayni laka wa min dhurriyyatinā ummatan muslimatan lak, wa arinā manāsikanā wa tub
+    ‘alaynā, innaka antat-tawwābur-rahīm.
+  meaning: >-
+    Our Lord, make us both surrendered to You, and make from our descendants a community surrendered to You. Show us
+    our rites of worship, and accept our repentance. You are the One who always accepts repentance, the Merciful.
+  note: >-
+    Ibrahim and Ismail, peace be upon them, prayed this side by side, as father and son. Its first request is worded
+    for two, so you can say it with one person in mind, a relative or a friend.
+
+- id: dua-together-in-the-gardens
+  title: To be together again
+  intentions: [family, forgiveness]
+  quran: 40:7-8
+  words: 14-43
+  transliteration: >-
+    Rabbanā wasi‘ta kulla shay’in rahmatan wa ‘ilmā, faghfir lil-ladhīna tābū wattaba‘ū sabīlaka wa qihim
+    ‘adhābal-jahīm. Rabbanā wa adkhilhum jannāti ‘adninil-latī wa‘adtahum wa man salaha min ābā’ihim wa azwājihim wa
+    dhurriyyātihim, innaka antal-‘azīzul-hakīm.
+  meaning: >-
+    Our Lord, You take in everything with Your mercy and knowledge, so forgive those who turn back and follow Your
+    way, and shield them from the punishment of the Blaze. Our Lord, admit them to the lasting Gardens that You
+    promised them, along with those who were righteous among their parents, their spouses and their descendants. You
+    are the Almighty, the Wise.
+  note: >-
+    The Quran says that the angels who carry the Throne pray this for the believers. They ask for whole families to
+    be brought in together. You can say it for those who are with you and for those you miss.
+
+- id: dua-the-best-at-keeping-safe
+  title: For those out of your sight
+  intentions: [family, peace]
+  quran: 12:64
+  words: 12-17
+  transliteration: >-
+    Fallāhu khayrun hāfizā, wa huwa arhamur-rāhimīn.
+  meaning: >-
+    Allah is the best at keeping safe, and He is the most merciful of all who show mercy.
+  note: >-
+    Yaqub, peace be upon him, had lost one son, and was being asked to trust the same brothers with another. He told
+    them of his doubts and then said this. It suits anyone you love and cannot watch over yourself.
+
+- id: dua-a-house-near-you
+  title: For a home near You
+  intentions: [family]
+  quran: 66:11
+  words: 10-16
+  transliteration: >-
+    Rabbibni lī ‘indaka baytan fil-jannah.
+  meaning: >-
+    My Lord, build me a house near You in the Garden.
+  note: >-
+    The Quran holds up Pharaoh’s wife as an example for all believers. She asked for this home, and then to be saved
+    from her husband and what he did. Whatever your own home is like, you can ask as she did. If yours is not safe,
+    ask people for help too.
+
+- id: dua-i-love-him-so-love-him
+  title: For someone you love
+  intentions: [family]
+  arabic: >-
+    اللَّهُمَّ إِنِّي أُحِبُّهُ فَأَحِبَّهُ
+  source: Sahih al-Bukhari 3749
+  transliteration: >-
+    Allāhumma innī uhibbuhū fa’ahibbah.
+  meaning: >-
+    O Allah, I love him, so love him.
+  note: >-
+    The Prophet ﷺ said this with his grandson Hasan, may Allah be pleased with him, on his shoulder. You can borrow
+    it for anyone dear to you. For a girl or a woman, end with uhibbuhā fa’ahibbahā.
+
+- id: dua-give-him-understanding
+  title: For someone young
+  intentions: [family]
+  arabic: >-
+    اللَّهُمَّ فَقِّهْهُ فِي الدِّينِ
+  source: Sahih al-Bukhari 143
+  transliteration: >-
+    Allāhumma faqqihhu fid-dīn.
+  meaning: >-
+    O Allah, give him a deep understanding of the religion.
+  note: >-
+    The Prophet ﷺ found that water had been set out for his ablution. Told that it was his young cousin Ibn Abbas,
+    may Allah be pleased with him, who had put it there, he prayed this. Think of someone who is growing up near
+    you. For a girl, say faqqihhā.
+
+- id: dua-bless-what-you-give-him
+  title: For someone making their way
+  intentions: [family]
+  arabic: >-
+    اللَّهُمَّ أَكْثِرْ مَالَهُ وَوَلَدَهُ، وَبَارِكْ لَهُ فِيمَا أَعْطَيْتَهُ
+  source: Sahih al-Bukhari 6344
+  transliteration: >-
+    Allāhumma akthir mālahū wa waladah, wa bārik lahū fīmā a‘taytah.
+  meaning: >-
+    O Allah, give him plenty in wealth and children, and bless him in what You have given him.
+  note: >-
+    The mother of Anas, may Allah be pleased with them, asked the Prophet ﷺ to pray for her son, and he said this.
+    Its second half fits anyone, whatever they have or lack. For a woman, say mālahā, waladahā, lahā and a‘taytahā.

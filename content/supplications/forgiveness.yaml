@@ -92,21 +92,6 @@
     Abu Hurayra, may Allah be pleased with him, asked the Prophet ﷺ what he said in the short silence between the
     opening takbir and the recitation. It was this.
 
-- id: dua-closing-a-gathering
-  title: At the end of a conversation
-  intentions: [forgiveness]
-  arabic: >-
-    سُبْحَانَكَ اللَّهُمَّ وَبِحَمْدِكَ أَشْهَدُ أَنْ لَا إِلَهَ إِلَّا أَنْتَ أَسْتَغْفِرُكَ وَأَتُوبُ إِلَيْكَ
-  source: Sunan Abu Dawud 4859 (hasan sahih, al-Albani)
-  transliteration: >-
-    Subhānakallāhumma wa bihamdik, ash-hadu an lā ilāha illā ant, astaghfiruka wa atūbu ilayk.
-  meaning: >-
-    Glory be to You, O Allah, and praise. I bear witness that there is no god but You. I ask Your forgiveness and I
-    turn back to You.
-  note: >-
-    The Prophet ﷺ would say this when he was about to get up from a gathering. Asked about it, he said that it makes
-    amends for what happens in the gathering.
-
 - id: dua-we-have-wronged-ourselves
   title: The prayer of Adam and his wife
   intentions: [forgiveness]
@@ -178,3 +163,60 @@
     This is the close of a longer prayer of the Prophet ﷺ, reported by Ibn Abbas, may Allah be pleased with him.
     Earlier in it he asks for help against anyone who wrongs him, so you can seek help against a wrong and still ask
     to be rid of resentment.
+
+- id: dua-if-we-forget
+  title: For what we forget or get wrong
+  intentions: [forgiveness]
+  quran: 2:286
+  words: 13-19
+  transliteration: >-
+    Rabbanā lā tu’ākhidhnā in nasīnā aw akhta’nā.
+  meaning: >-
+    Our Lord, do not hold it against us if we forget or make a mistake.
+  note: >-
+    This is the first of the requests in the last verse of Surah al-Baqarah. It covers what you never meant to do:
+    the promise that slipped your mind, and the words that came out wrong.
+
+- id: dua-forgive-and-have-mercy
+  title: Forgive and have mercy
+  intentions: [forgiveness]
+  quran: 23:118
+  words: 2-7
+  transliteration: >-
+    Rabbighfir warham wa anta khayrur-rāhimīn.
+  meaning: >-
+    My Lord, forgive and have mercy. You are the best of those who show mercy.
+  note: >-
+    Surah al-Mu’minun ends by telling the Prophet ﷺ to say this. It does not say whom to forgive or for what, so
+    there is room in it for you and for anyone you are thinking of.
+
+- id: dua-earlier-and-later
+  title: For the earlier and the later
+  intentions: [forgiveness]
+  arabic: >-
+    اللَّهُمَّ اغْفِرْ لِي مَا قَدَّمْتُ وَمَا أَخَّرْتُ وَمَا أَسْرَرْتُ وَمَا أَعْلَنْتُ، أَنْتَ الْمُقَدِّمُ، وَأَنْتَ الْمُؤَخِّرُ، وَأَنْتَ عَلَى كُلِّ شَيْءٍ قَدِيرٌ
+  source: Sahih al-Bukhari 6398
+  transliteration: >-
+    Allāhummaghfir lī mā qaddamtu wa mā akhkhart, wa mā asrartu wa mā a‘lant, antal-muqaddimu wa antal-mu’akhkhir,
+    wa anta ‘alā kulli shay’in qadīr.
+  meaning: >-
+    O Allah, forgive me what I did earlier and what I did later, what I kept hidden and what I let be seen. You are
+    the One who brings forward and the One who holds back, and You have power over everything.
+  note: >-
+    This is the close of a prayer of the Prophet ﷺ, reported by Abu Musa, may Allah be pleased with him. Earlier in
+    it he asks to be forgiven for whatever Allah knows better than he does himself.
+
+- id: dua-forgiveness-of-the-living-one
+  title: Turning back to the Living One
+  intentions: [forgiveness]
+  arabic: >-
+    أَسْتَغْفِرُ اللَّهَ الَّذِي لَا إِلَهَ إِلَّا هُوَ الْحَيُّ الْقَيُّومُ وَأَتُوبُ إِلَيْهِ
+  source: Sunan Abu Dawud 1517 (sahih, al-Albani)
+  transliteration: >-
+    Astaghfirullāhal-ladhī lā ilāha illā huwal-hayyul-qayyūmu wa atūbu ilayh.
+  meaning: >-
+    I ask forgiveness of Allah, besides whom there is no god, the Living One, the Sustainer of all, and I turn back
+    to Him.
+  note: >-
+    The Prophet ﷺ said that whoever says this is forgiven, even someone who had fled from the battlefield. Its last
+    words are about what comes next: turning back.

@@ -1,6 +1,6 @@
 - id: dua-you-are-the-healer
   title: You are the Healer
-  intentions: [health]
+  intentions: [health, family]
   arabic: >-
     أَذْهِبِ الْبَاسَ رَبَّ النَّاسِ، اشْفِ وَأَنْتَ الشَّافِي لَا شِفَاءَ إِلَّا شِفَاؤُكَ، شِفَاءً لَا يُغَادِرُ سَقَمًا
   source: Sahih al-Bukhari 5675; Sahih al-Bukhari 5743
@@ -46,7 +46,7 @@
 
 - id: dua-pardon-and-wellbeing
   title: For pardon and wellbeing
-  intentions: [health, family]
+  intentions: [health, family, forgiveness]
   arabic: >-
     اللَّهُمَّ إِنِّي أَسْأَلُكَ الْعَفْوَ وَالْعَافِيَةَ فِي الدُّنْيَا وَالآخِرَةِ اللَّهُمَّ إِنِّي أَسْأَلُكَ الْعَفْوَ وَالْعَافِيَةَ فِي دِينِي وَدُنْيَايَ وَأَهْلِي وَمَالِي اللَّهُمَّ اسْتُرْ عَوْرَاتِي وَآمِنْ رَوْعَاتِي
   source: Sunan Ibn Majah 3871 (sahih, al-Albani)
@@ -89,20 +89,6 @@
     When someone became a Muslim, the Prophet ﷺ would teach them the prayer and then tell them to ask in these
     words.
 
-- id: dua-visiting-the-sick
-  title: At a bedside
-  intentions: [health, family]
-  arabic: >-
-    أَسْأَلُ اللَّهَ الْعَظِيمَ رَبَّ الْعَرْشِ الْعَظِيمِ أَنْ يَشْفِيَكَ
-  source: Sunan Abu Dawud 3106 (sahih, al-Albani)
-  transliteration: >-
-    As’alullāhal-‘azīma rabbal-‘arshil-‘azīmi an yashfiyak.
-  meaning: >-
-    I ask Allah, the Great, Lord of the great Throne, to heal you.
-  note: >-
-    The Prophet ﷺ spoke of saying this seven times when visiting someone who is ill. It is spoken to them, so they
-    hear themselves being prayed for.
-
 - id: dua-ayyub-in-hardship
   title: The call of Ayyub
   intentions: [health, patience]
@@ -113,57 +99,9 @@
     Remember Ayyub, when he called to his Lord, “Suffering has touched me, and You are the most merciful of all who
     show mercy.”
   note: >-
-    The words of Ayyub, peace be upon him, are the second half of this verse. He said plainly that he was suffering,
-    and the next verse says that he was answered. If your own illness goes on, that does not mean that you are
-    unheard or at fault: he suffered, and he was a prophet.
-
-- id: dua-body-and-soul-returned
-  title: For a body that has woken
-  intentions: [health, gratitude]
-  arabic: >-
-    الْحَمْدُ لِلَّهِ الَّذِي عَافَانِي فِي جَسَدِي وَرَدَّ عَلَيَّ رُوحِي وَأَذِنَ لِي بِذِكْرِهِ
-  source: Jami at-Tirmidhi 3401 (hasan, al-Albani)
-  transliteration: >-
-    Alhamdu lillāhil-ladhī ‘āfānī fī jasadī, wa radda ‘alayya rūhī, wa adhina lī bidhikrih.
-  meaning: >-
-    Praise be to Allah, who has kept me well in my body, given my soul back to me, and allowed me to remember Him.
-  note: >-
-    The Prophet ﷺ taught this for the moment of waking. It counts being able to remember Allah as one of the
-    morning’s gifts.
-
-- id: dua-for-light
-  title: For light
-  intentions: [health, peace]
-  arabic: >-
-    اللَّهُمَّ اجْعَلْ فِي قَلْبِي نُورًا، وَفِي بَصَرِي نُورًا، وَفِي سَمْعِي نُورًا، وَعَنْ يَمِينِي نُورًا، وَعَنْ يَسَارِي نُورًا، وَفَوْقِي نُورًا، وَتَحْتِي نُورًا، وَأَمَامِي نُورًا، وَخَلْفِي نُورًا، وَاجْعَلْ لِي نُورًا
-  source: Sahih al-Bukhari 6316
-  transliteration: >-
-    Allāhummaj‘al fī qalbī nūrā, wa fī basarī nūrā, wa fī sam‘ī nūrā, wa ‘an yamīnī nūrā, wa ‘an yasārī nūrā, wa
-    fawqī nūrā, wa tahtī nūrā, wa amāmī nūrā, wa khalfī nūrā, waj‘al lī nūrā.
-  meaning: >-
-    O Allah, put light in my heart, light in my sight and light in my hearing; light on my right and light on my
-    left; light above me and light below me; light before me and light behind me. And make a light for me.
-  note: >-
-    Ibn Abbas, may Allah be pleased with him, once stayed the night and got up to pray beside the Prophet ﷺ. He
-    remembered these words from his supplication.
-
-- id: dua-a-soul-that-is-satisfied
-  title: For a healthy soul
-  intentions: [health, peace]
-  arabic: >-
-    اللَّهُمَّ آتِ نَفْسِي تَقْوَاهَا وَزَكِّهَا أَنْتَ خَيْرُ مَنْ زَكَّاهَا أَنْتَ وَلِيُّهَا وَمَوْلَاهَا اللَّهُمَّ إِنِّي أَعُوذُ بِكَ مِنْ عِلْمٍ لَا يَنْفَعُ وَمِنْ قَلْبٍ لَا يَخْشَعُ وَمِنْ نَفْسٍ لَا تَشْبَعُ وَمِنْ دَعْوَةٍ لَا يُسْتَجَابُ لَهَا
-  source: Sahih Muslim 2722
-  transliteration: >-
-    Allāhumma āti nafsī taqwāhā, wa zakkihā anta khayru man zakkāhā, anta waliyyuhā wa mawlāhā. Allāhumma innī
-    a‘ūdhu bika min ‘ilmin lā yanfa‘, wa min qalbin lā yakhsha‘, wa min nafsin lā tashba‘, wa min da‘watin lā
-    yustajābu lahā.
-  meaning: >-
-    O Allah, give my soul its mindfulness of You, and make it pure, for You are the best to purify it. You are its
-    Guardian and its Master. O Allah, I take refuge in You from knowledge that is of no use, a heart that is never
-    humbled, a self that never has enough, and a prayer that goes unanswered.
-  note: >-
-    This is the later part of a prayer that the Prophet ﷺ used to say. The full prayer begins by seeking refuge from
-    helplessness, idleness and frail old age, among other things, and then turns to the soul.
+    This is the whole verse; the call of Ayyub, peace be upon him, runs from annī. He said plainly that he was
+    suffering, and the next verse says that he was answered. If your own illness goes on, that does not mean that
+    you are unheard or at fault: he suffered, and he was a prophet.
 
 - id: dua-perfect-words
   title: Refuge in His perfect words
@@ -178,3 +116,146 @@
   note: >-
     The Prophet ﷺ taught this as a protection wherever you stay. He also gave it to a man who had been stung by a
     scorpion, as words to say when evening comes.
+
+- id: dua-for-blessings-to-stay
+  title: For blessings to last
+  intentions: [health]
+  arabic: >-
+    اللَّهُمَّ إِنِّي أَعُوذُ بِكَ مِنْ زَوَالِ نِعْمَتِكَ وَتَحَوُّلِ عَافِيَتِكَ وَفُجَاءَةِ نِقْمَتِكَ وَجَمِيعِ سَخَطِكَ
+  source: Sahih Muslim 2739
+  transliteration: >-
+    Allāhumma innī a‘ūdhu bika min zawāli ni‘matik, wa tahawwuli ‘āfiyatik, wa fujā’ati niqmatik, wa jamī‘i
+    sakhatik.
+  meaning: >-
+    O Allah, I take refuge in You from Your favour passing away, from a change in the wellbeing You give, from Your
+    punishment coming suddenly, and from all Your displeasure.
+  note: >-
+    Ibn Umar, may Allah be pleased with him, counts this among the prayers of the Prophet ﷺ. Saying it is a way of
+    admitting how much you already have that you would hate to lose.
+
+- id: dua-from-grave-illness
+  title: For body and mind
+  intentions: [health]
+  arabic: >-
+    اللَّهُمَّ إِنِّي أَعُوذُ بِكَ مِنَ الْبَرَصِ وَالْجُنُونِ وَالْجُذَامِ وَمِنْ سَيِّئِ الأَسْقَامِ
+  source: Sunan Abu Dawud 1554 (sahih, al-Albani)
+  transliteration: >-
+    Allāhumma innī a‘ūdhu bika minal-barasi wal-junūni wal-judhām, wa min sayyi’il-asqām.
+  meaning: >-
+    O Allah, I take refuge in You from disease of the skin, from losing my mind, from leprosy, and from grave
+    illnesses.
+  note: >-
+    Anas, may Allah be pleased with him, reports that the Prophet ﷺ used to say this. It names the mind along with
+    the body. Asking to be spared an illness says nothing against anyone who lives with one, and goes together with
+    seeing a doctor.
+
+- id: dua-from-the-frailest-age
+  title: For the later years
+  intentions: [health]
+  arabic: >-
+    اللَّهُمَّ إِنِّي أَعُوذُ بِكَ مِنَ الْجُبْنِ، وَأَعُوذُ بِكَ أَنْ أُرَدَّ إِلَى أَرْذَلِ الْعُمُرِ، وَأَعُوذُ بِكَ مِنْ فِتْنَةِ الدُّنْيَا، وَأَعُوذُ بِكَ مِنْ عَذَابِ الْقَبْرِ
+  source: Sahih al-Bukhari 2822
+  transliteration: >-
+    Allāhumma innī a‘ūdhu bika minal-jubn, wa a‘ūdhu bika an uradda ilā ardhalil-‘umur, wa a‘ūdhu bika min
+    fitnatid-dunyā, wa a‘ūdhu bika min ‘adhābil-qabr.
+  meaning: >-
+    O Allah, I take refuge in You from cowardice. I take refuge in You from being brought back to the frailest time
+    of life. I take refuge in You from the trial of this world, and I take refuge in You from the punishment of the
+    grave.
+  note: >-
+    Sad ibn Abi Waqqas, may Allah be pleased with him, taught his children these words of the Prophet ﷺ as a teacher
+    teaches writing. They ask to be spared great frailty, and take nothing from the worth of anyone who has reached
+    it.
+
+- id: dua-among-those-you-keep-well
+  title: Among those You keep well
+  intentions: [health]
+  arabic: >-
+    اللَّهُمَّ اهْدِنِي فِيمَنْ هَدَيْتَ وَعَافِنِي فِيمَنْ عَافَيْتَ وَتَوَلَّنِي فِيمَنْ تَوَلَّيْتَ وَبَارِكْ لِي فِيمَا أَعْطَيْتَ وَقِنِي شَرَّ مَا قَضَيْتَ إِنَّكَ تَقْضِي وَلَا يُقْضَى عَلَيْكَ وَإِنَّهُ لَا يَذِلُّ مَنْ وَالَيْتَ وَلَا يَعِزُّ مَنْ عَادَيْتَ تَبَارَكْتَ رَبَّنَا وَتَعَالَيْتَ
+  source: Sunan Abu Dawud 1425 (sahih, al-Albani)
+  transliteration: >-
+    Allāhummahdinī fīman hadayt, wa ‘āfinī fīman ‘āfayt, wa tawallanī fīman tawallayt, wa bārik lī fīmā a‘tayt, wa
+    qinī sharra mā qadayt, innaka taqdī wa lā yuqdā ‘alayk, wa innahū lā yadhillu man wālayt, wa lā ya‘izzu man
+    ‘ādayt, tabārakta rabbanā wa ta‘ālayt.
+  meaning: >-
+    O Allah, guide me with those You guide, keep me well with those You keep well, and take me into Your care with
+    those You care for. Bless me in what You give, and shield me from the harm in what You decree. You decide, and
+    no one decides over You. No one You befriend is brought low, and no one You oppose is raised high. Blessed are
+    You, our Lord, and exalted.
+  note: >-
+    The Prophet ﷺ taught this to his grandson Hasan, may Allah be pleased with him, to say in the witr prayer. Its
+    first three requests each ask for a place among others who have been given the same.
+
+- id: dua-from-hunger
+  title: Refuge from hunger
+  intentions: [health]
+  arabic: >-
+    اللَّهُمَّ إِنِّي أَعُوذُ بِكَ مِنَ الْجُوعِ فَإِنَّهُ بِئْسَ الضَّجِيعُ وَأَعُوذُ بِكَ مِنَ الْخِيَانَةِ فَإِنَّهَا بِئْسَتِ الْبِطَانَةُ
+  source: Sunan Abu Dawud 1547 (hasan, al-Albani)
+  transliteration: >-
+    Allāhumma innī a‘ūdhu bika minal-jū‘, fa’innahū bi’sad-dajī‘, wa a‘ūdhu bika minal-khiyānah, fa’innahā
+    bi’satil-bitānah.
+  meaning: >-
+    O Allah, I take refuge in You from hunger, for it is a wretched thing to lie down with. And I take refuge in You
+    from treachery, for it is a wretched thing to carry within.
+  note: >-
+    Abu Hurayra, may Allah be pleased with him, reports that the Prophet ﷺ used to say this. A need as plain as food
+    has its place in prayer, and there is no shame in telling people about it too.
+
+- id: dua-guard-me-on-every-side
+  title: Guarded on every side
+  intentions: [health, peace]
+  arabic: >-
+    اللَّهُمَّ احْفَظْنِي مِنْ بَيْنِ يَدَيَّ وَمِنْ خَلْفِي وَعَنْ يَمِينِي وَعَنْ شِمَالِي وَمِنْ فَوْقِي وَأَعُوذُ بِعَظَمَتِكَ أَنْ أُغْتَالَ مِنْ تَحْتِي
+  source: Sunan Abu Dawud 5074 (sahih, al-Albani)
+  transliteration: >-
+    Allāhummahfaznī min bayni yadayya wa min khalfī, wa ‘an yamīnī wa ‘an shimālī, wa min fawqī, wa a‘ūdhu
+    bi‘azamatika an ughtāla min tahtī.
+  meaning: >-
+    O Allah, keep me safe from in front and from behind, from my right and from my left, and from above. And I take
+    refuge in Your greatness from being taken unawares from below.
+  note: >-
+    This is the close of a prayer for wellbeing that the Prophet ﷺ said every evening and morning. It goes through
+    all six directions, including those that you cannot watch for yourself.
+
+- id: dua-wellbeing-in-both-lives
+  title: Simply to be well
+  intentions: [health]
+  arabic: >-
+    اللَّهُمَّ إِنِّي أَسْأَلُكَ الْمُعَافَاةَ فِي الدُّنْيَا وَالآخِرَةِ
+  source: Sunan Ibn Majah 3851 (sahih, al-Albani)
+  transliteration: >-
+    Allāhumma innī as’alukal-mu‘āfāta fid-dunyā wal-ākhirah.
+  meaning: >-
+    O Allah, I ask You to keep me safe and well in this world and the next.
+  note: >-
+    The Prophet ﷺ said that a servant makes no better request than this. Its one word for being well takes in
+    health, safety and being spared from harm.
+
+- id: dua-when-i-am-ill-he-heals-me
+  title: The One who feeds and heals
+  intentions: [health]
+  quran: 26:78-80
+  transliteration: >-
+    Al-ladhī khalaqanī fahuwa yahdīn, wal-ladhī huwa yut‘imunī wa yasqīn, wa idhā maridtu fahuwa yashfīn.
+  meaning: >-
+    He is the One who created me, and He guides me. He is the One who gives me food and drink, and when I fall ill,
+    it is He who heals me.
+  note: >-
+    This is how Ibrahim, peace be upon him, described the Lord of the worlds to his people. He went on to speak of
+    dying and being raised, so he is naming where healing comes from, and making no promise that every illness ends
+    in this life.
+
+- id: dua-surah-al-falaq
+  title: Refuge with the Lord of daybreak
+  intentions: [health, family]
+  quran: 113:1-5
+  transliteration: >-
+    Qul a‘ūdhu birabbil-falaq, min sharri mā khalaq, wa min sharri ghāsiqin idhā waqab, wa min sharrin-naffāthāti
+    fil-‘uqad, wa min sharri hāsidin idhā hasad.
+  meaning: >-
+    Say, “I seek shelter with the Lord of daybreak, from the harm in what He has created, from the harm of darkness
+    when it settles, from the harm of those who blow on knots, and from the harm of an envier when he envies.”
+  note: >-
+    This is Surah al-Falaq, one of the surahs of refuge that close the Quran. Aisha, may Allah be pleased with her,
+    said that the Prophet ﷺ would recite them over anyone in his family who fell ill (Sahih Muslim 2192).

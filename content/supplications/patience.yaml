@@ -53,22 +53,6 @@
     In the Quran this is the prayer of people firmly grounded in knowledge. With all they know, they still ask to be
     kept from drifting.
 
-- id: dua-after-a-loss
-  title: After a loss
-  intentions: [patience]
-  arabic: >-
-    إِنَّا لِلَّهِ وَإِنَّا إِلَيْهِ رَاجِعُونَ اللَّهُمَّ أْجُرْنِي فِي مُصِيبَتِي وَأَخْلِفْ لِي خَيْرًا مِنْهَا
-  source: Sahih Muslim 918
-  transliteration: >-
-    Innā lillāhi wa innā ilayhi rāji‘ūn. Allāhumma’jurnī fī musībatī, wa akhlif lī khayran minhā.
-  meaning: >-
-    We belong to Allah, and to Him we are returning. O Allah, reward me in what has struck me, and give me something
-    better in its place.
-  note: >-
-    Umm Salama, may Allah be pleased with her, learned this from the Prophet ﷺ. When her husband died she wondered
-    who could be better than him, and she said the words all the same. Saying them does not ask you to stop
-    grieving, or to love anyone less.
-
 - id: dua-best-character
   title: For good character
   intentions: [patience]
@@ -174,3 +158,88 @@
   note: >-
     The Prophet ﷺ taught this to Ali, may Allah be pleased with him, and gave him two pictures to hold in mind with
     it: being shown the road, and an arrow aimed straight.
+
+- id: dua-whatever-good-you-send
+  title: For whatever good You send
+  intentions: [patience]
+  quran: 28:24
+  words: 8-15
+  transliteration: >-
+    Rabbi innī limā anzalta ilayya min khayrin faqīr.
+  meaning: >-
+    My Lord, I am in need of whatever good You send down to me.
+  note: >-
+    Newly arrived in Madyan, Musa, peace be upon him, watered a flock for two women who were waiting their turn.
+    Then he went to the shade and said this.
+
+- id: dua-increase-me-in-knowledge
+  title: To keep learning
+  intentions: [patience]
+  quran: 20:114
+  words: 15-17
+  transliteration: >-
+    Rabbi zidnī ‘ilmā.
+  meaning: >-
+    My Lord, give me more knowledge.
+  note: >-
+    The same verse first tells the Prophet ﷺ not to hurry with the Quran before its revelation to him is complete.
+    Then it gives him this to say. It suits anything that you are learning more slowly than you would like.
+
+- id: dua-make-our-feet-firm
+  title: For a firm footing
+  intentions: [patience, forgiveness]
+  quran: 3:147
+  words: 7-15
+  transliteration: >-
+    Rabbanaghfir lanā dhunūbanā wa isrāfanā fī amrinā wa thabbit aqdāmanā.
+  meaning: >-
+    Our Lord, forgive us our sins and the times we have gone too far in what we do, and make our feet firm.
+  note: >-
+    The Quran gives this as the prayer of people who fought beside earlier prophets and did not lose heart, and says
+    that Allah loves the patient. They went on to ask for help against the disbelievers whom they faced, but began
+    with their own faults.
+
+- id: dua-success-is-from-allah
+  title: For work that is slow to bear fruit
+  intentions: [patience]
+  quran: 11:88
+  words: 28-35
+  transliteration: >-
+    Wa mā tawfīqī illā billāh, ‘alayhi tawakkaltu wa ilayhi unīb.
+  meaning: >-
+    My success comes only through Allah. On Him I rely, and to Him I turn.
+  note: >-
+    Shuayb, peace be upon him, said this to people who would not listen to him. He had just told them that he wanted
+    only to put things right, as far as he could. The effort was his, and he left the result to Allah.
+
+- id: dua-i-bring-my-grief-to-allah
+  title: The patience of Yaqub
+  intentions: [patience]
+  quran: 12:86
+  words: 2-7
+  transliteration: >-
+    Innamā ashkū baththī wa huznī ilallāh.
+  meaning: >-
+    I bring my anguish and my grief only to Allah.
+  note: >-
+    Yaqub, peace be upon him, had chosen beautiful patience, and still wept for his son. When his family reproached
+    him, this began his answer. Patience leaves room to tell Allah what hurts, large or small, and you can still ask
+    people for help.
+
+- id: dua-certainty-that-lightens-trouble
+  title: For certainty and lasting strength
+  intentions: [patience, health]
+  arabic: >-
+    اللَّهُمَّ اقْسِمْ لَنَا مِنْ خَشْيَتِكَ مَا يَحُولُ بَيْنَنَا وَبَيْنَ مَعَاصِيكَ وَمِنْ طَاعَتِكَ مَا تُبَلِّغُنَا بِهِ جَنَّتَكَ وَمِنَ الْيَقِينِ مَا تُهَوِّنُ بِهِ عَلَيْنَا مُصِيبَاتِ الدُّنْيَا وَمَتِّعْنَا بِأَسْمَاعِنَا وَأَبْصَارِنَا وَقُوَّتِنَا مَا أَحْيَيْتَنَا وَاجْعَلْهُ الْوَارِثَ مِنَّا
+  source: Jami at-Tirmidhi 3502 (hasan, al-Albani)
+  transliteration: >-
+    Allāhummaqsim lanā min khashyatika mā yahūlu baynanā wa bayna ma‘āsīk, wa min tā‘atika mā tuballighunā bihī
+    jannatak, wa minal-yaqīni mā tuhawwinu bihī ‘alaynā musībātid-dunyā, wa matti‘nā bi’asmā‘inā wa absārinā wa
+    quwwatinā mā ahyaytanā, waj‘alhul-wāritha minnā.
+  meaning: >-
+    O Allah, give us a share of awe of You that stands between us and disobeying You, of obedience that brings us to
+    Your Garden, and of certainty by which You lighten this world’s troubles for us. Let us enjoy our hearing, our
+    sight and our strength for as long as You give us life, and let that stay with us to the end.
+  note: >-
+    This is the first half of a prayer that the Prophet ﷺ made for his companions. Ibn Umar, may Allah be pleased
+    with him, said that he seldom got up from sitting with them without it.

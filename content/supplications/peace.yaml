@@ -15,7 +15,7 @@
 
 - id: dua-from-worry-and-grief
   title: Refuge from worry and grief
-  intentions: [peace]
+  intentions: [peace, health]
   arabic: >-
     اللَّهُمَّ إِنِّي أَعُوذُ بِكَ مِنَ الْهَمِّ وَالْحَزَنِ، وَالْعَجْزِ وَالْكَسَلِ، وَالْجُبْنِ وَالْبُخْلِ، وَضَلَعِ الدَّيْنِ، وَغَلَبَةِ الرِّجَالِ
   source: Sahih al-Bukhari 6369
@@ -144,20 +144,6 @@
     that grows in good, and for rest whenever its end comes. It does not ask for that end. If you find yourself
     wishing for it, please tell someone you trust, or a doctor, today.
 
-- id: dua-stepping-out-in-trust
-  title: Stepping out in trust
-  intentions: [peace]
-  arabic: >-
-    بِسْمِ اللَّهِ تَوَكَّلْتُ عَلَى اللَّهِ لَا حَوْلَ وَلَا قُوَّةَ إِلَّا بِاللَّهِ
-  source: Sunan Abu Dawud 5095 (sahih, al-Albani)
-  transliteration: >-
-    Bismillāh, tawakkaltu ‘alallāh, lā hawla wa lā quwwata illā billāh.
-  meaning: >-
-    In the name of Allah. I rely on Allah. There is no power and no strength except through Allah.
-  note: >-
-    The Prophet ﷺ said that someone who leaves home with these words is told, “You have been guided, given enough
-    and protected.”
-
 - id: dua-true-entrance
   title: For beginnings and endings
   intentions: [peace]
@@ -171,3 +157,137 @@
   note: >-
     Allah taught this to the Prophet ﷺ, and in the Quran it comes just after the verses on the daily prayers and
     prayer at night. It asks for honesty both in how we start a thing and in how we leave it.
+
+- id: dua-by-you-we-reach-morning
+  title: Through You, morning and evening
+  intentions: [peace]
+  arabic: >-
+    اللَّهُمَّ بِكَ أَصْبَحْنَا وَبِكَ أَمْسَيْنَا وَبِكَ نَحْيَا وَبِكَ نَمُوتُ وَإِلَيْكَ الْمَصِيرُ
+  source: Jami at-Tirmidhi 3391 (sahih, al-Albani)
+  transliteration: >-
+    Allāhumma bika asbahnā, wa bika amsaynā, wa bika nahyā, wa bika namūt, wa ilaykal-masīr.
+  meaning: >-
+    O Allah, through You we reach the morning and through You we reach the evening. Through You we live and through
+    You we die, and the journey ends with You.
+  note: >-
+    The Prophet ﷺ taught his companions a form of this for each end of the day. In the evening, swap asbahnā and
+    amsaynā, and end with wa ilaykan-nushūr, “and to You is the rising”.
+
+- id: dua-let-the-lawful-be-enough
+  title: For enough
+  intentions: [peace]
+  arabic: >-
+    اللَّهُمَّ اكْفِنِي بِحَلَالِكَ عَنْ حَرَامِكَ وَأَغْنِنِي بِفَضْلِكَ عَمَّنْ سِوَاكَ
+  source: Jami at-Tirmidhi 3563 (hasan, al-Albani)
+  transliteration: >-
+    Allāhummakfinī bihalālika ‘an harāmik, wa aghninī bifadlika ‘amman siwāk.
+  meaning: >-
+    O Allah, make what You allow enough for me, so that I do without what You forbid, and by Your bounty free me
+    from needing anyone but You.
+  note: >-
+    A man who could not meet the payments for his freedom came to Ali, may Allah be pleased with him. Ali passed on
+    these words, which the Prophet ﷺ had taught him.
+
+- id: dua-guidance-and-sufficiency
+  title: For guidance and contentment
+  intentions: [peace]
+  arabic: >-
+    اللَّهُمَّ إِنِّي أَسْأَلُكَ الْهُدَى وَالتُّقَى وَالْعَفَافَ وَالْغِنَى
+  source: Sahih Muslim 2721
+  transliteration: >-
+    Allāhumma innī as’alukal-hudā wat-tuqā wal-‘afāfa wal-ghinā.
+  meaning: >-
+    O Allah, I ask You for guidance, mindfulness of You, self-restraint and freedom from need.
+  note: >-
+    The Prophet ﷺ used to ask for these four things together. The last two are about being able to hold back and
+    having no need to look at what others own.
+
+- id: dua-useful-knowledge
+  title: For knowledge that is of use
+  intentions: [peace]
+  arabic: >-
+    اللَّهُمَّ إِنِّي أَسْأَلُكَ عِلْمًا نَافِعًا، وَرِزْقًا طَيِّبًا، وَعَمَلًا مُتَقَبَّلًا
+  source: Sunan Ibn Majah 925 (sahih, al-Albani)
+  transliteration: >-
+    Allāhumma innī as’aluka ‘ilman nāfi‘ā, wa rizqan tayyibā, wa ‘amalan mutaqabbalā.
+  meaning: >-
+    O Allah, I ask You for knowledge that is of use, provision that is wholesome, and deeds that are accepted.
+  note: >-
+    Umm Salama, may Allah be pleased with her, reports that the Prophet ﷺ said this as he finished the dawn prayer.
+    Each request is about the quality of the gift, and none names an amount.
+
+- id: dua-for-light
+  title: For light
+  intentions: [peace]
+  arabic: >-
+    اللَّهُمَّ اجْعَلْ فِي قَلْبِي نُورًا، وَفِي بَصَرِي نُورًا، وَفِي سَمْعِي نُورًا، وَعَنْ يَمِينِي نُورًا، وَعَنْ يَسَارِي نُورًا، وَفَوْقِي نُورًا، وَتَحْتِي نُورًا، وَأَمَامِي نُورًا، وَخَلْفِي نُورًا، وَاجْعَلْ لِي نُورًا
+  source: Sahih al-Bukhari 6316
+  transliteration: >-
+    Allāhummaj‘al fī qalbī nūrā, wa fī basarī nūrā, wa fī sam‘ī nūrā, wa ‘an yamīnī nūrā, wa ‘an yasārī nūrā, wa
+    fawqī nūrā, wa tahtī nūrā, wa amāmī nūrā, wa khalfī nūrā, waj‘al lī nūrā.
+  meaning: >-
+    O Allah, put light in my heart, light in my sight and light in my hearing; light on my right and light on my
+    left; light above me and light below me; light before me and light behind me. And make a light for me.
+  note: >-
+    Ibn Abbas, may Allah be pleased with him, once stayed the night and got up to pray beside the Prophet ﷺ. He
+    remembered these words from his supplication.
+
+- id: dua-a-soul-that-is-satisfied
+  title: For a healthy soul
+  intentions: [peace]
+  arabic: >-
+    اللَّهُمَّ آتِ نَفْسِي تَقْوَاهَا وَزَكِّهَا أَنْتَ خَيْرُ مَنْ زَكَّاهَا أَنْتَ وَلِيُّهَا وَمَوْلَاهَا اللَّهُمَّ إِنِّي أَعُوذُ بِكَ مِنْ عِلْمٍ لَا يَنْفَعُ وَمِنْ قَلْبٍ لَا يَخْشَعُ وَمِنْ نَفْسٍ لَا تَشْبَعُ وَمِنْ دَعْوَةٍ لَا يُسْتَجَابُ لَهَا
+  source: Sahih Muslim 2722
+  transliteration: >-
+    Allāhumma āti nafsī taqwāhā, wa zakkihā anta khayru man zakkāhā, anta waliyyuhā wa mawlāhā. Allāhumma innī
+    a‘ūdhu bika min ‘ilmin lā yanfa‘, wa min qalbin lā yakhsha‘, wa min nafsin lā tashba‘, wa min da‘watin lā
+    yustajābu lahā.
+  meaning: >-
+    O Allah, give my soul its mindfulness of You, and make it pure, for You are the best to purify it. You are its
+    Guardian and its Master. O Allah, I take refuge in You from knowledge that is of no use, a heart that is never
+    humbled, a self that never has enough, and a prayer that goes unanswered.
+  note: >-
+    This is the later part of a prayer that the Prophet ﷺ used to say. The full prayer begins by seeking refuge from
+    helplessness, idleness and frail old age, among other things, and then turns to the soul.
+
+- id: dua-content-with-allah
+  title: Content with Allah as Lord
+  intentions: [peace, patience]
+  arabic: >-
+    رَضِيتُ بِاللَّهِ رَبًّا وَبِالإِسْلَامِ دِينًا وَبِمُحَمَّدٍ رَسُولًا
+  source: Sunan Abu Dawud 1529 (sahih, al-Albani)
+  transliteration: >-
+    Radītu billāhi rabbā, wa bil-islāmi dīnā, wa bimuhammadin rasūlā.
+  meaning: >-
+    I am content with Allah as my Lord, with Islam as my religion, and with Muhammad ﷺ as the Messenger.
+  note: >-
+    Abu Said al-Khudri, may Allah be pleased with him, reports that the Prophet ﷺ promised the Garden to whoever
+    says this. It names three things that stay the same whatever kind of day you are having.
+
+- id: dua-i-hand-it-over
+  title: Handing it over
+  intentions: [peace, patience]
+  quran: 40:44
+  words: 5-12
+  transliteration: >-
+    Wa ufawwidu amrī ilallāh, innallāha basīrun bil-‘ibād.
+  meaning: >-
+    I hand my affair over to Allah. Allah truly sees His servants.
+  note: >-
+    A believer among Pharaoh’s people had hidden his faith, and then spoke up for Musa, peace be upon him. He ended
+    his appeal with these words. He had said all that he could, and he left the outcome with Allah.
+
+- id: dua-surah-an-nas
+  title: Refuge from whispers
+  intentions: [peace, health]
+  quran: 114:1-6
+  transliteration: >-
+    Qul a‘ūdhu birabbin-nās, malikin-nās, ilāhin-nās, min sharril-waswāsil-khannās, al-ladhī yuwaswisu fī
+    sudūrin-nās, minal-jinnati wan-nās.
+  meaning: >-
+    Say, “I seek shelter with the Lord of people, the King of people, the God of people, from the harm of the
+    whisperer who slinks away, who whispers in people’s hearts, whether from among the jinn or people.”
+  note: >-
+    This is the last surah of the Quran. Aisha, may Allah be pleased with her, said that when the Prophet ﷺ was
+    unwell he would recite the surahs of refuge over himself, and that when his pain grew severe she recited them
+    for him (Sahih al-Bukhari 5016).

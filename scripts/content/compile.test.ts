@@ -2,7 +2,7 @@ import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
 import {stringify} from 'yaml';
-import {PATHS, findItem} from '../../src/content';
+import {PATHS, POOLS, findItem} from '../../src/content';
 import {allItems, compileContent} from './compile';
 
 const prose = words => Array(words).fill('word').join(' ');
@@ -78,6 +78,20 @@ test('the project’s content has no fault, and the app holds what it compiles t
   const items = allItems(content);
   expect(items.map(({id}) => findItem(id))).toEqual(items);
   expect(PATHS).toEqual(content.paths);
+  expect(POOLS.duas).toEqual(content.duas.map(({id, tags}) => ({id, tags})));
+});
+
+test('a supplication for an occasion is left out of the daily draw, and a path can name it', () => {
+  const content = compile({
+    'supplications/occasions.yaml': [
+      {...dua, id: 'dua-b', intentions: undefined},
+    ],
+    'paths/calm.yaml': pathWith({supplication: 'dua-b'}),
+  });
+  expect(content.duas.map(({id}) => id)).toEqual(['dua-a']);
+  expect(allItems(content)).toContainEqual(
+    expect.objectContaining({id: 'dua-b', kind: 'dua', tags: []}),
+  );
 });
 
 test('a verse takes its Arabic and source from its reference, and an excerpt is marked', () => {
@@ -181,6 +195,18 @@ describe('the build stops, naming the file, the entry and the field, for', () =>
       DUAS,
       [{...dua, intentions: ['peace', 'wealth']}],
       'dua-a: intentions 2',
+    ],
+    [
+      'a daily supplication with no intentions',
+      DUAS,
+      [{...dua, intentions: undefined}],
+      'dua-a: intentions is missing',
+    ],
+    [
+      'an occasion with intentions',
+      'supplications/occasions.yaml',
+      [{...dua, id: 'dua-b'}],
+      'dua-b: intentions would put it in the daily draw',
     ],
     [
       'a story with no source',

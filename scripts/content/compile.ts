@@ -9,7 +9,10 @@ import * as schema from './schema';
 
 export interface Content {
   verses: ContentItem[];
+  /** The supplications that Today draws from. */
   duas: ContentItem[];
+  /** Supplications for an occasion, which only paths and past days show. */
+  occasions: ContentItem[];
   phrases: ContentItem[];
   library: ContentItem[];
   /** The verse or hadith and the reading of each path day. */
@@ -53,6 +56,19 @@ function duaOf(
     body,
     tags,
   };
+}
+
+function supplicationOf(
+  entry: z.infer<typeof schema.supplication>,
+  theme: string,
+): ContentItem {
+  if (theme === 'occasions' && entry.intentions) {
+    throw new Error('intentions would put it in the daily draw: leave it out');
+  }
+  if (theme !== 'occasions' && !entry.intentions) {
+    throw new Error('intentions is missing');
+  }
+  return duaOf(entry, entry.intentions ?? [], entry.note);
 }
 
 function pathOf(entry: z.infer<typeof schema.path>): {
@@ -106,6 +122,7 @@ function pathOf(entry: z.infer<typeof schema.path>): {
 export const allItems = (content: Content): ContentItem[] => [
   ...content.verses,
   ...content.duas,
+  ...content.occasions,
   ...content.phrases,
   ...content.library,
   ...content.pathTexts,
@@ -119,9 +136,10 @@ function* linkFaults(content: Content): Generator<string> {
     }
     seen.add(id);
   }
+  const duas = [...content.duas, ...content.occasions];
   for (const path of content.paths) {
     for (const {dayIndex, duaId} of path.days) {
-      if (!content.duas.some(({id}) => id === duaId)) {
+      if (!duas.some(({id}) => id === duaId)) {
         yield `paths, ${path.id}: day ${dayIndex} names the supplication ${duaId}, which does not exist`;
       }
     }
@@ -146,6 +164,7 @@ export function compileContent(
       tags: [theme],
     }),
   );
+  const duas = files.read('supplications', schema.supplication, supplicationOf);
   const shelf = (name: string, kind: 'story' | 'concept'): ContentItem[] =>
     files.read(
       name,
@@ -168,11 +187,10 @@ export function compileContent(
   const content: Content = {
     verses: scatter(verses, ({tags, quran}) => [...tags, quran?.surah ?? '']),
     duas: scatter(
-      files.read('supplications', schema.supplication, entry =>
-        duaOf(entry, entry.intentions, entry.note),
-      ),
+      duas.filter(({tags}) => tags.length > 0),
       ({tags}) => tags.slice(0, 1),
     ),
+    occasions: duas.filter(({tags}) => tags.length === 0),
     phrases: files.read('dhikr', schema.phrase, entry =>
       duaOf(entry, ['dhikr-phrase'], ''),
     ),

@@ -96,7 +96,10 @@ export const verse = z
   .strict();
 
 export const supplication = recited
-  .extend({intentions: z.array(z.enum(INTENTIONS)).min(1), note: prose(12, 70)})
+  .extend({
+    intentions: z.array(z.enum(INTENTIONS)).min(1).optional(),
+    note: prose(12, 70),
+  })
   .strict()
   .superRefine(checkOrigin);
 

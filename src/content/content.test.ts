@@ -21,14 +21,37 @@ test('there are 366 or more verses, all different', () => {
   expect(new Set(verses.map(({arabic}) => arabic)).size).toBe(verses.length);
 });
 
-test('there are 60 or more supplications, and 10 or more for each intention', () => {
+test('there are 60 or more supplications, and 21 or more for each intention', () => {
   expect(duas.length).toBeGreaterThanOrEqual(60);
   expect(
     INTENTIONS.filter(
       intention =>
-        duas.filter(({tags}) => tags.includes(intention)).length < 10,
+        duas.filter(({tags}) => tags.includes(intention)).length < 21,
     ),
   ).toEqual([]);
+});
+
+test('words for an occasion are never drawn, and past days still find them', () => {
+  const occasions = [
+    'dua-for-our-living-and-our-dead',
+    'dua-after-a-loss',
+    'dua-after-a-meal',
+    'dua-for-those-who-fed-us',
+    'dua-at-a-parting',
+    'dua-visiting-the-sick',
+    'dua-a-blessed-landing',
+    'dua-closing-a-gathering',
+  ];
+  expect(ids(duas).filter(id => occasions.includes(id))).toEqual([]);
+  expect(ids(occasions.map(getItem))).toEqual(occasions);
+});
+
+test('every supplication for gratitude holds thanks or praise', () => {
+  const thankless = duas.filter(
+    ({tags, meaning}) =>
+      tags.includes('gratitude') && !/thank|praise/i.test(meaning),
+  );
+  expect(ids(thankless)).toEqual([]);
 });
 
 test('there are 60 or more stories and 20 or more concepts, and exactly 10 of them are free', () => {
