@@ -109,6 +109,39 @@ test('a verse takes its Arabic and source from its reference, and an excerpt is 
   expect(part.arabic).toBe(whole.arabic.split(' ').slice(0, 4).join(' '));
 });
 
+describe('a passage that is used twice', () => {
+  test('has its meaning written once, in either place', () => {
+    const content = compile({
+      'supplications/peace.yaml': [{...dua, meaning: undefined}],
+      'paths/calm.yaml': pathWith({text: {quran: verse.quran}}),
+    });
+    const meaningOf = wanted =>
+      allItems(content).find(({id}) => id === wanted).meaning;
+    expect(meaningOf('calm-3-text')).toBe(verse.meaning);
+    expect(meaningOf('dua-a')).toBe(hadith.meaning);
+  });
+
+  test('is the same passage whatever its marks, punctuation and forms of alif', () => {
+    const {duas} = compile({
+      'verses/trust/a.yaml': [
+        {...verse, quran: '3:173', words: '14-17', meaning: 'Allah is enough.'},
+      ],
+      'supplications/peace.yaml': [
+        {...dua, arabic: 'حَسْبُنَا اللَّهُ، وَنِعْمَ الْوَكِيلُ', meaning: undefined},
+      ],
+    });
+    expect(duas[0].meaning).toBe('Allah is enough.');
+  });
+
+  test('lends no meaning to an excerpt of it', () => {
+    expect(() =>
+      compile({
+        'paths/calm.yaml': pathWith({text: {quran: verse.quran, words: '1-4'}}),
+      }),
+    ).toThrow('paths/calm.yaml, calm, day 3: meaning is missing');
+  });
+});
+
 describe('the build stops, naming the file, the entry and the field, for', () => {
   const [VERSES, DUAS, STORIES, PATH] = [
     'verses/trust/a.yaml',

@@ -4,6 +4,7 @@ import type {ContentItem, Path} from '../../src/model/content';
 import {ROOT} from '../root';
 import {ContentFiles} from './files';
 import {scatter} from './order';
+import {Passages} from './passages';
 import {quote} from './quran';
 import * as schema from './schema';
 
@@ -35,9 +36,24 @@ function scriptureOf({
   words,
   arabic,
   source,
-  meaning,
+  meaning = '',
 }: schema.Scripture): Partial<ContentItem> {
   return {...(quran ? quote(quran, words) : {arabic, source}), meaning};
+}
+
+function verseOf(
+  entry: z.infer<typeof schema.verse>,
+  theme: string,
+): ContentItem {
+  return {
+    ...BLANK,
+    id: `verse-${entry.quran.split('-')[0].replace(':', '-')}`,
+    kind: 'verse',
+    title: entry.title,
+    ...scriptureOf(entry),
+    body: entry.reflection,
+    tags: [theme],
+  };
 }
 
 function duaOf(
@@ -71,7 +87,11 @@ function supplicationOf(
   return duaOf(entry, entry.intentions ?? [], entry.note);
 }
 
-function pathOf(entry: z.infer<typeof schema.path>): {
+function pathOf(
+  entry: z.infer<typeof schema.path>,
+  place: string,
+  passages: Passages,
+): {
   order: number;
   path: Path;
   texts: ContentItem[];
@@ -84,14 +104,17 @@ function pathOf(entry: z.infer<typeof schema.path>): {
     const textId = `${id}-${i + 1}-text`;
     const readingId = `${id}-${i + 1}-reading`;
     texts.push(
-      {
-        ...BLANK,
-        id: textId,
-        kind: day.text.quran ? 'verse' : 'hadith',
-        title,
-        ...scriptureOf(day.text),
-        premium,
-      },
+      passages.add(
+        {
+          ...BLANK,
+          id: textId,
+          kind: day.text.quran ? 'verse' : 'hadith',
+          title,
+          ...scriptureOf(day.text),
+          premium,
+        },
+        `${place}, day ${i + 1}`,
+      ),
       {
         ...BLANK,
         id: readingId,
@@ -151,20 +174,15 @@ export function compileContent(
   folder: string = join(ROOT, 'content'),
 ): Content {
   const files = new ContentFiles(folder);
-  const verses = files.read(
-    'verses',
-    schema.verse,
-    (entry, theme): ContentItem => ({
-      ...BLANK,
-      id: `verse-${entry.quran.split('-')[0].replace(':', '-')}`,
-      kind: 'verse',
-      title: entry.title,
-      ...scriptureOf(entry),
-      body: entry.reflection,
-      tags: [theme],
-    }),
+  const passages = new Passages();
+  const verses = files.read('verses', schema.verse, (entry, theme, place) =>
+    passages.add(verseOf(entry, theme), place),
   );
-  const duas = files.read('supplications', schema.supplication, supplicationOf);
+  const duas = files.read(
+    'supplications',
+    schema.supplication,
+    (entry, theme, place) => passages.add(supplicationOf(entry, theme), place),
+  );
   const shelf = (name: string, kind: 'story' | 'concept'): ContentItem[] =>
     files.read(
       name,
@@ -182,7 +200,9 @@ export function compileContent(
       }),
     );
   const paths = files
-    .read('paths', schema.path, pathOf)
+    .read('paths', schema.path, (entry, _, place) =>
+      pathOf(entry, place, passages),
+    )
     .sort((a, b) => a.order - b.order);
   const content: Content = {
     verses: scatter(verses, ({tags, quran}) => [...tags, quran?.surah ?? '']),
@@ -191,8 +211,8 @@ export function compileContent(
       ({tags}) => tags.slice(0, 1),
     ),
     occasions: duas.filter(({tags}) => tags.length === 0),
-    phrases: files.read('dhikr', schema.phrase, entry =>
-      duaOf(entry, ['dhikr-phrase'], ''),
+    phrases: files.read('dhikr', schema.phrase, (entry, _, place) =>
+      passages.add(duaOf(entry, ['dhikr-phrase'], ''), place),
     ),
     library: [
       ...scatter(shelf('stories', 'story'), ({tags}) => tags),
@@ -201,7 +221,11 @@ export function compileContent(
     pathTexts: paths.flatMap(({texts}) => texts),
     paths: paths.map(({path}) => path),
   };
-  const faults = [...files.faults, ...linkFaults(content)];
+  const faults = [
+    ...files.faults,
+    ...passages.shareMeanings(),
+    ...linkFaults(content),
+  ];
   if (faults.length > 0) {
     throw new Error(`The content has faults:\n${faults.join('\n')}`);
   }

@@ -9,11 +9,11 @@ export class ContentFiles {
 
   constructor(private readonly root: string) {}
 
-  /** `build` is also given the entry's theme: its folder, or its file's name where it has none. */
+  /** `build` is also given the entry's theme (its folder, or else its file's name) and its place. */
   read<Entry, Result>(
     folder: string,
     schema: z.ZodType<Entry, z.ZodTypeDef, unknown>,
-    build: (entry: Entry, theme: string) => Result,
+    build: (entry: Entry, theme: string, place: string) => Result,
   ): Result[] {
     const results: Result[] = [];
     for (const name of this.list(folder)) {
@@ -33,7 +33,7 @@ export class ContentFiles {
             this.faults.push(`${place}: ${[...field, message].join(' ')}`);
           }
           if (data) {
-            this.attempt(place, () => results.push(build(data, theme)));
+            this.attempt(place, () => results.push(build(data, theme, place)));
           }
         });
       });

@@ -44,6 +44,9 @@ const passage = {
   words: line.regex(/^\d+-\d+$/, 'must read like 3-9').optional(),
 };
 
+/** Left out where another use of the same passage gives it. */
+const meaning = english.optional();
+
 /** Scripture is either a Quran passage, named, or a hadith's Arabic with its source. */
 const scripture = z.object({
   quran: passage.quran.optional(),
@@ -55,7 +58,7 @@ const scripture = z.object({
     )
     .optional(),
   source: source.optional(),
-  meaning: english,
+  meaning,
 });
 export type Scripture = z.infer<typeof scripture>;
 
@@ -90,7 +93,7 @@ export const verse = z
   .object({
     ...passage,
     title: english,
-    meaning: english,
+    meaning,
     reflection: prose(30, 70),
   })
   .strict();
