@@ -108,6 +108,6 @@
     You who believe, be mindful of Allah and speak words that are straight and true. He will put
     your deeds right for you and forgive you your sins.
   reflection: >-
-    You may not know how to mend everything that is out of order in your life. These verses give you
-    one place to work, your speech, and Allah takes on the putting right. A straight word could be
-    “I was wrong”, or “I cannot take that on”, or an honest answer when someone asks how you are.
+    You may not know how to mend everything that is out of order in your life. These verses ask two things of
+    you, to be mindful of Allah and to speak straight, and He takes on the putting right. A straight word
+    could be “I was wrong”, or “I cannot take that on”, or an honest answer when someone asks how you are.

@@ -52,9 +52,13 @@
 - quran: 60:7
   title: Affection can return
   meaning: >-
-    It may be that Allah will place affection between you and those of them with whom you are at enmity. Allah is All-Powerful, and Allah is Forgiving, Merciful.
+    It may be that Allah will place affection between you and those of the disbelievers with whom you are at
+    enmity. Allah is All-Powerful, and Allah is Forgiving, Merciful.
   reflection: >-
-    This was said to believers cut off from their own relatives by open hostility. Even then, Allah told them that love might come. A rift in your life may be beyond you to mend, and some distance may be needed for now. You can keep that distance and still ask the One who has power over hearts.
+    This was said to believers who had been driven from home for their faith, and had relatives on the other
+    side. Even then, Allah told them that love might come. A rift in your life may be beyond you to mend, and
+    some distance may be needed for now. You can keep that distance and still ask the One who has power over
+    hearts.
 
 - quran: 60:8
   title: Kindness across beliefs

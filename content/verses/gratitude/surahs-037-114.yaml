@@ -14,12 +14,16 @@
     Pick one thing within reach, a cup or a cotton sleeve, and trace it back. You will soon come to clay or a field, then to rain and sunlight, and none of those were made by us. A great deal had to work together for you to have this ordinary object, and the verse says who arranged it.
 
 - quran: 49:7
-  words: 13-28
-  title: He made you love faith
+  title: He makes faith dear
   meaning: >-
-    But Allah has made faith dear to you and made it beautiful in your hearts, and has made disbelief, wrongdoing and disobedience hateful to you. Such people are the ones on the right course.
+    Know that the Messenger of Allah is among you. If he were to obey you in many matters, you would suffer
+    for it. But Allah has made faith dear to you and made it beautiful in your hearts, and has made disbelief,
+    wrongdoing and disobedience hateful to you. Such people are the ones on the right course.
   reflection: >-
-    If you long for prayer when you have drifted from it, or feel uneasy after doing wrong, that feeling came from somewhere. Allah says that He is the one who makes faith dear to a heart. Even a faint wish to be closer to Him is something He has given you, and you can thank Him for it.
+    The companions of the Prophet ﷺ are told that having their own way would often have hurt them, and that
+    even their love of faith was Allah’s doing. You may know a little of that love, if you long for prayer
+    when you have drifted from it, or feel uneasy after doing wrong. However faint it is, you can thank Him
+    for it.
 
 - quran: 55:10-13
   title: Fruit, grain and fragrance

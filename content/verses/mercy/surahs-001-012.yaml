@@ -13,9 +13,9 @@
   meaning: >-
     Allah would never let your faith go to waste. Allah is truly tender and merciful towards people.
   reflection: >-
-    These words close a verse about the change in the direction of prayer, which it admits was hard. All that
-    had been offered in good faith before the change was safe. If your own life has had to turn around, the
-    sincere years behind you are still in His keeping.
+    These words close a verse about the change in the direction of prayer, which it calls hard except for
+    those whom Allah guided. All that believers had offered before the change was safe with Him. If following
+    Him has meant turning your own life around, the faith you showed before the turn is still in His keeping.
 
 - quran: 2:185
   words: 28-35
@@ -68,14 +68,16 @@
     slight that you have forgotten it may be much larger when you see it again.
 
 - quran: 6:54
-  words: 7-13
   title: Greeted with peace
   meaning: >-
-    Peace be upon you. Your Lord has written mercy upon Himself.
+    When those who believe in Our signs come to you, say, “Peace be upon you. Your Lord has written mercy upon
+    Himself: if any of you does wrong in ignorance, and afterwards turns back and puts things right, He is
+    forgiving and merciful.”
   reflection: >-
-    The Prophet ﷺ is told to say this to believers when they come to him, and the rest of the verse shows that
-    some will come having done wrong. They hear peace first. Nobody could have obliged Allah to be merciful;
-    He made that commitment Himself, before you arrived with anything to confess.
+    The Prophet ﷺ is told to say this to believers when they come to him, and some will come having done
+    wrong. They hear peace first, and then the way back: to turn, and to put things right. Nobody could have
+    obliged Allah to be merciful; He made that commitment Himself, before you arrived with anything to
+    confess.
 
 - quran: 7:156
   words: 18-21

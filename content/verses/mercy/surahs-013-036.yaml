@@ -3,9 +3,10 @@
   meaning: >-
     Give My servants the news that I am the Forgiving, the Merciful.
   reflection: >-
-    Allah wanted this passed on, so He told the Prophet ﷺ to announce it. He calls the people who
-    will hear it “My servants”, though they are plainly people with something to be forgiven for. If
-    you woke up thinking about your faults, you are among those the message was meant to reach.
+    Allah told the Prophet ﷺ to announce this. The announcement goes on, in the next verse, to say that His
+    punishment is painful, so wrongdoing is never made light of. But forgiveness is told first, and to people
+    He calls “My servants”. If you woke up thinking about your faults, take the news as a reason to turn to
+    Him.
 
 - quran: 15:56
   title: Ibrahim keeps his hope

@@ -1,10 +1,13 @@
 - quran: 40:7
-  words: 1-13
-  title: The angels ask for you
+  title: What the angels ask
   meaning: >-
-    Those who carry the Throne, and those around it, glorify their Lord with praise, believe in Him, and ask forgiveness for those who believe.
+    Those who carry the Throne, and those around it, glorify their Lord with praise, believe in Him, and ask
+    forgiveness for those who believe: “Our Lord, Your mercy and knowledge are wide enough for everything, so
+    forgive those who turn back and follow Your way, and keep them safe from the punishment of the Blaze.”
   reflection: >-
-    You may feel that nobody is praying for you at the moment. This verse tells of angels at the Throne itself who, along with their praise, ask forgiveness for believers on earth. They were doing it while you slept, and they carry on through the days when you can find no words of your own.
+    Angels at the Throne itself, along with their praise, ask forgiveness for believers on earth. They pray
+    for those who turn back and follow His way, which means people who had something to turn back from. When
+    you make that turn, however few words you can find for it, theirs are being said on your behalf.
 
 - quran: 42:19
   title: Kind in small ways
@@ -28,12 +31,16 @@
     There is a running murmur inside each of us that even our closest friends never hear. Allah knows every word of yours. That is a reason to be honest with Him, and it is also a relief: when you turn to Him there is no background to explain, and you can begin in the middle.
 
 - quran: 53:32
-  words: 8-24
   title: Known from the beginning
   meaning: >-
-    Your Lord is vast in forgiveness. He knew you best when He brought you forth from the earth, and when you were still unborn in your mothers’ wombs.
+    As for those who keep away from great sins and indecencies, apart from small slips, your Lord is vast in
+    forgiveness. He knew you best when He brought you forth from the earth, and when you were still unborn in
+    your mothers’ wombs. So do not call yourselves pure. He knows best who is mindful of Him.
   reflection: >-
-    Allah knew what you were made of before anyone had seen your face. The weakness that surprised you yesterday was no surprise to Him. With all that knowledge He describes His forgiveness as vast, so there is room in it for the thing you keep thinking is too big to bring.
+    The people described here keep clear of the great sins and still have their small slips, and they meet a
+    vast forgiveness. Allah knew what you were made of before anyone had seen your face, so yesterday’s
+    weakness was no surprise to Him. You need not present yourself as spotless. And if something graver weighs
+    on you, the way of repentance is open.
 
 - quran: 55:1-4
   title: Mercy comes first

@@ -24,8 +24,8 @@
     Me. So let them respond to Me and believe in Me, so that they may find the right way.
   reflection: >-
     The question is put to the Prophet ﷺ, and you might expect the reply to begin “tell them”. Allah answers
-    directly instead. The one He promises to answer is described only as someone who calls. You can be that
-    person now, in your own language, from wherever you are reading this.
+    directly instead. He promises to respond to the one who calls, and asks for a response in turn, and for
+    faith. You can begin your side of that now, in your own language, from wherever you are reading this.
 
 - quran: 2:238
   title: Looking after the prayers

@@ -53,7 +53,10 @@
   meaning: >-
     I said, “Ask your Lord’s forgiveness, for He is ever ready to forgive. He will send you plentiful rain from the sky.”
   reflection: >-
-    Nuh, peace be upon him, made this offer to people who had been refusing him night and day. After all that, they still had only to ask. He told them of a Lord who would forgive and then be generous besides. However long you have put it off, astaghfirullāh takes a single breath to say.
+    Nuh, peace be upon him, had called his people night and day to worship Allah, and they kept refusing.
+    After all that, he still held out this promise to them if they would turn back: a Lord who would forgive,
+    and be generous besides. However long you have put off your own return, it can begin with one
+    astaghfirullāh.
 
 - quran: 89:27-30
   title: The soul at peace

@@ -69,12 +69,15 @@
     It is tiring to be misunderstood, and more tiring when you cannot make sense of yourself either. The One who put you together knows why some things cost you so much more than they seem to cost others. You can bring Him a feeling that you have no name for, and He will know exactly what it is.
 
 - quran: 72:13
-  words: 7-14
   title: Never short-changed
   meaning: >-
-    Whoever believes in their Lord need fear neither being given less than their due nor being wronged.
+    When we heard the guidance, we believed in it. And whoever believes in their Lord need fear neither being
+    given less than their due nor being wronged.
   reflection: >-
-    People do forget what they owe us, and sometimes we are blamed for what we never did. It can leave us braced for unfairness everywhere. With Allah you can let that guard down. He will leave none of your good out of the account, and He will lay nothing on you that is someone else’s.
+    Some of the jinn said this after listening to the Quran, and they are speaking of how Allah repays. People
+    do forget what they owe us, or blame us for what we never did. With Allah you can let your guard down. He
+    will leave none of a believer’s good out of the account, and will lay nothing on you that is someone
+    else’s.
 
 - quran: 86:1-4
   title: No soul is unwatched
