@@ -14,9 +14,10 @@
   meaning: >-
     Everyone has a direction they turn to, so race one another to good deeds.
   reflection: >-
-    It is easy to lose a morning watching where everyone else is heading. The verse acknowledges that people
-    face different ways, then gives your competitive streak something useful to do. Be the first to greet, or
-    the first to get up and help. In this race, another person’s win costs you nothing.
+    It is easy to lose a morning watching where everyone else is heading. Speaking of the direction of prayer,
+    the verse acknowledges that communities face different ways, then gives your competitive streak something
+    useful to do. Be the first to greet, or the first to get up and help. In this race, another person’s win
+    costs you nothing.
 
 - quran: 2:237
   words: 27-35

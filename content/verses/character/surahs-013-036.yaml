@@ -5,9 +5,9 @@
     Have you not seen how Allah gives a likeness? A good word is like a good tree, its root firm and
     its branches in the sky, giving its fruit in every season by its Lord’s permission.
   reflection: >-
-    The best of good words is that there is no god but Allah, and much else grows from it. You may
-    still be living on something true and kind that a person said to you years ago and has long
-    forgotten. A sentence of yours could take root in somebody in the same way.
+    Commentators take the good word to be, first of all, that there is no god but Allah, and much else grows
+    from it. You may still be living on something true and kind that a person said to you years ago and has
+    long forgotten. A sentence of yours could take root in somebody in the same way.
 
 - quran: 15:85
   title: Letting go beautifully
@@ -65,9 +65,10 @@
   meaning: >-
     Push back wrong with what is best. We know best what they say.
   reflection: >-
-    Wrong is to be pushed back, and you have a choice of what to push with. The best response might
-    be a calm answer, a firm limit or bringing in someone who can help. Since Allah already knows
-    exactly what was said, you can spare yourself the work of replaying it all day.
+    The Prophet ﷺ was told this about people who denied his message. Wrong is to be pushed back, and you have
+    a choice of what to push with. The best response might be a calm answer, a firm limit or bringing in
+    someone who can help. Since Allah already knows exactly what was said, you can spare yourself the work of
+    replaying it all day.
 
 - quran: 25:63
   title: Walking lightly

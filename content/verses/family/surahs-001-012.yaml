@@ -2,7 +2,7 @@
   words: 8-13
   title: Clothing for each other
   meaning: >-
-    They are clothing for you, and you are clothing for them.
+    Your wives are clothing for you, and you are clothing for them.
   reflection: >-
     This is said of wives and husbands, in the same words for each. Clothing stays close, keeps out the cold
     and covers what you would not want strangers to see. Married or not, you can learn from it what closeness
@@ -31,7 +31,7 @@
   words: 1-9
   title: Raised with care
   meaning: >-
-    So her Lord accepted her graciously, made her grow up well, and placed her in the care of Zakariyya.
+    So Maryam’s Lord accepted her graciously, made her grow up well, and placed her in the care of Zakariyya.
   reflection: >-
     Allah Himself tended the growth of Maryam, peace be upon her, and part of how He did so was by giving her
     a guardian. His care often comes through a person, who need not be a parent. Pray for someone who helped
@@ -74,9 +74,10 @@
     And He joined their hearts. Had you spent everything on earth, you could not have joined their hearts, but
     Allah brought them together. He is mighty and wise.
   reflection: >-
-    Even the Prophet ﷺ is told that he could not have brought those hearts together himself. If you are the
-    one who always tries to keep the peace among relatives or friends, there is relief in that. Do the kind
-    thing that is within reach, and ask Allah for the part that only He can do.
+    These are the hearts of the first believers, and even the Prophet ﷺ is told that he could not have brought
+    them together himself. If you are the one who always tries to keep the peace among relatives or friends,
+    there is relief in that. Do the kind thing that is within reach, and ask Allah for the part that only He
+    can do.
 
 - quran: 12:69
   title: I am your brother

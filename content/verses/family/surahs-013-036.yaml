@@ -76,11 +76,10 @@
     you love.
 
 - quran: 28:13
-  words: 1-13
   title: Back in her arms
   meaning: >-
-    So We returned him to his mother, so that her eyes would be comforted and she would not grieve,
-    and so that she would know that Allah’s promise is true.
+    So We returned Musa to his mother, so that her eyes would be comforted and she would not grieve, and so
+    that she would know that Allah’s promise is true, though most people do not know.
   reflection: >-
     The baby Musa, peace be upon him, would grow up to confront Pharaoh and lead a people to
     freedom. Yet the first reason given for bringing him home is that his mother should be

@@ -25,9 +25,9 @@
     If you must turn away from them while you seek a mercy that you hope for from your Lord, then
     speak to them kindly.
   reflection: >-
-    The Quran provides for the day when someone needs your help and you have nothing to spare. It
-    describes you, with great tact, as a person waiting on your Lord’s mercy. There is no need to
-    avoid them out of embarrassment. A warm word and an honest “I wish I could” are what is asked of
+    The verse is about relatives, the poor and travellers, on a day when they need your help and you have
+    nothing to spare. It describes you, with great tact, as a person waiting on your Lord’s mercy. There is no
+    need to avoid them out of embarrassment. A warm word and an honest “I wish I could” are what is asked of
     you.
 
 - quran: 18:46
@@ -69,8 +69,8 @@
     Seek the home of the hereafter through what Allah has given you, and do not forget your share of
     this world. Do good, as Allah has been good to you.
   reflection: >-
-    This advice was given to a very rich man, and it fits any size of purse. It leaves you your own
-    share of this life, which is worth hearing if you tend to give until you are worn out. For an
+    Qarun, a very rich man, was given this advice by his own people, and it fits any size of purse. It leaves
+    you your own share of this life, which is worth hearing if you tend to give until you are worn out. For an
     idea of what to pass on, recall a particular way in which Allah has been good to you.
 
 - quran: 34:39

@@ -20,10 +20,11 @@
     What you own was in other hands before it came to yours, and will be in others afterwards. The verse calls you its trustee for now. That can loosen an anxious grip, because a trustee only has to use things as the Owner would like. Perhaps some small part of what you hold was sent to you for someone else.
 
 - quran: 59:9
-  words: 18-31
   title: Putting another first
   meaning: >-
-    They put others before themselves, even when they are in need. And whoever is saved from the greed of their own soul, they are the ones who succeed.
+    Those who were already settled in the city and in faith love those who emigrate to them. They find no
+    craving in their hearts for what the emigrants are given, and put them before themselves, even when they
+    are in need. And whoever is saved from the greed of their own soul, they are the ones who succeed.
   reflection: >-
     These are the people of Madinah, who made room for those arriving with nothing. They had needs of their own, and Allah saw that. The verse speaks of being saved from greed, as from something that troubles its owner. You can ask for that rescue, and practise in little ways, such as leaving the better portion for someone else.
 
@@ -54,7 +55,10 @@
   meaning: >-
     As for the one who gives, is mindful of Allah and believes in the best reward, We will smooth their way to ease.
   reflection: >-
-    The verse says “gives” and does not say what, so your time, your attention or a skill may all find a place in it. Allah answers by making the good way easier to walk. The first generous act often takes the most effort. Start with one you can manage, and trust Him to help with the next.
+    The verse says “gives” and does not say what, so your time, your attention or a skill may all find a place
+    in it. Where giving goes with mindfulness and faith, Allah makes the good way easier to walk. The first
+    generous act often takes the most effort. Start with one you can manage, and trust Him to help with the
+    next.
 
 - quran: 93:9-11
   title: Pass the care on

@@ -15,9 +15,10 @@
     Remember Allah’s blessing on you: you were enemies, and He joined your hearts, so that by His blessing you
     became brothers.
   reflection: >-
-    When we count blessings we tend to list possessions. The one named here is the end of an enmity. There may
-    be someone in your life with whom things are easier than they once were, so easy that you have forgotten
-    the strain. That peace was a gift, and you can still give thanks for it.
+    When we count blessings we tend to list possessions. The first Muslims are reminded of another kind: the
+    end of an enmity among them. There may be someone in your life with whom things are easier than they once
+    were, so easy that you have forgotten the strain. That peace was a gift, and you can still give thanks for
+    it.
 
 - quran: 4:113
   words: 19-33
@@ -53,10 +54,10 @@
     of everything you might have opened.
 
 - quran: 7:144
-  words: 9-14
   title: Take what is given
   meaning: >-
-    So take what I have given you, and be one of the thankful.
+    He said, “Musa, I have chosen you above other people with My messages and My speech. So take what I have
+    given you, and be one of the thankful.”
   reflection: >-
     Musa, peace be upon him, had just asked to see Allah and been told that he could not. Then Allah reminded
     him of what he did have: the message, and being spoken to. One refusal can fill your whole view. What has

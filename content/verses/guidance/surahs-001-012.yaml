@@ -51,12 +51,12 @@
 - quran: 5:16
   title: The paths of peace
   meaning: >-
-    Through it Allah guides those who seek His pleasure to the paths of peace. He brings them out of darkness
-    into the light, by His leave, and guides them to a straight path.
+    Through the Book, Allah guides those who follow what pleases Him to the paths of peace. He brings them out
+    of darkness into the light, by His leave, and guides them to a straight path.
   reflection: >-
-    The verse is speaking of the Book, and it describes where following it leads. Peace is pictured as paths,
-    something you walk a stretch at a time. The starting point is wanting to please Allah. When two options
-    look much alike, asking which would please Him more often shows you the next few steps.
+    The verse describes where the Quran leads. Peace is pictured as paths, something you walk a stretch at a
+    time. The starting point is going after what pleases Allah. When two options look much alike, asking which
+    would please Him more often shows you the next few steps.
 
 - quran: 10:57
   title: Healing for the heart

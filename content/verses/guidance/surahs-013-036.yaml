@@ -16,8 +16,8 @@
     A Book We have sent down to you, for you to lead people out of darkness into the light, by their Lord’s
     leave, onto the path of the Mighty, the Praiseworthy.
   reflection: >-
-    The Quran introduces itself as a way out for people who are in the dark. It expects to find its
-    readers there. So you can open it confused or low, without first getting into a better frame of
+    The Prophet ﷺ is told what the Quran is for: it is a way out for people who are in the dark. It expects to
+    find its readers there. So you can open it confused or low, without first getting into a better frame of
     mind. Read until one line gives you something to see by, and take that line with you.
 
 - quran: 17:9

@@ -8,7 +8,8 @@
 - quran: 38:29
   title: A Book to linger over
   meaning: >-
-    This is a blessed Book that We have sent down to you, so that they may ponder its verses and people of understanding may take heed.
+    This is a blessed Book that We have sent down to you, so that people may ponder its verses and those with
+    understanding may take heed.
   reflection: >-
     If you feel behind with your reading of the Quran, look at the purpose given here. Pondering is slow, and one verse can be plenty for it. Take a line with you and come back to it while you wait or walk. Ask what it tells you about Allah, and what it might change about this afternoon.
 
@@ -49,10 +50,12 @@
     A lamp carried at night shows only a few steps, and it moves forward as you do. People get all the way home by that much light. If you can see no further than this week, ask Allah for enough to walk it well. Forgiveness is promised in the same verse, for the places where you trip.
 
 - quran: 73:20
-  words: 20-30
+  words: 1-30
   title: Recite what comes easily
   meaning: >-
-    He knows that you cannot keep it up in full, so He has turned to you in mercy. Recite, then, as much of the Quran as comes easily.
+    Your Lord knows that you stand in prayer for nearly two thirds of the night, or half of it, or a third, as
+    do some of those with you. Allah measures out the night and the day. He knows that you cannot keep this up
+    in full, so He has turned to you in mercy. Recite, then, as much of the Quran as comes easily.
   reflection: >-
     The first believers stood in prayer for long stretches of the night, and Allah lightened it for them. The verse goes on to mention the sick and those travelling for a living. He takes real circumstances into account. If a routine you once managed is beyond you now, find the amount that fits the life you have.
 

@@ -23,9 +23,9 @@
   meaning: >-
     Allah wants ease for you, and He does not want hardship for you.
   reflection: >-
-    This is said in the middle of the verse on Ramadan, just after room is made for the ill and the traveller.
-    Even in the month of greatest effort, Allah has tired bodies in mind. You can accept an easier way that He
-    has offered without feeling you have let Him down.
+    This is said in the middle of the verse on Ramadan, just after the ill and the traveller are allowed to
+    fast on other days. Even in the month of greatest effort, Allah has tired bodies in mind. You can accept
+    an easier way that He has offered without feeling you have let Him down.
 
 - quran: 2:286
   words: 1-6

@@ -19,7 +19,8 @@
 - quran: 42:28
   title: Rain after hope has gone
   meaning: >-
-    It is He who sends down the rain after they have lost hope, and spreads His mercy wide. He is the Protector, worthy of all praise.
+    It is He who sends down the rain after people have lost hope, and spreads His mercy wide. He is the
+    Protector, worthy of all praise.
   reflection: >-
     These people had stopped watching the sky. They had given up, and the rain came all the same. If your own hope has worn thin, you do not have to work it back up before Allah can be good to you. His mercy reached them at their lowest, and it can reach you there too.
 
@@ -82,4 +83,7 @@
   meaning: >-
     We have truly created the human being in the finest form.
   reflection: >-
-    You may have a long list of what is wrong with you. Set beside it what your Maker says about His own work. He says it of the human being as such, with no mention of looks, strength or achievement. You began with that dignity, and so did each person you will deal with before evening.
+    You may have a long list of what is wrong with you. Set beside it what your Maker says about His own work,
+    with no mention of strength or achievement. You began with that dignity, as did everyone you will meet
+    before evening. The surah goes on to say that people can be brought low, except those who believe and do
+    good, so it is a gift to look after.

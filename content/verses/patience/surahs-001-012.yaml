@@ -19,15 +19,16 @@
     miss are travelling towards the same Lord.
 
 - quran: 2:214
-  words: 13-30
   title: When will help come?
   meaning: >-
-    Hardship and suffering touched them, and they were so shaken that the messenger and those who believed
-    with him said, “When will Allah’s help come?” Truly, Allah’s help is near.
+    Or did you think that you would enter the Garden before meeting the like of what came to those who went
+    before you? Hardship and suffering touched them, and they were so shaken that the messenger and those who
+    believed with him said, “When will Allah’s help come?” Truly, Allah’s help is near.
   reflection: >-
-    A messenger of Allah and the believers beside him reached the point of asking when. If you have asked the
-    same thing in the night, you are in good company. The Quran records their question and answers it with
-    reassurance. Help was near even while they were unable to see any sign of it.
+    The road to the Garden has always had hard stretches. A messenger of Allah and the believers beside him
+    reached the point of asking when. If you have asked the same thing in the night, you are in good company.
+    The Quran records their question and answers it with reassurance. Help was near even while they were
+    unable to see any sign of it.
 
 - quran: 3:200
   title: Holding on together
@@ -82,8 +83,8 @@
   words: 7-18
   title: A beautiful patience
   meaning: >-
-    So, a beautiful patience. It may be that Allah will bring them all back to me. He is the All-Knowing, the
-    Wise.
+    So, a beautiful patience. It may be that Allah will bring all my sons back to me. He is the All-Knowing,
+    the Wise.
   reflection: >-
     Yaqub, peace be upon him, has just heard that more of his sons are not coming home. His hope grows with
     the loss: he speaks of them all, even the one missing for years. In the next verse he is overcome with

@@ -45,14 +45,15 @@
     Be patient; your patience comes only through Allah. Do not grieve over them, and do not feel
     hemmed in by what they plot.
   reflection: >-
-    The command to be patient is followed at once by where patience comes from. Even the Prophet ﷺ
-    was not expected to produce it out of himself. If yours is used up, you can ask for more as
-    plainly as you would ask for bread, and ask just for enough to reach the next prayer.
+    The command to be patient is followed at once by where patience comes from. Even the Prophet ﷺ, facing
+    people who rejected him and schemed against him, was not expected to produce it out of himself. If yours
+    is used up, you can ask for more as plainly as you would ask for bread, and ask just for enough to reach
+    the next prayer.
 
 - quran: 19:24-25
   title: Water and fresh dates
   meaning: >-
-    Then he called to her from below her, “Do not grieve. Your Lord has placed a stream beneath you.
+    Then a voice called to her from below her, “Do not grieve. Your Lord has placed a stream beneath you.
     Shake the trunk of the palm towards you, and it will drop fresh, ripe dates for you.”
   reflection: >-
     Maryam, peace be upon her, was alone and in labour, and had just wished that she had died before

@@ -2,9 +2,11 @@
   words: 8-14
   title: What Allah said of Ayyub
   meaning: >-
-    We found him patient. What an excellent servant! He was always turning back to his Lord.
+    We found Ayyub patient. What an excellent servant! He was always turning back to his Lord.
   reflection: >-
-    This is said of Ayyub, peace be upon him. Three verses earlier he is crying out to Allah about his exhaustion and pain, and Allah still calls him patient. So patience has room for saying how much it hurts. He kept taking the hurt to his Lord, and you can do that as often as you need.
+    Three verses earlier Ayyub, peace be upon him, is crying out to Allah about his exhaustion and pain, and
+    Allah still calls him patient. So patience has room for saying how much it hurts. He kept taking the hurt
+    to his Lord, and you can do that as often as you need.
 
 - quran: 39:10
   words: 7-21
@@ -47,7 +49,10 @@
   meaning: >-
     He will reward them for their patience with a Garden and silk. There they will recline on couches, and meet neither burning sun nor bitter cold.
   reflection: >-
-    Bearing something for a long time tires the body, and the reward described here is one a tired body understands: soft cloth, somewhere to lean back, mild air. Allah knows what holding on is like for you. If you find yourself longing for a rest from it, that is no failure of patience. Take what rest you can now, and hope for this one.
+    This is promised to the righteous, and it is a reward that a tired body understands: soft cloth, somewhere
+    to lean back, mild air. Allah knows what bearing something for a long time is like for you. If you find
+    yourself longing for a rest from it, that is no failure of patience. Take what rest you can now, and hope
+    for this one.
 
 - quran: 76:22
   title: Your effort is thanked

@@ -106,6 +106,6 @@
     from what We have provided for them. No soul knows what delight is kept hidden for them as a
     reward for what they used to do.
   reflection: >-
-    These people pray at an hour when nobody sees, and their reward is kept out of sight as well,
-    like a gift put away for the right day. They bring fear and hope together. The next time you are
-    awake in the dark, even unwillingly, a few words to Allah can give that hour a use.
+    These believers pray at an hour when nobody sees, and their reward is kept out of sight as well, like a
+    gift put away for the right day. They bring fear and hope together. The next time you are awake in the
+    dark, even unwillingly, a few words to Allah can give that hour a use.

@@ -16,8 +16,9 @@
     did.
   reflection: >-
     This comes in a description of the people for whom Paradise is prepared. They have done things they are
-    ashamed of, and the Quran says so. What marks them out is where they go next. Shame will tell you to keep
-    away from Allah for a while; they went to Him with it still fresh.
+    ashamed of, and the Quran says so. What marks them out is where they go next, and that they do not settle
+    into the wrong. Shame will tell you to keep away from Allah for a while; they went to Him with it still
+    fresh.
 
 - quran: 4:27
   words: 1-5
@@ -65,9 +66,9 @@
     Do they not know that it is Allah who accepts repentance from His servants and receives their gifts of
     charity, and that Allah is the One who always accepts repentance, the Merciful?
   reflection: >-
-    The verse is put as a question, as if to someone who has heard this before and has trouble believing it.
-    Your repentance goes straight to Allah. Other people’s opinion of whether you have changed has no say in
-    its acceptance, and neither does your own low opinion on a bad morning.
+    The passage is about people who had mixed good deeds with bad and admitted it, and the verse puts its
+    reassurance as a question. Your repentance goes straight to Allah. Other people’s opinion of whether you
+    have changed has no say in its acceptance, and neither does your own low opinion on a bad morning.
 
 - quran: 9:118
   title: When the earth felt narrow

@@ -42,8 +42,8 @@
   words: 11-23
   title: A call from the dark
   meaning: >-
-    Then he called out in the depths of darkness, “There is no god but You. Glory be to You! I have
-    been one of the wrongdoers.”
+    Then Yunus called out in the depths of darkness, “There is no god but You. Glory be to You! I have been
+    one of the wrongdoers.”
   reflection: >-
     Yunus, peace be upon him, had gone off in anger and ended up where no human being could hear
     him. He called from there, offering no excuses, and the next verse says that Allah answered and
@@ -60,11 +60,11 @@
     whatever and whoever is on your mind. It is short enough to learn before you put the phone down.
 
 - quran: 24:22
-  words: 16-26
   title: Would you not love it?
   meaning: >-
-    Let them pardon and overlook. Would you not love Allah to forgive you? Allah is forgiving and
-    merciful.
+    Those of you who have been favoured and have plenty should not swear to stop giving to relatives, the
+    needy and those who left their homes in Allah’s way. Let them pardon and overlook. Would you not love
+    Allah to forgive you? Allah is forgiving and merciful.
   reflection: >-
     Allah puts it as a question, and you already know your answer. Remembering how much you hope to
     be forgiven can loosen your hold on someone else’s fault. A deep hurt may take a long time, and

@@ -71,7 +71,10 @@
   meaning: >-
     Allah is pleased with them, and they are pleased with Him. That is for whoever stands in awe of their Lord.
   reflection: >-
-    We expect to hear that Allah is pleased with the people of the Garden. The verse adds that they are pleased with Him. They had their losses and their unanswered questions, as you have, and in the end none of it has left a complaint. You can hope for that day even while some things are still hard to accept.
+    We expect to hear that Allah is pleased with the people of the Garden, who believed and did good. The
+    verse adds that they are pleased with Him. They had their losses and their unanswered questions, as you
+    have, and in the end none of it has left a complaint. You can hope for that day even while some things are
+    still hard to accept.
 
 - quran: 110:3
   title: Praise, then ask forgiveness

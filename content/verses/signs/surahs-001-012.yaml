@@ -65,8 +65,8 @@
   words: 33-44
   title: Watch the fruit ripen
   meaning: >-
-    Look at its fruit when it first appears, and at its ripening. In that there are signs for people who
-    believe.
+    Look at the fruit of each plant when it first appears, and at its ripening. In that there are signs for
+    people who believe.
   reflection: >-
     After naming dates, grapes, olives and pomegranates, Allah asks you to look twice: once when the fruit
     forms and again when it is ripe. At the first look it is small, hard and sour, and nothing has gone wrong

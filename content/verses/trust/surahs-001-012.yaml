@@ -61,11 +61,11 @@
     what is written. Take sensible care, and leave the days you have only imagined with Him.
 
 - quran: 10:107
-  words: 10-24
   title: Nobody can turn it back
   meaning: >-
-    And if He wants good for you, no one can turn back His favour. He brings it to whichever of His servants
-    He wills, and He is the Forgiving, the Merciful.
+    If Allah touches you with harm, no one can lift it but He; and if He wants good for you, no one can turn
+    back His favour. He brings it to whichever of His servants He wills, and He is the Forgiving, the
+    Merciful.
   reflection: >-
     Sometimes your future seems to sit on another person’s desk, waiting for their approval. Their power is
     smaller than it looks. Good that Allah intends for you cannot be blocked by a rival or mislaid by an

@@ -42,15 +42,16 @@
     dread walking into, tell Him about it beforehand. He will hear every word that is spoken there.
 
 - quran: 22:78
-  words: 37-44
+  words: 33-44
   title: Hold on to Allah
   meaning: >-
-    Hold tightly to Allah. He is your Protector. How excellent a Protector, and how excellent a
-    Helper!
+    So keep up the prayer, give the zakat and hold tightly to Allah. He is your Protector. How excellent a
+    Protector, and how excellent a Helper!
   reflection: >-
     People grip a rail when the floor is moving, and nobody thinks less of them for it. Needing to hold on is
-    taken for granted in these closing words of Surah al-Hajj. Your grip today might be a short supplication,
-    or a few words of remembrance under your breath. The strength lies in the One you are holding to.
+    taken for granted in these closing words of Surah al-Hajj. Prayer and giving are named beside it, and
+    between prayers your grip might be a few words under your breath. The strength lies in the One you are
+    holding to.
 
 - quran: 25:58
   words: 1-8
@@ -89,10 +90,9 @@
     Who is it that answers the desperate one when he calls on Him, removes the harm, and makes you
     successors on the earth? Is there a god alongside Allah?
   reflection: >-
-    The person in this verse is described by one thing only, which is that he has run out of
-    options. Nothing is said about his record or how well he prays. If that is where you are, you
-    already fit the description. Call on Allah in whatever words come, and let someone near you know
-    as well.
+    The person in this verse has run out of options, and he calls. Nothing is said about his record or how
+    well he prays. If you have reached that point, you can do as he does. Call on Allah in whatever words
+    come, and let someone near you know as well.
 
 - quran: 28:7
   title: A mother at the river
