@@ -26,7 +26,9 @@
   meaning: >-
     As for those who follow guidance, He increases them in guidance and gives them their mindfulness of Him.
   reflection: >-
-    We would like to see the whole route before moving. In this verse more guidance comes to those who act on what they already have. There is probably one right thing that is clear to you, even if everything beyond it is fog. Do that one, and see what has become visible from there.
+    The verse before this tells of people who sat listening to the Prophet ﷺ and left asking what he had just
+    said. Others followed what they heard, and were given more. Even their mindfulness of Allah is called His
+    gift. If you wish you had more of it, act on one thing you have heard lately, and ask Him for the rest.
 
 - quran: 53:39-41
   title: Your effort will be seen

@@ -69,7 +69,10 @@
   meaning: >-
     It is He who begins and who brings back again, and He is the Ever Forgiving, the Loving.
   reflection: >-
-    People sometimes forgive us and stay cool for a long while afterwards, and we come to expect the same from Allah. Yet here the name al-Wadud, the Loving, follows straight after His forgiveness. When you have asked His pardon, you can hope for warmth, and come close again without waiting at the edge.
+    These names come in a surah about believers who were persecuted, just after a warning of how firmly Allah
+    takes hold of wrongdoers. The One with such power, who can begin a life and bring it back, calls Himself
+    al-Wadud, the Loving, straight after His forgiveness. When you have asked His pardon, you can come close
+    again without waiting at the edge.
 
 - quran: 93:1-3
   title: You have not been left

@@ -54,7 +54,9 @@
   meaning: >-
     Glorify the name of your Lord, the Most High, who created and gave balance, who measured out and then guided.
   reflection: >-
-    A newborn knows how to feed, and a root knows which way is down. Allah gave each thing its measure and then showed it what to do. We call Him the Most High in prostration, when we are closest to the ground. As you say it, you can ask for your own share of the guidance that every creature gets.
+    A young swallow finds its way across a desert it has never seen. Allah gave each thing its measure and
+    then showed it what to do. We call Him the Most High in prostration, when we are closest to the ground. As
+    you say it, you can ask for your own share of the guidance that every creature gets.
 
 - quran: 112:1-4
   title: He is One
