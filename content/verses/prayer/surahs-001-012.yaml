@@ -1,3 +1,16 @@
+- quran: 1:1-7
+  title: The Opening
+  meaning: >-
+    In the name of Allah, the Most Merciful, the Ever Merciful. All praise belongs to Allah, Lord of all the
+    worlds, the Most Merciful, the Ever Merciful, Master of the Day of Judgement. It is You we worship, and it
+    is You we ask for help. Guide us along the straight path, the path of those You have blessed, not of those
+    who have brought anger on themselves, nor of those who have lost their way.
+  reflection: >-
+    Al-Fatihah is said so often that it can be over before you notice it has begun. The Prophet ﷺ taught that
+    Allah replies to the one who prays it, line by line, and says, “My servant shall have what he asked for.”
+    Read it once now with a short pause after each verse, as you would in a conversation. Source: Sahih Muslim
+    395.
+
 - quran: 1:5
   title: Worship and help together
   meaning: >-

@@ -8,6 +8,19 @@
     disobeyed. Adam, peace be upon him, was taught how to ask forgiveness, and then he was forgiven. If you do
     not know how to begin, you can ask for help even with that.
 
+- quran: 2:285
+  title: We hear and we obey
+  meaning: >-
+    The Messenger believes in what has been sent down to him from his Lord, and so do the believers. Each
+    believes in Allah, His angels, His books and His messengers: “We make no distinction between any of His
+    messengers.” And they say, “We hear and we obey. Grant us Your forgiveness, our Lord. To You is the
+    journey’s end.”
+  reflection: >-
+    The believers say “we obey”, and their very next words ask for forgiveness. They mean their promise, and
+    they know that they will need pardon along the way. You can commit yourself to Allah this morning in the
+    same spirit, without first being sure that you will never fall short. The verse sets such people beside
+    the Prophet ﷺ himself.
+
 - quran: 3:135
   title: Who else forgives?
   meaning: >-

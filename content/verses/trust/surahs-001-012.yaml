@@ -10,15 +10,18 @@
     wanted badly and are now relieved to have missed. You were just as certain then.
 
 - quran: 2:255
-  words: 1-19
   title: He never sleeps
   meaning: >-
     Allah: there is no god but He, the Living, who sustains all. Neither drowsiness nor sleep overtakes Him.
-    Everything in the heavens and everything on the earth is His.
+    Everything in the heavens and everything on the earth is His. Who could plead with Him for another, except
+    by His permission? He knows what lies ahead of them and what lies behind them, and they grasp nothing of
+    His knowledge except what He wills. His Seat is wide enough for the heavens and the earth, and keeping
+    them both does not tire Him. He is the Most High, the Magnificent.
   reflection: >-
-    While you slept, or tried to, your heart went on beating and the earth turned you back towards the sun.
-    None of it needed your supervision. Worry can feel like keeping watch, as though things would fall apart
-    if you stopped. The One who holds them together has never once grown drowsy.
+    This is Ayat al-Kursi, the Verse of the Seat. While you slept, or tried to, your heart went on beating and
+    the earth turned you back towards the sun. None of it needed your supervision. Worry can feel like keeping
+    watch, as though things would fall apart if you stopped. The One who keeps the heavens and the earth has
+    never once grown drowsy or tired.
 
 - quran: 2:257
   words: 1-9

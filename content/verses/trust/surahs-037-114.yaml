@@ -85,3 +85,14 @@
     By the sky and the one that comes by night. And what will tell you what comes by night? It is the piercing star. There is no soul without a keeper over it.
   reflection: >-
     A sky full of stars can make one life seem too small to count. These verses look up at that same sky and then come straight down to the single soul, saying that each has a keeper. However easily you feel you could be missed in a crowd, your life is being attended to.
+
+- quran: 113:1-5
+  title: Lord of the daybreak
+  meaning: >-
+    Say, “I seek shelter with the Lord of the daybreak, from the harm of what He has created, from the harm of
+    the dark when it closes in, from the harm of those who blow on knots, and from the harm of an envier when
+    he envies.”
+  reflection: >-
+    After harm of every kind, the surah names three that you cannot see coming: what the night hides, sorcery
+    worked over knots, envy in another person’s heart. You are not asked to find out who wishes you ill, or to
+    keep watch against it all. You are sent to the Lord of the daybreak, the One who ended last night’s dark.
