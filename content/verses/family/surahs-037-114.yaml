@@ -52,8 +52,8 @@
 - quran: 60:7
   title: Affection can return
   meaning: >-
-    It may be that Allah will place affection between you and those of the disbelievers with whom you are at
-    enmity. Allah is All-Powerful, and Allah is Forgiving, Merciful.
+    It may be that Allah will place affection between you and those people with whom you are at enmity.
+    Allah is All-Powerful, and Allah is Forgiving, Merciful.
   reflection: >-
     This was said to believers who had been driven from home for their faith, and had relatives on the other
     side. Even then, Allah told them that love might come. A rift in your life may be beyond you to mend, and

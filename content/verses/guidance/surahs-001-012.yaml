@@ -55,8 +55,8 @@
     of darkness into the light, by His leave, and guides them to a straight path.
   reflection: >-
     The verse describes where the Quran leads. Peace is pictured as paths, something you walk a stretch at a
-    time. The starting point is going after what pleases Allah. When two options look much alike, asking which
-    would please Him more often shows you the next few steps.
+    time. The starting point is going after what pleases Allah. When two options look much alike, ask which
+    would please Him more, and the next few steps often become clear.
 
 - quran: 10:57
   title: Healing for the heart

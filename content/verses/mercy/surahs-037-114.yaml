@@ -69,10 +69,10 @@
   meaning: >-
     It is He who begins and who brings back again, and He is the Ever Forgiving, the Loving.
   reflection: >-
-    These names come in a surah about believers who were persecuted, just after a warning of how firmly Allah
-    takes hold of wrongdoers. The One with such power, who can begin a life and bring it back, calls Himself
-    al-Wadud, the Loving, straight after His forgiveness. When you have asked His pardon, you can come close
-    again without waiting at the edge.
+    This surah tells of believers who were persecuted, and it has just warned how severe Allah’s grip can be.
+    Then the One with such power, who begins a life and brings it back, calls Himself Forgiving and, in the
+    very next word, al-Wadud, the Loving. When you have asked His pardon, you need not keep your distance.
+    You can hope to be loved as well as forgiven.
 
 - quran: 93:1-3
   title: You have not been left
@@ -86,7 +86,7 @@
   meaning: >-
     We have truly created the human being in the finest form.
   reflection: >-
-    You may have a long list of what is wrong with you. Set beside it what your Maker says about His own work,
-    with no mention of strength or achievement. You began with that dignity, as did everyone you will meet
-    before evening. The surah goes on to say that people can be brought low, except those who believe and do
-    good, so it is a gift to look after.
+    You may have a long list of what is wrong with you. Set beside it what your Maker says about His own work.
+    You began with that dignity, as did everyone you will meet before evening. It is a gift to look after: the
+    surah goes on to speak of people brought very low, and of the faith and good deeds that keep a person from
+    it.

@@ -117,7 +117,7 @@
     A sign for them is the dead earth. We bring it to life and bring grain out of it, and from that
     they eat.
   reflection: >-
-    This sign is offered to people who doubted the messengers. Bread, rice and porridge all began in a field
-    that once looked bare. Months of rain and growth went by, far from you and without your knowing, so that
-    there would be something to eat. Your next meal is a piece of evidence that Allah brings life out of what
-    seemed finished.
+    To people who mocked the messengers, Allah offers a sign as close as their own food. Bread, rice and
+    porridge all began in a field that once looked bare. Months of rain and growth went by, without your
+    knowing, so that there would be something to eat. Your next meal is a piece of evidence that Allah brings
+    life out of what seemed finished.

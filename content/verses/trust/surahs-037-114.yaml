@@ -74,10 +74,9 @@
     When we heard the guidance, we believed in it. And whoever believes in their Lord need fear neither being
     given less than their due nor being wronged.
   reflection: >-
-    Some of the jinn said this after listening to the Quran, and they are speaking of how Allah repays. People
-    do forget what they owe us, or blame us for what we never did. With Allah you can let your guard down. He
-    will leave none of a believer’s good out of the account, and will lay nothing on you that is someone
-    else’s.
+    Some of the jinn listened to the Quran and came away sure of how Allah treats those who believe. People do
+    forget what they owe us, or blame us for what we never did. With Allah you can let your guard down. He
+    will leave none of your good out of the account, and will lay nothing on you that is someone else’s.
 
 - quran: 86:1-4
   title: No soul is unwatched
