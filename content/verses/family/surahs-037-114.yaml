@@ -73,4 +73,7 @@
   meaning: >-
     And if you pardon, overlook and forgive, then Allah is Forgiving, Merciful.
   reflection: >-
-    The verse is about spouses and children, and it first warns that some of those closest to us can work against us, and that care is needed. Forgiveness never requires you to stay in harm. For the ordinary scrapes of living together it gives three verbs, and you might start with “overlook”: let one small thing pass without mention.
+    The verse first warns that even a spouse or child can work against us, and that care is needed. Then it
+    speaks of pardoning those same people. The two go together: forgiveness never requires you to stay in
+    harm. In the ordinary scrapes of living together you might start with “overlook”, and let one small thing
+    pass without mention.

@@ -4,7 +4,10 @@
   meaning: >-
     Say, “Allah is enough for me. In Him all who trust place their trust.”
   reflection: >-
-    You are told to say this, and a thing can be said before it is fully felt. In Arabic its heart is two words, hasbiyallāh, short enough for the moment before you open a message or walk into a room. Many frightened people have leaned on those words before you, and you are in their company.
+    The Prophet ﷺ was told to say this to people who called on other gods. You can say it too, even before it is
+    fully felt. In Arabic its heart is two words, hasbiyallāh, short enough for the moment before you open a
+    message or walk into a room. Many frightened people have leaned on those words before you, and you are in
+    their company.
 
 - quran: 40:44
   words: 5-12
