@@ -25,11 +25,11 @@ days:
     text:
       quran: 7:200
       meaning: >-
-        And if a jab from Satan provokes you, seek shelter with Allah. He is Hearing, Knowing.
+        If a prompting from Satan ever provokes you, seek refuge in Allah. He hears and He knows.
     reading: |-
-      Two men were trading insults in front of the Prophet ﷺ, and the face of one had turned red. The Prophet ﷺ said that he knew a sentence which would take away what the man was feeling, if only he said it: “I seek shelter with Allah from Satan, the outcast.” People passed this on. The man replied, “I am not mad.”
+      Two men were trading insults in front of the Prophet ﷺ, and the face of one had turned red. The Prophet ﷺ said that he knew a sentence which would take away what the man was feeling, if only he said it: “I take refuge in Allah from Satan, the one driven out.” People passed this on. The man replied, “I am not mad.”
 
-      He had the best of advisers a few steps away, and by then he was too angry to take the advice. That is why you have been looking for your earliest sign. The verse places the remedy at the first jab, when the thought “How dare they” has just landed and you have not yet begun to build on it.
+      He had the best of advisers a few steps away, and by then he was too angry to take the advice. That is why you have been looking for your earliest sign. The verse places the remedy at the moment of being provoked. That is the first jab, when the thought “How dare they” has just landed and you have not yet begun to build on it.
 
       Saying the words turns you, for one breath, from the person in front of you to Allah. And the verse ends with what an angry person badly wants, which is to be heard. Allah heard what was said to you and knows why it stung. You do not have to raise your voice to have it on record.
     readingSource: Sahih al-Bukhari 6115
@@ -111,11 +111,11 @@ days:
       meaning: >-
         A good deed and a bad deed are not equal. Push back with what is better, and then the one with whom you had enmity is suddenly like a close friend.
     reading: |-
-      A quarrel keeps going by fair exchange. A cold look earns a short answer, which earns a shut door, and each person feels that they are only responding. Everything you have practised so far stops you adding to it: knowing your signs, seeking shelter, sitting down, waiting, walking on, lowering your voice. This verse gives you a move of your own.
+      A quarrel keeps going by fair exchange. A cold look earns a short answer, which earns a shut door, and each person feels that they are only responding. Everything you have practised so far stops you adding to it: knowing your signs, seeking refuge, sitting down, waiting, walking on, lowering your voice. This verse gives you a move of your own.
 
       Return something better than you were given. Bring a cup of tea to the person who was sharp with you, or admit the part they had right. They were braced for a blow, and now they have nothing to push against. The verse looks past winning the argument to having the person back.
 
-      The Quran is frank that this is difficult. It goes on to say that only the patient are granted it, and then repeats the advice to seek shelter with Allah when the jab comes. So even here, anger is expected to visit again. When it gets the better of you, apologise and pick up the steps wherever you can.
+      The Quran is frank that this is difficult. It goes on to say that only the patient are granted it, and then repeats the advice to seek refuge in Allah when Satan provokes you. So even here, anger is expected to visit again. When it gets the better of you, apologise and pick up the steps wherever you can.
     readingSource: Quran 41:35-36
     supplication: dua-best-character
     task: >-

@@ -29,9 +29,10 @@ days:
     reading: |-
       You were happy with your kitchen until you saw theirs. Nothing in it changed during the visit, but you came home to a smaller room. Much of the feeling of lack gets in this way, through the eyes.
 
-      The verse, spoken first to the Prophet ﷺ, describes a look that stretches out like an arm towards what someone else has. It does not pretend that their things are ugly. It calls them blossom, which is lovely and is on the branch for a couple of weeks. And it tells you something that cannot be seen from outside: what they have been given is their test. You know the look of the house, the career or the family photograph, and very little of what it asks of them.
+      The verse was spoken first to the Prophet ﷺ, and “them” means people who were rejecting his message. Your neighbours need be nothing like those people for its advice about the eyes to hold. It describes a look that stretches out like an arm towards what someone else has. It calls those things blossom, which is lovely and soon off the branch. It also says that they are a test, as the Quran says elsewhere of everyone’s good times and bad. You know the look of the house or the career, and very little of what it asks of its owner.
 
       You cannot help the first glance, but you have some say over the lingering, and over the places where you go to linger. When you catch your eyes reaching, ask Allah to bless that person in what they have. Then bring your attention back to your own portion, which is where this path goes next.
+    readingSource: Quran 20:127-130; Quran 21:35
     supplication: dua-let-the-lawful-be-enough
     task: >-
       Think of someone whose life you measure yours against, and ask Allah to bless them in the very thing you envy.
@@ -65,7 +66,7 @@ days:
 
       Consider how little happens in this hadith. Someone is thirsty, drinks, and says “Alhamdulillāh”. Allah supplied the water, the thirst that made it delicious and the throat that swallowed it. All that the servant added was to recognise where it came from. And for this the Prophet ﷺ promises the pleasure of Allah, which we might have expected to hear about after some great sacrifice.
 
-      So contentment does not ask you to enjoy things less. You are invited to enjoy them properly, one at a time, and to finish the enjoyment by telling the Giver. You will have several chances before nightfall, and plain bread will do as well as a feast. While you are attending to the thing in your hand, it is hard to be pining for a different one.
+      So contentment does not ask you to enjoy things less. You are invited to enjoy them properly, one at a time, and to finish the enjoyment by telling the Giver. Your next meal is a chance, and plain bread will do as well as a feast. While you are attending to the thing in your hand, it is hard to be pining for a different one.
     supplication: dua-after-a-meal
     task: >-
       Take your next drink or first few mouthfuls with nothing else in front of you, and say “Alhamdulillāh” once you have really tasted it.
@@ -81,7 +82,7 @@ days:
 
       Musa, peace be upon him, had fled for his life and come to Madyan as a stranger. At the water he saw two women holding their animals back from the crowd, and he watered the flock for them. Then he went into the shade and told Allah that he was in need. He did not play it down. He also left open what the answer should be: whatever good You send.
 
-      That is how a need can live alongside contentment. You take it to Allah without a grievance against Him, and you let Him know better than you what would meet it. Meanwhile you remain someone with something to give. Musa had no home that day and still had two arms, and he used them for other people before he asked for himself.
+      That is how a need can live alongside contentment. You take it to Allah without a grievance against Him, and you let Him know better than you what would meet it. Meanwhile you remain someone with something to give. Musa had no home that day and still had two arms, and he used them for other people before he spoke of his own need.
     readingSource: Quran 28:21-23
     supplication: dua-good-in-both-worlds
     task: >-

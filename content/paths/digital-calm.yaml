@@ -63,7 +63,7 @@ days:
     reading: |-
       The Prophet ﷺ once prayed in a cloak with markings on it, and his eye went to them. It was a single glance. When he had finished, he sent the cloak away and asked for a plain one.
 
-      If anyone could have relied on strength of concentration, he could. He changed what was in front of him instead. He also spoke of the distraction openly, as a simple fact with a simple remedy, and the cloak went off to be of use to someone else.
+      If anyone could have relied on strength of concentration, he could. He changed what was in front of him instead. He also spoke of the distraction openly, as a simple fact with a simple remedy.
 
       Those markings did not move, light up or carry news of his friends. It is no wonder if a phone beside your mat takes part of your mind, or if you rise from the prayer and find it already in your hand. Having thinned out what comes in, you can now start giving your attention back to where it is owed, and the first claim is Allah’s. Distance will do more here than resolve. Choose a shelf or a drawer where the phone waits, and let a minute pass after the prayer before you fetch it.
     supplication: dua-help-me-remember-you
@@ -106,12 +106,12 @@ days:
       What are you looking for when you keep scrolling past tiredness?
   - title: To each their due
     text:
-      arabic: إِنَّ لِرَبِّكَ عَلَيْكَ حَقًّا، وَلِنَفْسِكَ عَلَيْكَ حَقًّا، وَلأَهْلِكَ عَلَيْكَ حَقًّا، فَأَعْطِ كُلَّ ذِي حَقٍّ حَقَّهُ
+      arabic: إِنَّ لِرَبِّكَ عَلَيْكَ حَقًّا، وَلِنَفْسِكَ عَلَيْكَ حَقًّا، وَلِأَهْلِكَ عَلَيْكَ حَقًّا، فَأَعْطِ كُلَّ ذِي حَقٍّ حَقَّهُ
       source: Sahih al-Bukhari 1968
       meaning: >-
         Your Lord has a right over you, your own self has a right over you, and your family has a right over you, so give each one who has a right their due.
     reading: |-
-      Salman came to stay with Abu ad-Darda, may Allah be pleased with them both, and found his friend so given to worship that there was little room for anything else. He was fasting by day and getting up to pray at night, and his wife said that he had no interest left in this world. Salman made him eat, told him to sleep, prayed with him towards dawn, and then said these words. When the Prophet ﷺ heard of it he said, “Salman has told the truth.”
+      Salman came to stay with Abu ad-Darda, may Allah be pleased with them both, and found his friend so given to worship that there was little room for anything else. He was keeping a voluntary fast by day and getting up to pray at night, and his wife said that he had no interest left in this world. Salman got him to eat, told him to sleep, prayed with him towards dawn, and then said these words. When the Prophet ﷺ heard of it he said, “Salman has told the truth.”
 
       If even extra worship must leave room for the other claims on a person, a phone certainly must. Salman’s three are the ones you have been visiting: your Lord in the prayer, your people in conversation, yourself in sleep. The apps are not on his list. For all their red badges, you owe them nothing, and they earn a place by helping you give those three their due.
 

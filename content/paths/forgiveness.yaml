@@ -13,7 +13,7 @@ days:
     reading: |-
       You may have come to this path with someone in mind, a person you cannot forgive or one you cannot face. We will reach them. It is hard to give what you have never let yourself receive, so the first step concerns you and Allah.
 
-      In this hadith the Prophet ﷺ passes on Allah’s own words. They picture wrongs piled from the ground to the clouds, a heap far greater than anything you have had time to build. On the other side is one act: you asked. Then comes an ending that human forgiveness seldom manages, “and I would not mind”. People often forgive with a sigh, and let us know what it cost them. We learn to expect the same of Allah, and so we ask and go on flinching.
+      In this hadith the Prophet ﷺ passes on Allah’s own words. They picture wrongs piled from the ground to the clouds, a heap far greater than anything you have had time to build. Against all that, you ask to be forgiven. The lines on either side say who is asking: someone who calls on Allah, hopes in Him and sets up no partner beside Him. The reply has an ending that human forgiveness seldom manages, “and I would not mind”. People often forgive with a sigh, and let us know what it cost them. We learn to expect the same of Allah, and so we ask and go on flinching.
 
       Perhaps there is something you have asked forgiveness for many times and still take out to look at. Bring it once more, and this time give your attention to His reply. Everything else on this path draws on what it is like to be treated this way.
     supplication: dua-forgive-all-of-it
@@ -40,7 +40,7 @@ days:
       Which explanation do you reach for most often when you are in the wrong?
   - title: The apology you owe
     text:
-      arabic: مَنْ كَانَتْ لَهُ مَظْلَمَةٌ لأَحَدٍ مِنْ عِرْضِهِ أَوْ شَيْءٍ فَلْيَتَحَلَّلْهُ مِنْهُ الْيَوْمَ
+      arabic: مَنْ كَانَتْ لَهُ مَظْلَمَةٌ لِأَحَدٍ مِنْ عِرْضِهِ أَوْ شَيْءٍ فَلْيَتَحَلَّلْهُ مِنْهُ الْيَوْمَ
       source: Sahih al-Bukhari 2449
       meaning: >-
         Whoever has wronged someone, in their honour or in anything else, should seek release from them today.
@@ -81,7 +81,7 @@ days:
     reading: |-
       Abu Bakr used to support his relative Mistah, may Allah be pleased with them both. When a slander spread about Abu Bakr’s daughter Aisha, may Allah be pleased with her, Mistah repeated it. After her innocence was revealed, her father swore that he would never spend anything on the man again. Few of us would have argued.
 
-      This verse came in answer. It speaks up for relatives and people in need, and offers no excuse for the slander. Then it asks Abu Bakr about his own hopes: would you not love Allah to forgive you? He answered, “Yes, by Allah, I would love Allah to forgive me,” and he restored the support.
+      This verse came in answer. Its opening tells people of means not to swear off giving to relatives, the poor and those who have emigrated for Allah. It offers no excuse for the slander. Then it asks the givers about their own hopes: would you not love Allah to forgive you? Abu Bakr answered, “Yes, by Allah, I would love Allah to forgive me,” and he restored the support.
 
       As long as the question is whether they deserve it, you may never get to the end of the evidence. This question you can answer, because you began this path by asking for that very thing. Set the forgiveness you hope for beside the hurt you have named, and see whether you are willing to loosen your hold a little. Wanting to be willing is a start.
     readingSource: Sahih al-Bukhari 2661
@@ -115,7 +115,7 @@ days:
     reading: |-
       The brothers of Yusuf, peace be upon him, had left him at the bottom of a well. Years later they stood before him in hardship, asking for charity, and he had the power to do as he liked. He had recognised them on their first visit, though they did not know him. Now he named the wrong, asking whether they knew what they had done. They admitted it, and this was his answer.
 
-      He gives up the reproach, the right to keep bringing it up. Then he goes further and asks Allah to forgive them. Later, telling his father of Allah’s kindness, he mentions being brought out of prison and leaves out the well.
+      He gives up the right to reproach them, to keep bringing it up. Then he goes further and asks Allah to forgive them. Later, telling his father of Allah’s kindness, he mentions being brought out of prison and leaves out the well, saying only that Satan had come between him and his brothers.
 
       You started this path by asking for forgiveness, and it ends with asking for it on someone else’s behalf. You can do that without their knowing, and without letting them back into your life. If the words will not come yet, you need not force them. Tell Allah how far you have got, and keep Yusuf’s sentence for when you are ready.
     readingSource: Quran 12:15; Quran 12:58; Quran 12:88-91; Quran 12:100

@@ -12,9 +12,10 @@ days:
     reading: |-
       The hardest thing about starting again is the memory of the other times. You have made this promise before, perhaps in Ramadan, perhaps with tears, and you know how it went. After a while it can seem more honest to stop promising.
 
-      This verse is addressed to people with that kind of record, the ones who have gone too far. Allah still calls them “My servants”. Whatever they have done has not ended the relationship, and He speaks of it as harm that they have suffered at their own hands. Before any instruction about putting their lives in order, He tells them not to give up hope. Despair can pass for humility, but it makes a claim about Him as well as about you: that His mercy has a limit and you have found it.
+      This verse is addressed to people with that kind of record, the ones who have gone too far. Allah still calls them “My servants”. He speaks of what they have done as harm that they have suffered at their own hands. The next verse calls them to turn back and submit to Him while there is still time, but first He tells them not to give up hope. Despair can pass for humility, but it makes a claim about Him as well as about you: that His mercy has a limit and you have found it.
 
       Think of one part of your life where you would like to begin again. It may be a habit to leave, or something good that you let drop. This path will help you make the start small, survive the first slip and find company. For now, only take it off the list of hopeless things.
+    readingSource: Quran 39:54
     supplication: dua-yunus-in-the-dark
     task: >-
       Name one thing that you had given up on changing, and tell Allah that you would like to try again.
@@ -64,9 +65,9 @@ days:
     reading: |-
       A new decision comes with a rush of energy, and the temptation is to spend it on an enormous plan. You will be up before dawn every day, read for an hour and never be irritable again. Part of the appeal is that it feels like paying for the lost time. But the plan is made by you at your best, and will have to be carried out by you with a cold on a wet Tuesday.
 
-      The Prophet ﷺ tells us what Allah prefers, and it is the thing that continues. Aisha, may Allah be pleased with her, who passed on these words, was known for keeping to a practice once she had begun it. In another narration he adds, “Take on the deeds that you are able to bear.”
+      The Prophet ﷺ tells us what Allah prefers, and it is the thing that continues. Aisha, may Allah be pleased with her, who passed on these words, was known for keeping to a practice once she had begun it. In another narration the Prophet ﷺ adds, “Take on the deeds that you are able to bear.” This is advice about the extra good we choose, and it makes no duty smaller.
 
-      So cut your decision down until it would fit into your worst day. It might be three verses, or one kind message. If you are leaving a habit, choose one small thing to do at the moment when it usually calls. Attach it to something that already happens daily, and let it be almost embarrassingly easy.
+      So cut your decision down until it would fit into your worst day. It might be three verses, or one kind message. If you are returning to a duty, choose a small thing that helps you keep it. If you are leaving a habit, choose one small thing to do at the moment when it usually calls. Attach it to something that already happens daily, and let it be almost embarrassingly easy.
     readingSource: Sahih al-Bukhari 6465
     supplication: dua-guide-me-and-keep-me-true
     task: >-
@@ -98,7 +99,7 @@ days:
     reading: |-
       Kab ibn Malik, may Allah be pleased with him, stayed behind from an expedition that he should have joined. Others made excuses. He told the Prophet ﷺ the truth, and waited fifty hard nights before the news came that Allah had accepted his repentance. When he entered the mosque, Talha, may Allah be pleased with him, hurried over to shake his hand, and Kab said that he would never forget it. This verse closes the passage that announced his forgiveness.
 
-      So the word that follows a great fresh start is about whom to be with. It is hard to stay changed among people who need you to be as you were, and hard to do it alone. Look for someone truthful, who admits their own struggles and will neither flatter you nor be shocked.
+      Read beside his story, being with the truthful starts with telling the truth yourself, when an excuse would be easier. You can take it as advice about company too. It is hard to stay changed among people who need you to be as you were, and hard to do it alone. Look for someone truthful, who admits their own struggles and will neither flatter you nor be shocked.
 
       You do not have to tell them your past, which can stay between you and Allah. It is enough to say what you are trying to do now. If the habit has the grip of an addiction, let a doctor or a support group be part of that company.
     readingSource: Sahih al-Bukhari 4418; Quran 9:118

@@ -13,9 +13,10 @@ days:
     reading: |-
       Most of us have a condition for feeling at peace. Once the results come, once the rent is paid, once that conversation is over, then we will rest. The day arrives, the relief lasts an afternoon, and another condition takes its place.
 
-      This verse ties a calm heart to something you can reach while the matter is still open: remembering Allah. It says so twice, first about the believers and then about hearts in general, in case you thought it was meant for other people. Worry is itself a kind of remembering. It brings one subject back again and again, while you wash up or lie awake. So you already know how to keep something in mind all day, and that same ability can be turned towards Him.
+      The verse before this one speaks of those who turn to Allah and whom He guides to Himself. This one describes them, and it ties a calm heart, twice over, to something you can reach while the matter is still open: remembering Allah. Worry is itself a kind of remembering. It brings one subject back again and again, while you wash up or lie awake. So you already know how to keep something in mind all day, and that same ability can be turned towards Him.
 
       On this path you will take a single worry through seven steps. Choose a real one, of a size you can bear to look at. For now it only needs a name, and a minute in which Allah is remembered alongside it.
+    readingSource: Quran 13:27
     supplication: dua-you-are-peace
     task: >-
       Write down one worry in a single sentence, then spend a minute slowly repeating “Subhānallāh”, glory be to Allah.
@@ -24,13 +25,12 @@ days:
   - title: Tell Him about it
     text:
       quran: 2:186
-      words: 1-11
       meaning: >-
-        When My servants ask you about Me, I am near. I answer the call of the one who calls, when he calls on Me.
+        When My servants ask you about Me, I am near. I answer the call of the one who calls, when they call on Me. So let them respond to Me and believe in Me, so that they may find the right way.
     reading: |-
       It is possible to think about a problem for weeks and never once mention it to Allah. We go over it with ourselves, rehearse what we will say to other people, perhaps add a general request for things to go well. The particular fear stays unspoken.
 
-      Here people put a question to the Prophet ﷺ, and you might expect the reply to begin “Tell them”. Allah answers in His own voice instead: I am near. Then He describes whom He answers, and the description is simply someone who calls. There is nothing about eloquence, or about having had a good week.
+      The verse speaks of people asking the Prophet ﷺ about Allah, and you might expect the reply to begin “Tell them”. Allah says it in His own voice instead: He is near, and He answers the one who calls. Then He asks something of those same servants, that they respond to Him and believe in Him. The answering is meant to run both ways, and trusting Him with your trouble is one place to begin your side of it.
 
       Take the worry you named and say it to Him as it really is, in the language you think in. Include the part that sounds petty and the outcome you hardly dare hope for. He knows it already, but you will hear yourself say it to Someone who is listening. The form and the timing of the answer belong to Him. You can be sure of the nearness before anything has changed.
     supplication: dua-by-your-mercy
@@ -67,6 +67,7 @@ days:
       Look at what is left of your worry once you have done your part. Much of it is probably other people: what they will decide, whether they will reply, what they think of you. Each of them can come to seem enormous. The hadith gathers them all in one place, adds everyone else, and says that the whole crowd could not go a step beyond what Allah has written.
 
       It does not promise that nothing painful will happen, and you should still protect yourself from anyone who means you harm. What it tells you is who has the last word. The outcome rests with the One who told you that He is near, and it does not depend on your staying awake to watch over it.
+    readingSource: Quran 2:186
     supplication: dua-allah-is-enough-for-me
     task: >-
       Name each thing about your worry that is out of your hands, and after each one say, “O Allah, I leave this with You.”
@@ -81,7 +82,7 @@ days:
     reading: |-
       You may have asked, done what you could, handed over the rest, and still woken with a tight chest. Then a second worry joins the first: perhaps, if your faith were sound, you would not feel like this.
 
-      Read the list again. Worry, sadness and anguish stand in it beside illness and a thorn in the foot, as things that happen to a Muslim. Nobody thinks less of your faith because a thorn hurts. The Prophet ﷺ himself wept as his little son Ibrahim was dying, and said that the eye sheds tears and the heart grieves. And the hadith says that Allah takes even this pain, which nobody else may see, and turns it to your forgiveness.
+      Read the list again. Worry, sadness and anguish stand in it beside illness and the prick of a thorn, as things that happen to a Muslim. Nobody thinks less of your faith because a thorn hurts. The Prophet ﷺ himself wept as his little son Ibrahim was dying, and said that the eye sheds tears and the heart grieves. And the hadith above says that Allah takes even this pain, which nobody else may see, and wipes away some of your wrongs with it.
 
       So you can let the feeling be there without putting yourself on trial for it. Treat it as you would a sore limb, with rest and some care. If it has gone on for weeks, or is taking your sleep and appetite, speak to a doctor or counsellor. That belongs with going after what will do you good.
     readingSource: Sahih al-Bukhari 1303; Sahih Muslim 2664
@@ -99,7 +100,7 @@ days:
     reading: |-
       The Prophet ﷺ had been driven from his home and was hiding in a cave with Abu Bakr, may Allah be pleased with him. The men searching for them came so close that Abu Bakr said, “If one of them looked down at his feet, he would see us.” He was right about the facts. The Prophet ﷺ did not dispute them, and added one more: “What do you think, Abu Bakr, of two whose third is Allah?”
 
-      The Quran keeps his words of comfort, and goes on to say that Allah sent down His calm. Those words were spoken while they were still inside the cave, with nothing resolved.
+      Abu Bakr himself passed on that exchange. The Quran keeps the words of comfort above, and goes on to say that Allah sent down His calm. Those words were spoken while they were still inside the cave, with nothing resolved.
 
       They also reached Abu Bakr in the voice of a friend. He had said aloud what frightened him, and someone beside him could answer it. So far on this path you have carried your worry between yourself and Allah. Consider letting one trustworthy person in as well. They may be unable to fix anything and still able to remind you of what you know.
     readingSource: Sahih al-Bukhari 3653

@@ -41,11 +41,10 @@ days:
   - title: Not even a sigh
     text:
       quran: 17:23
-      words: 9-25
       meaning: >-
-        If one or both of them reach old age with you, do not say “uff” to them or snap at them, and speak to them with words that honour them.
+        Your Lord has laid down that you are to worship Him alone and treat your parents well. Should one of them, or both, grow old in your care, do not say so much as “uff” to them or snap at them. Speak to them in words that honour them.
     reading: |-
-      The verse is about parents, and the thing it singles out is barely a word. “Uff” is the puff of breath you let out when you are asked the same question a third time. You could choose every word with care and still, with that one sound, tell someone that they are a burden.
+      The verse sets kindness to parents next to the worship of Allah, and then singles out something that is barely a word. “Uff” is the puff of breath you let out when you are asked the same question a third time. You could choose every word with care and still, with that one sound, tell someone that they are a burden.
 
       It is placed in the setting where it is most likely: they are old, and they are with you, day after day. Our tone tends to slip with the people we see most. Anas, may Allah be pleased with him, served the Prophet ﷺ for ten years and never once heard “uff” from him.
 
@@ -65,11 +64,11 @@ days:
     reading: |-
       So far you have had a listener’s face to guide you. Speaking of someone who is out of the room is harder, because nobody winces.
 
-      The verse lists three things in the order in which they usually happen. First comes a guess about a person, then a little digging to confirm it, then the telling. It is easiest to stop at the guess. As for the telling, the Prophet ﷺ described it as mentioning your brother in a way he would dislike. Someone asked, what if it is true? He replied that this is exactly what backbiting is, and that if it were false it would be slander. Elsewhere the Quran makes room for a wronged person to speak out, so do not let the fear of gossiping keep you from seeking help.
+      The verse lists three things, and they often happen in that order. First comes a guess about a person, then a little digging to confirm it, then the telling. It is easiest to stop at the guess. As for the telling, the Prophet ﷺ described it as mentioning your brother in a way he would dislike. Someone asked, what if it is true? He replied that this is exactly what backbiting is, and that if it were false it would be slander. The rest of the verse likens backbiting to eating a dead brother’s flesh, and ends by saying that Allah accepts repentance. Elsewhere the Quran makes room for a wronged person to speak out, so do not let the fear of gossiping keep you from seeking help.
 
-      Much of this talk is only a wish to feel close to the person in front of us. There are better ways to get that. When a name comes up, be the one who remembers something good about them. Your listener will also learn how you are likely to speak once they have left.
+      Much of this talk begins as a wish to feel close to the person in front of us. There are better ways to get that. When a name comes up, be the one who remembers something good about them. Your listener will also learn how you are likely to speak once they have left.
     readingSource: Sahih Muslim 2589; Quran 4:148
-    supplication: dua-closing-a-gathering
+    supplication: dua-heart-without-rancour
     task: >-
       Say or write one true, good thing about a person who is not there to hear it.
     question: >-
@@ -103,8 +102,8 @@ days:
 
       He had told a third person first. Many of us are like that, warm about our friends and relatives in every room except the one they are in. We assume that they know. But nobody had told the man who walked past, and without that question he might never have heard it.
 
-      Thanks was for something a person did. This goes a step further and tells them that you are glad of who they are, which is why it feels more awkward. Use words that suit the two of you; “I am grateful to Allah that I know you” will do. It took the man in the hadith a few steps and one sentence, and he came away with a prayer for Allah’s love.
-    supplication: dua-heart-without-rancour
+      Thanks was for something a person did. This goes a step further and tells them that you are glad of who they are, which is why it feels more awkward. Use words that suit the two of you; “I am grateful to Allah that I know you” will do. It took the man in the hadith a few steps and one sentence, and he came away with a prayer for Allah’s love. The supplication below is one that you can give someone dear when you say goodbye.
+    supplication: dua-at-a-parting
     task: >-
       Tell a friend or relative that they are dear to you, in person or in a message, and give one reason.
     question: >-

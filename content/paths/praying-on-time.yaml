@@ -11,11 +11,12 @@ days:
       meaning: >-
         “Which deed is most loved by Allah?” The Prophet ﷺ answered, “The prayer at its time.”
     reading: |-
-      Abdullah, may Allah be pleased with him, put this question to the Prophet ﷺ. It is the kind of question you ask about someone you love: of all the things I could bring, what would please You most? The answer was something that comes round five times a day, and the one quality mentioned was its timing.
+      Abdullah ibn Masud, may Allah be pleased with him, put this question to the Prophet ﷺ. It is the kind of question you ask about someone you love: of all the things I could bring, what would please You most? The answer was something that comes round five times a day, and the one quality mentioned was its timing.
 
       That is good news if your prayers feel unimpressive. You cannot always produce concentration or tears, and you may know only a few short surahs. Turning up is something you can do in any mood. We understand this between people, where arriving when you said you would is one of the plainest ways of showing that someone matters.
 
       You may be praying all five and often late, or starting again after years. All five matter, and a habit is easiest to learn in one place, so choose one prayer to give special care to on this path, and let what you learn from it spread to the others. If you are unwell, take each step in the way your body can manage. On days when you are excused from prayer, the path still has something for you to do.
+    readingSource: Sahih al-Bukhari 2782
     supplication: dua-help-me-remember-you
     task: >-
       Choose one prayer to look after this week and set a reminder for it, to pray as your health allows or, if you are excused, to pause and remember Allah.
@@ -61,9 +62,9 @@ days:
       meaning: >-
         Seek help through patience and prayer. It is a heavy thing indeed, except for those who are humble.
     reading: |-
-      Sometimes nothing is in the way. The place is ready, you have ten free minutes, and you still cannot seem to get up. It is some comfort that the Quran itself uses the word heavy. The One who asked for the prayer knows how it can feel.
+      Sometimes nothing is in the way. The place is ready, you have ten free minutes, and you still cannot seem to get up. The Quran itself calls the prayer heavy, and in the same breath makes an exception.
 
-      The verse says who finds it lighter: the humble, whom the next verse describes as knowing that they will meet their Lord. And it presents prayer as a way of getting help. We tend to put it off until we feel fit to appear, but someone coming for help can come as they are, flat, distracted or ashamed. The heaviness itself can be the thing you bring.
+      It is not heavy for the humble, whom the next verse describes as knowing that they will meet their Lord. That is something to grow towards, and you can start by recalling whom you are about to stand before. The verse also presents prayer as a way of getting help. We tend to put it off until we feel fit to appear, but someone coming for help can come as they are, flat, distracted or ashamed. The heaviness itself can be the thing you bring.
 
       Most of the weight is in the first few steps, so ask yourself only to get as far as the tap. And when it is the body that cannot manage, there is room for that. The Prophet ﷺ told a companion who was unwell to pray standing, and if he could not, sitting, and if he could not, lying on his side.
     readingSource: Quran 2:46; Sahih al-Bukhari 1117
@@ -79,11 +80,11 @@ days:
       meaning: >-
         Whoever forgets a prayer or sleeps through it makes amends by praying it when he remembers.
     reading: |-
-      One night on a journey, some of the companions asked to stop and rest. The Prophet ﷺ was afraid that they would sleep through the prayer, so Bilal, may Allah be pleased with him, promised to wake them. He leaned back against his camel and fell asleep too. When they woke, the edge of the sun was up. The Prophet ﷺ asked Bilal about his promise, said that Allah had taken their souls when He willed and returned them when He willed, and had him give the call. Once the sun was up and bright, the Prophet ﷺ prayed.
+      One night on a journey, some of the companions asked to stop and rest. The Prophet ﷺ was afraid that they would sleep through the prayer, so Bilal, may Allah be pleased with him, promised to wake them. He leaned back against his camel and fell asleep too. When the Prophet ﷺ woke, the edge of the sun was up. He asked Bilal about his promise, said that Allah had taken their souls when He willed and returned them when He willed, and had him give the call. Once the sun was up and bright, the Prophet ﷺ prayed.
 
       One day you may wake to a bright window yourself. What happens next matters a good deal, because one missed prayer can take the others with it. The day feels spoiled, you are embarrassed to stand before Allah, and you decide to start properly next week.
 
-      The hadith leaves no gap for that. The remedy is to pray it when you remember. Afterwards, look at the cause as a practical problem, such as a late night or an alarm too easily silenced, and meet the next prayer as usual.
+      The hadith above leaves no gap for that. For a prayer forgotten or slept through, the remedy is to pray it when you remember. Afterwards, look at the cause as a practical problem, such as a late night or an alarm too easily silenced, and meet the next prayer as usual.
     readingSource: Sahih al-Bukhari 595
     supplication: dua-keep-my-heart-firm
     task: >-
@@ -97,7 +98,7 @@ days:
       meaning: >-
         Bilal, give the call for the prayer to begin. Give us rest with it.
     reading: |-
-      A man once said, “I wish I had prayed, so that I could rest.” The people with him seemed to disapprove; it may have sounded as though he wanted it over with. He answered that he had heard the Prophet ﷺ say these words to Bilal, may Allah be pleased with him. The rest he longed for was in the prayer itself.
+      A man once said, “I wish I had prayed, so that I could rest.” The people with him seemed to disapprove; it may have sounded as though he wanted it over with. He answered that he had heard the Prophet ﷺ say these words to Bilal, may Allah be pleased with him. In that saying, rest is something the prayer gives.
 
       Until now this path has been mostly about effort: stopping, getting up, starting again. Here is what the effort buys. A prayer left to the last minutes nags at you for hours and then has to be rushed, so you get the weight of it twice and little of the ease. Prayed in good time, it can be taken slowly. For those minutes nobody is owed an answer, there is nothing to decide, and your head is allowed to be on the ground.
 
@@ -121,6 +122,6 @@ days:
     readingSource: Quran 14:39
     supplication: dua-accept-this-from-us
     task: >-
-      Choose the next prayer to look after, and say Ibrahim’s words for yourself and someone you love, after praying or, if you are excused or ill, at any quiet moment.
+      Choose the next prayer to look after, and ask Allah to keep you and someone you love steady in prayer, once you have prayed or, if you are excused or ill, at any quiet moment.
     question: >-
       What has helped most in getting you to the prayer, and how will you keep it in place?
