@@ -35,7 +35,7 @@ days:
     readingSource: Sahih al-Bukhari 6115
     supplication: dua-refuge-when-angry
     task: >-
-      Picture your usual trigger and say “A‘ūdhu billāhi minash-shaytānir-rajīm” three times, so that the words are ready when it comes.
+      Picture what set off your temper, as you noted it on day 1, and say “A‘ūdhu billāhi minash-shaytānir-rajīm” three times, so that the words are ready next time.
     question: >-
       What is the first thought you have when anger starts?
   - title: Sit down

@@ -117,7 +117,7 @@ days:
 
       Having enough and being content with it are listed separately, because one can come without the other. And the second, like the first, is something Allah gives. You have been making room for it by watching where your eyes go, measuring by the day, tasting your food, asking openly and remembering how you were found. On days when none of that works, you can ask for contentment itself, just as you would ask for money to pay a bill.
 
-      Go on working and hoping for good things. If more comes, you will be better able to enjoy it and share it. But go back to the sentence you finished at the start, “I will have enough when…”, and see how much of it you would now write in the present tense.
+      Go on working and hoping for good things. If more comes, you will be better able to enjoy it and share it. But go back to the sentence from day 1, “I will have enough when…”, and see how much of it you would now write in the present tense.
     supplication: dua-guidance-and-sufficiency
     task: >-
       Write three lines that each begin “I have enough…”, and ask Allah to make your heart content with what He has given you.

@@ -28,7 +28,7 @@ days:
       meaning: >-
         Part of the beauty of a person’s Islam is that he leaves alone what does not concern him.
     reading: |-
-      Look at the time you wanted back and you will probably find it full of other people’s business. Two strangers have fallen out. Someone famous has separated. A person you knew at school has bought a sofa. None of it needed you, yet each item took a little feeling, and some of them left you with an opinion to maintain.
+      Look at the time you wanted back on day 1, and you will probably find it full of other people’s business. Two strangers have fallen out. Someone famous has separated. A person you knew at school has bought a sofa. None of it needed you, yet each item took a little feeling, and some of them left you with an opinion to maintain.
 
       We usually think of growing in faith as adding things. Here the Prophet ﷺ counts leaving something as part of its beauty. The thing left may be perfectly harmless. It is enough that it is not yours. You are allowed to have no view on the argument of the day, and to reach the evening without having heard of it.
 

@@ -83,11 +83,11 @@ days:
 
       This verse came in answer. Its opening tells people of means not to swear off giving to relatives, the poor and those who have emigrated for Allah. It offers no excuse for the slander. Then it asks the givers about their own hopes: would you not love Allah to forgive you? Abu Bakr answered, “Yes, by Allah, I would love Allah to forgive me,” and he restored the support.
 
-      As long as the question is whether they deserve it, you may never get to the end of the evidence. This question you can answer, because you began this path by asking for that very thing. Set the forgiveness you hope for beside the hurt you have named, and see whether you are willing to loosen your hold a little. Wanting to be willing is a start.
+      As long as the question is whether they deserve it, you may never get to the end of the evidence. This question you can answer, because you began this path by asking for that very thing. Set the forgiveness you hope for beside the hurt you named on day 4, and see whether you are willing to loosen your hold a little. Wanting to be willing is a start.
     readingSource: Sahih al-Bukhari 2661
     supplication: dua-you-love-to-pardon
     task: >-
-      With that hurt in mind, say, “O Allah, I would love You to forgive me, so help me towards forgiving them.”
+      With the hurt you chose on day 4 in mind, say, “O Allah, I would love You to forgive me, so help me towards forgiving them.”
     question: >-
       What have you been withholding since you were hurt, and what does it cost you to keep it back?
   - title: You will not be smaller

@@ -53,7 +53,7 @@ days:
       Perhaps those attempts rested wholly on your own willpower, so that each failure seemed to prove something about you. This time, expect to need help every day and plan on asking for it. Make the decision plain enough that you would know by nightfall whether you had acted on it. “Be a better person” is too misty. “Open the Quran again” or “stop going to that place” can be done.
     supplication: dua-true-entrance
     task: >-
-      Write your decision in one plain sentence beginning “With Allah’s help, I will…”, and put it where you will see it.
+      Write your decision in one plain sentence beginning “With Allah’s help, I will…”, then say it aloud and ask Him for that help.
     question: >-
       What have you been waiting to feel sure of before you begin?
   - title: Smaller than you think
@@ -71,7 +71,7 @@ days:
     readingSource: Sahih al-Bukhari 6465
     supplication: dua-guide-me-and-keep-me-true
     task: >-
-      Shrink your decision to a two-minute version, choose the daily moment it will follow, and do it once now.
+      Turn your decision from day 3 into a two-minute deed, write it down with the daily moment it will follow, and do it once now.
     question: >-
       What could you still manage on your most tiring day?
   - title: The next thing you do
@@ -121,6 +121,6 @@ days:
       The verse names two things to do with a new day. When you have drifted, use it to remember. When you find that you have kept going, even in a small way, use it to give thanks.
     supplication: dua-by-you-we-reach-morning
     task: >-
-      Do your two-minute deed, thank Allah for bringing you this far, and choose dawn or sunset as your daily time to begin again.
+      Do your two-minute deed from day 4, thank Allah for bringing you this far, and choose dawn or sunset as your daily time to begin again.
     question: >-
       What would you like to remember from this path the next time you need to start over?

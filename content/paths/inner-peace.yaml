@@ -32,7 +32,7 @@ days:
 
       The verse speaks of people asking the Prophet ﷺ about Allah, and you might expect the reply to begin “Tell them”. Allah says it in His own voice instead: He is near, and He answers the one who calls. Then He asks something of those same servants, that they respond to Him and believe in Him. The answering is meant to run both ways, and trusting Him with your trouble is one place to begin your side of it.
 
-      Take the worry you named and say it to Him as it really is, in the language you think in. Include the part that sounds petty and the outcome you hardly dare hope for. He knows it already, but you will hear yourself say it to Someone who is listening. The form and the timing of the answer belong to Him. You can be sure of the nearness before anything has changed.
+      Take the worry you named on day 1 and say it to Him as it really is, in the language you think in. Include the part that sounds petty and the outcome you hardly dare hope for. He knows it already, but you will hear yourself say it to Someone who is listening. The form and the timing of the answer belong to Him. You can be sure of the nearness before anything has changed.
     supplication: dua-by-your-mercy
     task: >-
       For two minutes, tell Allah in your own language what you are afraid of and what you hope will happen.
@@ -52,7 +52,7 @@ days:
       Look at your worry and separate it into two parts. Some of it can be touched by your own hands, even if that is only finding out a fact or asking someone’s advice. The remainder cannot. Work on the first part now, starting with its smallest piece. The next step of this path is for the rest.
     supplication: dua-from-worry-and-grief
     task: >-
-      Divide your worry into “mine to do” and “out of my hands”, then say “Bismillāh” and give three minutes to something on the first list.
+      Write out your worry as two lists, “mine to do” and “out of my hands”, then say “Bismillāh” and give three minutes to something on the first list.
     question: >-
       How did doing a small thing compare with thinking about it?
   - title: The part that is not
@@ -70,7 +70,7 @@ days:
     readingSource: Quran 2:186
     supplication: dua-allah-is-enough-for-me
     task: >-
-      Name each thing about your worry that is out of your hands, and after each one say, “O Allah, I leave this with You.”
+      Name each thing about your worry that is out of your hands, starting with your list from day 3, and after each one say, “O Allah, I leave this with You.”
     question: >-
       Whose decision or opinion has grown too large in your mind?
   - title: When the feeling stays
@@ -123,6 +123,6 @@ days:
     readingSource: Quran 13:28
     supplication: dua-keep-my-heart-firm
     task: >-
-      Go back to the worry you first named, and write beside it the one step from this path that you want to take first next time.
+      Reread the worry you wrote on day 1, then write down the one step from this path that you want to take first next time.
     question: >-
       What has changed in the way you carry this, even if the thing itself has not?

@@ -119,7 +119,7 @@ days:
 
       Commentators take the good word here to be, first of all, the declaration of faith in Him. This path began by tying speech to that root: whoever believes in Allah, let him say something good. What you have practised since then grows from it. You have paused, looked for the better wording, listened to your tone and looked after the absent. You have thanked someone and told someone that they are dear.
 
-      You may have seen little result. The fruit comes by its Lord’s permission, and often out of your sight. A person remembers on a bad night that you once called them capable. A child who heard you apologise does the same thirty years later. You started by recalling a sentence that you still carry. You can decide, several times a day, to give someone a sentence worth keeping.
+      You may have seen little result. The fruit comes by its Lord’s permission, and often out of your sight. A person remembers on a bad night that you once called them capable. A child who heard you apologise does the same thirty years later. Day 1 asked about a sentence that you still carry. You can decide, several times a day, to give someone a sentence worth keeping.
     readingSource: Sahih al-Bukhari 6018
     supplication: dua-guide-my-heart-and-tongue
     task: >-
