@@ -35,7 +35,7 @@
 
     Sometimes you are only the listener. At Tabuk the Prophet ﷺ asked what had become of Kab ibn Malik, may Allah be pleased with him, and a man said that his two cloaks and his admiration of himself had kept him at home. Muadh ibn Jabal, may Allah be pleased with him, spoke up: “That was a bad thing to say. By Allah, Messenger of Allah, we know nothing of him but good.” Kab included those words when he told his own story.
 
-    None of this asks you to hide harm that is being done to you or to someone else. A woman brought a complaint about her husband to the Prophet ﷺ, and the Quran says that Allah heard her. Before you speak of someone who is absent, it helps to ask what you hope the telling will put right.
+    None of this asks you to hide harm that is being done to you or to someone else. A woman once pleaded with the Prophet ﷺ about her husband and complained to Allah, and the Quran says that Allah heard her. Before you speak of someone who is absent, it helps to ask what you hope the telling will put right.
 
 - id: concept-gentleness
   title: Gentleness

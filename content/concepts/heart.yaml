@@ -20,7 +20,7 @@
   body: |-
     Someone gets the thing you have been hoping for, and before you can be glad for them, something in you sinks. Most people know that feeling. Envy, hasad in Arabic, is what it can grow into: resenting another person’s blessing and wanting them to lose it.
 
-    The Prophet ﷺ named it alongside the things that pull people apart: “Do not hate one another, do not envy one another, do not turn your backs on one another. Be servants of Allah, as brothers.” The Quran teaches us to seek refuge from the harm of an envier when he envies, and it shows how far that harm can go. The brothers of Yusuf, peace be upon him, begin by saying that their father loves him more. One verse later they are talking about killing him.
+    The Prophet ﷺ named it alongside the things that pull people apart: “Do not hate one another, do not envy one another, do not turn your backs on one another. Be servants of Allah, as brothers.” The Quran teaches us to seek refuge from the harm of an envier when he envies, and it shows how far that harm can go. The brothers of Yusuf, peace be upon him, begin by saying that their father loves Yusuf and his brother more. One verse later they are talking about killing Yusuf.
 
     Wanting something good for yourself is a different matter. The Prophet ﷺ spoke of two people worth envying: one who has been taught the Quran and recites it night and day, and one who has been given wealth and spends it on what is right. The onlooker in that hadith says, “If only I had been given the same, so that I could do the same.” Nobody has to lose anything for that wish to come true.
 
@@ -52,7 +52,7 @@
 
     Much of what Allah gives us arrives through other hands, and those count too. “Whoever does not thank people does not thank Allah,” the Prophet ﷺ said. There is probably someone who cooked, taught, drove or listened, and has not yet heard from you.
 
-    Allah says, “If you are thankful, I will surely give you more.” The verse leaves it to Him what the increase will be. Nor do you have to call a painful time pleasant in order to be thankful within it. One true thing, honestly named, is enough to begin with.
+    Allah says, “If you are thankful, I will surely give you more,” and goes on to warn against ingratitude. The verse leaves it to Him what the increase will be. Nor do you have to call a painful time pleasant in order to be thankful within it. One true thing, honestly named, is enough to begin with.
 
 - id: concept-intention
   title: Intention

@@ -5,11 +5,11 @@
   body: |-
     “Being rich is not a matter of having many things,” the Prophet ﷺ said. “Being rich is the richness of the soul.” Most of us have met both kinds of person: one who has a great deal and feels short, and one who has less and seems to have room to spare.
 
-    Hakim ibn Hizam, may Allah be pleased with him, once asked the Prophet ﷺ for something, and he gave it. He asked a second time and a third, and each time he gave. Then he said, “Hakim, this wealth is green and sweet. Whoever takes it with a generous soul is blessed in it. Whoever takes it with a craving soul is not blessed in it, like someone who eats and is never full.” The same money is in both hands, and the difference lies in the wanting. Hakim took it so much to heart that he took nothing from anyone else for the rest of his life.
+    Hakim ibn Hizam, may Allah be pleased with him, once asked the Prophet ﷺ for something, and was given it. He asked a second time and a third, and received each time. Then the Prophet ﷺ said, “Hakim, this wealth is green and sweet. Whoever takes it with a generous soul is blessed in it. Whoever takes it with a craving soul is not blessed in it, like someone who eats and is never full.” The same money is in both hands, and the difference lies in the wanting. Hakim took it so much to heart that he took nothing from anyone else for the rest of his life.
 
     Contentment does not mean pretending that you have enough when you are going without. The Prophet ﷺ said, “He has succeeded who submits to Allah, is provided with enough, and is made content by Allah with what He has given him.” Having enough is part of that picture, and you can work for it and ask for help in reaching it. The saying also makes contentment something Allah gives, so it is something you can ask Him for.
 
-    He offered one practical habit: look at those who have less than you, rather than at those who have more, because that makes you less likely to belittle Allah’s blessings. Much of what passes before your eyes in a day invites the opposite comparison. When it leaves you restless, try naming one thing within reach that you once wished for.
+    The Prophet ﷺ offered one practical habit: look at those who have less than you, rather than at those who have more, because that makes you less likely to belittle Allah’s blessings. Much of what passes before your eyes in a day invites the opposite comparison. When it leaves you restless, try naming one thing within reach that you once wished for.
 
 - id: concept-charity
   title: Charity
@@ -20,22 +20,22 @@
 
     When you do give from what you own, a small amount is taken seriously. He said that if someone gives as much as one date from honest earnings, Allah accepts it and raises it for the giver, as one of you raises a foal, until it is like a mountain. You need not wait until you can afford something impressive.
 
-    The Quran is as concerned with what happens after the gift. It praises those who spend and do not follow their spending with reminders of the favour, or with hurt. Then it says, “A kind word and forgiveness are better than charity followed by hurt.” The person who receives has feelings to be looked after as well as needs, and a courteous “I am sorry, I cannot” may do more good than money handed over with a sting.
+    The Quran is as concerned with what happens after the gift. It praises those who spend in Allah’s cause and do not follow their spending with reminders of the favour, or with hurt. Then it says, “A kind word and forgiveness are better than charity followed by hurt.” The person who receives has feelings to be looked after as well as needs, and a courteous “I am sorry, I cannot” may do more good than money handed over with a sting.
 
-    Giving also changes how you count. A sheep was once slaughtered in the household of the Prophet ﷺ, and he asked, “What is left of it?” Aisha, may Allah be pleased with her, said, “Nothing is left but the shoulder.” He said, “All of it is left except the shoulder.” By his reckoning, the part that had gone to others was the part they had kept.
+    Giving also changes how you count. A sheep was once slaughtered in the household of the Prophet ﷺ, and he asked, “What is left of it?” Aisha, may Allah be pleased with her, said, “Nothing is left but the shoulder.” He said, “All of it is left except the shoulder.” The rest is understood to have been given away. By his reckoning, the part that had gone to others was the part they had kept.
 
 - id: concept-supplication
   title: Supplication
   summary: Dua is calling on Allah, who says that He is near. What it is, and how to keep going while you wait.
   source: Quran 2:186; Sunan Abu Dawud 1479 (sahih, al-Albani); Quran 19:2-4; Quran 28:23-24; Sahih Muslim 2735; Sahih Muslim 2732
   body: |-
-    “When My servants ask you about Me, I am near. I answer the call of the one who calls, when he calls on Me.” This is how Allah speaks of dua in the Quran. The Prophet ﷺ said, “Supplication is worship itself.” To ask is already to acknowledge that you are in need and that He is able, so the time you spend asking has worth before anything comes of it.
+    “When My servants ask you about Me, I am near. I answer the call of the one who calls, when they call on Me. So let them respond to Me and believe in Me, so that they may find the right way.” This is how Allah speaks of dua in the Quran: He answers us, and asks us to answer Him. The Prophet ﷺ said, “Supplication is worship itself.” To ask is already to acknowledge that you are in need and that He is able, so the time you spend asking has worth before anything comes of it.
 
     The prayers in the Quran are often very plain. Zakariyya, peace be upon him, called to his Lord in private and began by describing how he was: his bones had grown weak and his hair had turned white. Musa, peace be upon him, watered a flock for two women, withdrew into the shade and said, “My Lord, I am in need of whatever good You send down to me.” He did not even say what the good should be. If you cannot find fine words, you can start by saying how things are.
 
     The hard part is usually the wait. The Prophet ﷺ said that a servant goes on being answered so long as he does not ask for something sinful or for family ties to be cut, and so long as he is not hasty. Asked what haste meant, he said that it is to say, “I have prayed and prayed, and I have not seen an answer,” and then to grow weary and give up praying. A long wait is no proof that you have gone unheard.
 
-    When you are tired of your own request, you can ask for someone else. He said that whenever a Muslim prays for a brother who is absent, the angel says, “And the same for you.” The other person never needs to know.
+    When you are tired of your own request, you can ask for someone else. The Prophet ﷺ said that whenever a Muslim prays for a brother who is absent, the angel says, “And the same for you.” The other person never needs to know.
 
 - id: concept-ties-of-family
   title: Ties of family
@@ -53,7 +53,7 @@
 - id: concept-moderation
   title: Moderation
   summary: The Prophet ﷺ had a worshipper’s rope taken down, and taught a pace that can last a lifetime.
-  source: Sahih al-Bukhari 1150; Sahih al-Bukhari 1975; Sahih al-Bukhari 6464; Sahih al-Bukhari 39; Quran 25:67; Quran 7:31
+  source: Sahih al-Bukhari 1150; Sahih al-Bukhari 1975; Sahih al-Bukhari 1976; Sahih al-Bukhari 6464; Sahih al-Bukhari 39; Quran 25:67; Quran 7:31
   body: |-
     The Prophet ﷺ once came in and saw a rope stretched between two pillars. He asked what it was. It belonged to Zaynab, may Allah be pleased with her, they said, and when she grew tired in prayer she held on to it. “No, untie it,” he said. “Let each of you pray while he has the energy, and when he tires, let him sit.”
 
