@@ -29,7 +29,7 @@ days:
     reading: |-
       You were happy with your kitchen until you saw theirs. Nothing in it changed during the visit, but you came home to a smaller room. Much of the feeling of lack gets in this way, through the eyes.
 
-      The verse was spoken first to the Prophet ﷺ, and “them” means people who were rejecting his message. Your neighbours need be nothing like those people for its advice about the eyes to hold. It describes a look that stretches out like an arm towards what someone else has. It calls those things blossom, which is lovely and soon off the branch. It also says that they are a test, as the Quran says elsewhere of everyone’s good times and bad. You know the look of the house or the career, and very little of what it asks of its owner.
+      The verse was spoken first to the Prophet ﷺ, about the comforts of people who rejected his message. But the look it describes, stretching out like an arm towards what someone else has, can just as easily be aimed at a dear friend. Such comforts are called blossom, which is lovely and soon off the branch. They are also called a test, as the Quran says elsewhere of everyone’s good times and bad. You know the look of the house or the career, and very little of what it asks of its owner.
 
       You cannot help the first glance, but you have some say over the lingering, and over the places where you go to linger. When you catch your eyes reaching, ask Allah to bless that person in what they have. Then bring your attention back to your own portion, which is where this path goes next.
     readingSource: Quran 20:127-130; Quran 21:35

@@ -13,7 +13,7 @@ days:
     reading: |-
       You may have come to this path with someone in mind, a person you cannot forgive or one you cannot face. We will reach them. It is hard to give what you have never let yourself receive, so the first step concerns you and Allah.
 
-      In this hadith the Prophet ﷺ passes on Allah’s own words. They picture wrongs piled from the ground to the clouds, a heap far greater than anything you have had time to build. Against all that, you ask to be forgiven. The lines on either side say who is asking: someone who calls on Allah, hopes in Him and sets up no partner beside Him. The reply has an ending that human forgiveness seldom manages, “and I would not mind”. People often forgive with a sigh, and let us know what it cost them. We learn to expect the same of Allah, and so we ask and go on flinching.
+      In this hadith the Prophet ﷺ passes on Allah’s own words. Read whole, they are a promise to someone who calls on Him, hopes in Him and sets up no partner beside Him. These lines picture wrongs piled from the ground to the clouds, a heap far greater than anything you have had time to build. From under all that, you ask to be forgiven, and the reply has an ending that human forgiveness seldom manages, “and I would not mind”. People often forgive with a sigh, and let us know what it cost them. We learn to expect the same of Allah, and so we ask and go on flinching.
 
       Perhaps there is something you have asked forgiveness for many times and still take out to look at. Bring it once more, and this time give your attention to His reply. Everything else on this path draws on what it is like to be treated this way.
     supplication: dua-forgive-all-of-it

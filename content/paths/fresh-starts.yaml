@@ -65,9 +65,9 @@ days:
     reading: |-
       A new decision comes with a rush of energy, and the temptation is to spend it on an enormous plan. You will be up before dawn every day, read for an hour and never be irritable again. Part of the appeal is that it feels like paying for the lost time. But the plan is made by you at your best, and will have to be carried out by you with a cold on a wet Tuesday.
 
-      The Prophet ﷺ tells us what Allah prefers, and it is the thing that continues. Aisha, may Allah be pleased with her, who passed on these words, was known for keeping to a practice once she had begun it. In another narration the Prophet ﷺ adds, “Take on the deeds that you are able to bear.” This is advice about the extra good we choose, and it makes no duty smaller.
+      The Prophet ﷺ tells us what Allah prefers, and it is the thing that continues. Aisha, may Allah be pleased with her, who passed on these words, was known for keeping to a practice once she had begun it. In another narration the Prophet ﷺ adds, “Take on the deeds that you are able to bear.”
 
-      So cut your decision down until it would fit into your worst day. It might be three verses, or one kind message. If you are returning to a duty, choose a small thing that helps you keep it. If you are leaving a habit, choose one small thing to do at the moment when it usually calls. Attach it to something that already happens daily, and let it be almost embarrassingly easy.
+      So cut your decision down until it would fit into your worst day. It might be three verses, or one kind message. A duty stays its full size, so if you are returning to one, choose something small that helps you keep it. If you are leaving a habit, choose one small thing to do at the moment when it usually calls. Attach it to something that already happens daily, and let it be almost embarrassingly easy.
     readingSource: Sahih al-Bukhari 6465
     supplication: dua-guide-me-and-keep-me-true
     task: >-

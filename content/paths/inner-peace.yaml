@@ -13,7 +13,7 @@ days:
     reading: |-
       Most of us have a condition for feeling at peace. Once the results come, once the rent is paid, once that conversation is over, then we will rest. The day arrives, the relief lasts an afternoon, and another condition takes its place.
 
-      The verse before this one speaks of those who turn to Allah and whom He guides to Himself. This one describes them, and it ties a calm heart, twice over, to something you can reach while the matter is still open: remembering Allah. Worry is itself a kind of remembering. It brings one subject back again and again, while you wash up or lie awake. So you already know how to keep something in mind all day, and that same ability can be turned towards Him.
+      The verse before this one says that Allah guides to Himself whoever turns to Him. This one describes such people, and twice it ties a calm heart to something you can reach while the matter is still open: remembering Allah. Worry is itself a kind of remembering. It brings one subject back again and again, while you wash up or lie awake. So you already know how to keep something in mind all day, and that same ability can be turned towards Him.
 
       On this path you will take a single worry through seven steps. Choose a real one, of a size you can bear to look at. For now it only needs a name, and a minute in which Allah is remembered alongside it.
     readingSource: Quran 13:27

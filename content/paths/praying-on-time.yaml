@@ -64,7 +64,7 @@ days:
     reading: |-
       Sometimes nothing is in the way. The place is ready, you have ten free minutes, and you still cannot seem to get up. The Quran itself calls the prayer heavy, and in the same breath makes an exception.
 
-      It is not heavy for the humble, whom the next verse describes as knowing that they will meet their Lord. That is something to grow towards, and you can start by recalling whom you are about to stand before. The verse also presents prayer as a way of getting help. We tend to put it off until we feel fit to appear, but someone coming for help can come as they are, flat, distracted or ashamed. The heaviness itself can be the thing you bring.
+      It is not heavy for the humble, whom the next verse describes as knowing that they will meet their Lord. Their lightness is something to grow towards, and you can start by recalling whom you are about to stand before. The verse also presents prayer as a way of getting help. We tend to put it off until we feel fit to appear, but someone coming for help can come as they are, flat, distracted or ashamed. The heaviness itself can be the thing you bring.
 
       Most of the weight is in the first few steps, so ask yourself only to get as far as the tap. And when it is the body that cannot manage, there is room for that. The Prophet ﷺ told a companion who was unwell to pray standing, and if he could not, sitting, and if he could not, lying on his side.
     readingSource: Quran 2:46; Sahih al-Bukhari 1117
