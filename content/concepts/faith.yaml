@@ -34,7 +34,7 @@
   body: |-
     A mare lifts her hoof so that she will not tread on her foal. The Prophet ﷺ chose that small movement to explain mercy, rahmah. Allah made mercy in a hundred parts, he said. He kept ninety-nine with Himself and sent one down to the earth, and from that one part comes all the mercy that creatures show each other. Every time anyone has sat up with a sick child or been kind to you, it came out of that single share.
 
-    “My mercy takes in everything,” Allah says in the Quran. The same verse speaks of His punishment, and goes on to promise His mercy to those who are mindful of Him, give zakat and believe in His signs. A mercy so wide is hard to picture, and a scene that the companions once watched may help. A woman among some captives found a child, pulled him to her and nursed him. The Prophet ﷺ asked whether they thought she would throw her child into the fire. They said no, not if she could help it. He said, “Allah is more merciful to His servants than she is to her child.”
+    Allah says in the Quran that His punishment falls on whom He wills, and then, “My mercy takes in everything.” He goes on to promise it to those who are mindful of Him, give zakat and believe in His signs. Such mercy is hard to picture, and a scene that the companions once watched may help. A woman among some captives found a child, pulled him to her and nursed him. The Prophet ﷺ asked whether they thought she would throw her child into the fire. They said no, not if she could help it. He said, “Allah is more merciful to His servants than she is to her child.”
 
     What we receive, we are asked to hand on. “The merciful are shown mercy by the Most Merciful,” the Prophet ﷺ said. “Be merciful to those on the earth, and the One in heaven will be merciful to you.”
 
@@ -47,13 +47,13 @@
   body: |-
     Some people are cheerful by nature and assume that things will turn out well. Hope in Allah is open to the other sort too, because it rests on who He is. The Prophet ﷺ reported that Allah says, “I am as My servant thinks of Me.” It is worth asking yourself what you do think of Him, and what you expect when you raise your hands.
 
-    He has told us what to expect. In another saying that the Prophet ﷺ passed on, Allah says, “Child of Adam, as long as you call on Me and hope in Me, I will forgive you whatever you have done, and I will not mind. Child of Adam, if your sins reached the clouds of the sky and then you asked My forgiveness, I would forgive you.” The saying ends by promising as much forgiveness as the earth could hold to one who meets Him with that many wrongs, having set up no partner beside Him.
+    He has told us what to expect. In another saying that the Prophet ﷺ passed on, Allah says, “Child of Adam, as long as you call on Me and hope in Me, I will forgive you whatever you have done, and I will not mind. Child of Adam, if your sins reached the clouds of the sky and then you asked My forgiveness, I would forgive you.” The saying goes further still: if you met Him with wrongs that nearly filled the earth, having set up no partner beside Him, He would meet you with as much forgiveness.
 
     Hope can share a heart with fear. The Prophet ﷺ visited a young man who was dying, and asked how he was. “I hope in Allah,” he said, “and I am afraid for my sins.” The Prophet ﷺ said that those two never come together in a servant’s heart at such a time without Allah giving him what he hopes for and keeping him safe from what he fears.
 
-    Hope also gives you something to do. “Whoever hopes to meet his Lord,” says the Quran, “let him do good work, and give no one a share in the worship of his Lord.” When Yaqub, peace be upon him, told his sons not to despair of Allah’s relief, he told them in the same breath to go and search. His own eyes were white with grief as he said it.
+    Hope also gives you something to do. “Whoever hopes to meet his Lord,” says the Quran, “let him do good work, and give no one a share in the worship of his Lord.” When Yaqub, peace be upon him, told his sons not to despair of Allah’s relief, as only those who disbelieve do, he told them in the same breath to go and search. His own eyes were white with grief as he said it.
 
-    There may be stretches when you cannot feel any hope at all. Yaqub added that only those who disbelieve despair of Allah’s relief, but a heaviness that settles on you unasked is a different thing from denying His mercy. It is no measure of your worth to Allah. Tell someone you trust, or a doctor, and if you might harm yourself, get help straight away. Asking is one way of going out to search.
+    Faith, then, can live beside deep sorrow. There may be stretches when you cannot feel any hope at all. A heaviness that settles on you unasked is a different thing from denying Allah’s mercy, and it is no measure of your worth to Him. Tell someone you trust, or a doctor, and if you might harm yourself, get help straight away. Asking is one way of going out to search.
 
 - id: concept-remembrance
   title: Remembrance

@@ -52,7 +52,7 @@
 
     Much of what Allah gives us arrives through other hands, and those count too. “Whoever does not thank people does not thank Allah,” the Prophet ﷺ said. There is probably someone who cooked, taught, drove or listened, and has not yet heard from you.
 
-    Allah says, “If you are thankful, I will surely give you more,” and goes on to warn against ingratitude. The verse leaves it to Him what the increase will be. Nor do you have to call a painful time pleasant in order to be thankful within it. One true thing, honestly named, is enough to begin with.
+    Allah says, “If you are thankful, I will surely give you more,” and goes on to warn against ingratitude. The verse does not say what the increase will be. Nor does it ask you to call a painful time pleasant in order to be thankful within it. One true thing, honestly named, is enough to begin with.
 
 - id: concept-intention
   title: Intention
