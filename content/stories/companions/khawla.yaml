@@ -5,7 +5,7 @@
   body: |-
     Khawla bint Thalaba, may Allah be pleased with her, came to the Prophet ﷺ with a complaint about her husband. He had put her aside with a form of words called zihār, in which a man declared his wife to be like his mother to him.
 
-    “Messenger of Allah,” she said, “he used up my youth, and I bore him child after child. Now that I have grown old and can have no more, he has put me aside.” She argued her case, and she took it higher too: “O Allah, I complain to You.” Aisha, may Allah be pleased with her, was at one side of the room. She could hear Khawla talking, but some of the words escaped her.
+    “Messenger of Allah,” she said, “he used up my youth, and I bore him child after child. Now that I have grown old and can have no more, he has put me aside.” She argued her case, and she took it higher too: “O Allah, I complain to You.” Aisha, may Allah be pleased with her, could hear Khawla talking, but some of the words escaped her. In another report Aisha says that she was at one side of the room, and could not hear what was said.
 
     Khawla had not left when Jibril came down with these verses: “Allah has heard the words of the woman who argues with you about her husband and complains to Allah. Allah hears what the two of you say to each other. Allah hears all and sees all.”
 

@@ -3,12 +3,12 @@
   summary: When she died, nobody thought it worth telling the Prophet ﷺ. He noticed that she was missing.
   source: Sahih Muslim 956; Sahih al-Bukhari 460; Sahih al-Bukhari 1337
   body: |-
-    There was a black woman who used to sweep the mosque, may Allah be pleased with her. These reports do not give her name. One of those who handed the story down was even unsure whether it was a woman or a young man, though he said, “I think it can only have been a woman.” What was remembered for certain was the work.
+    There was a black woman who used to sweep the mosque, may Allah be pleased with her. These reports do not give her name. One of those who handed the story down was even unsure whether it was a woman or a young man, though in Bukhari a narrator says, “I think it can only have been a woman.” What was remembered for certain was the work.
 
-    She died and was buried, and the Prophet ﷺ was not told. Then one day he missed her. He spoke of her, and asked what had become of her. “She has died, Messenger of Allah,” they said.
+    One day the Prophet ﷺ missed her, and asked about her. They told him that she had died. “Why did you not let me know?” he asked. The account, which comes from Abu Hurayra, may Allah be pleased with him, adds that they seemed to think of her as someone of little importance.
 
-    “Why did you not let me know?” he asked. They gave their reasons, saying that it had been this way and that. The account, which comes from Abu Hurayra, may Allah be pleased with him, adds that they seemed to think of her as someone of little importance.
+    Another telling, in Bukhari, says that he had known nothing of the death, and that they gave their reasons, saying that it had been this way and that.
 
-    “Show me her grave,” said the Prophet ﷺ. They showed him where it was, and he went there and prayed over her. Afterwards he said, “These graves are full of darkness for those who lie in them, and Allah, mighty and majestic, lights them up for them through my prayer over them.”
+    “Show me her grave,” said the Prophet ﷺ. They showed him where it was, and he went there and prayed over her. The report in Sahih Muslim ends with what he said afterwards: “These graves are full of darkness for those who lie in them, and Allah, mighty and majestic, lights them up for them through my prayer over them.”
 
     Somebody cleans the places where you pray, shop or wait. You could learn that person’s name, and ask after them when they are away.

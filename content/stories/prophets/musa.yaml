@@ -46,13 +46,13 @@
 - id: story-musa-and-khidr
   title: Musa and al-Khidr
   summary: Musa travels to learn from a man whose actions he cannot understand until the day they part.
-  source: Quran 18:60-82; Sahih al-Bukhari 122; Sahih al-Bukhari 4727
+  source: Quran 18:60-82; Sahih al-Bukhari 4727
   body: |-
-    Musa, peace be upon him, was asked who was the most learned of people, and said that he was. Allah reproached him for not referring the knowledge to Him, and told him of a servant who knew more, at the place where the two seas meet. Musa travelled until he found him. This was al-Khidr, peace be upon him. “You will not be able to bear with me,” he warned, and he told Musa to ask about nothing until it was explained.
+    The Prophet ﷺ told how Musa, peace be upon him, was asked who was the most learned of people, and said that he was. Allah reproached him for not referring the knowledge to Him, and told him of a servant who knew more, at the place where the two seas meet. Musa travelled until he found him. This was al-Khidr, peace be upon him. “You will not be able to bear with me,” he warned, and he told Musa to ask about nothing until it was explained.
 
-    A boat’s crew carried them free of charge. A sparrow dipped its beak in the sea, and al-Khidr said that their knowledge, beside Allah’s, was no more than the water on that beak. Then he tore a plank out of the boat, and Musa protested. Further on he killed a boy, and Musa protested again. They reached a town whose people refused them food, and there he set straight a wall that was about to fall. “You could have taken a wage for that,” said Musa.
+    A boat’s crew carried them free of charge. A sparrow dipped its beak in the sea, and al-Khidr said that their knowledge, beside Allah’s, was no more than the water on that beak. Then he made a hole in the boat, and Musa protested. Further on he killed a boy, and Musa protested again. They reached a town whose people refused them food, and there he set straight a wall that was about to fall. “You could have taken a wage for that,” said Musa.
 
-    “This is where you and I part,” said al-Khidr, and he explained. The boat belonged to poor people who worked at sea, and he had damaged it because a king was seizing every boat by force. The boy’s parents were believers. “We feared that he would overwhelm them with defiance and disbelief,” he said, “and we wanted their Lord to give them in his place a child purer and more loving.”
+    “This is where you and I part,” said al-Khidr. The Quran, which tells the same journey, gives his explanation. The boat belonged to poor people who worked at sea, and he had damaged it because a king was seizing every boat by force. The boy’s parents were believers. “We feared that he would overwhelm them with defiance and disbelief,” he said, “and we wanted their Lord to give them in his place a child purer and more loving.”
 
     The wall belonged to two orphans whose father had been a good man. Their treasure lay beneath it, and Allah wanted them to grow up and dig it out, as a mercy from Him. “I did not do it of my own accord,” he said.
 
