@@ -7,7 +7,7 @@
 
     They went out to face Jalut, praying, “Our Lord, pour patience over us and make our feet firm.” By Allah’s leave they won, and it was Dawud, peace be upon him, who killed Jalut. Allah gave him kingship and wisdom, and taught him what He willed.
 
-    There were other gifts. The mountains and the birds were told to echo his praise of Allah. Iron was made soft for him, and he was told to make full coats of mail and to measure the links with care. The Prophet ﷺ said that nobody has eaten better food than what their own hands worked for, and that Allah’s prophet Dawud used to eat from the work of his hands.
+    Another surah tells of other gifts. The mountains and the birds were told to echo his praise of Allah. Iron was made soft for him, and he was told to make full coats of mail and to measure the links with care. The Prophet ﷺ said that nobody has eaten better food than what their own hands worked for, and that Allah’s prophet Dawud used to eat from the work of his hands.
 
     The Prophet ﷺ also said that the prayer Allah loves most is Dawud’s prayer, and the fasting He loves most is Dawud’s fasting. Dawud would sleep for half the night, stand in prayer for a third, and sleep again for the last sixth. He would fast one day and eat the next.
 

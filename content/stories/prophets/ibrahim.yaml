@@ -18,11 +18,11 @@
   summary: Ibrahim hurries to feed some strangers, who have come with news for him and his wife.
   source: Quran 51:24-30; Quran 11:69-76
   body: |-
-    Some visitors came in to Ibrahim, peace be upon him, and said, “Peace.” He answered, “Peace.” They were people he did not know. He slipped away to his family, and before long he was back with a fat calf, roasted. He set it close to them and asked, “Will you not eat?”
+    Some visitors came in to Ibrahim, peace be upon him, and said, “Peace.” He answered, “Peace.” They were people he did not know. He slipped away to his family, and came back with a fat calf. He set it close to them and asked, “Will you not eat?”
 
-    Their hands did not reach for the food. When he saw this he found it strange, and he felt afraid of them. “Do not be afraid,” they said. They were messengers from Allah, sent to the people of Lut, peace be upon him. They also had good news for Ibrahim, of a son who would have knowledge.
+    Then he felt afraid of them. “Do not be afraid,” they said, and they gave him good news of a son who would have knowledge. His wife came forward with a cry and struck her face.
 
-    His wife was standing there, and she laughed. She was given the news of Ishaq, and after Ishaq, of Yaqub, peace be upon them both. She came forward with a cry and struck her face. “Am I to give birth, when I am an old woman and my husband here is an old man?” she said. “This is an astonishing thing.” They said, “Are you astonished at Allah’s command? The mercy of Allah and His blessings be on you, people of this house. He is worthy of all praise, full of glory.”
+    Another surah tells more of the same visit. The calf was roasted, and Ibrahim’s fear came when he saw that their hands did not reach for it. They were messengers from Allah, sent to the people of Lut, peace be upon him. Ibrahim’s wife was standing there, and she laughed. She was given the news of Ishaq, and after Ishaq, of Yaqub, peace be upon them both. “Am I to give birth, when I am an old woman and my husband here is an old man?” she said. “This is an astonishing thing.” They said, “Are you astonished at Allah’s command? The mercy of Allah and His blessings be on you, people of this house. He is worthy of all praise, full of glory.”
 
     Once the fear had left Ibrahim and the good news had reached him, he began to plead for the people of Lut. He was told to let it go, for his Lord’s command had already come and would not be turned back. Yet it is here that the Quran praises him as forbearing, tender-hearted and always turning to Allah.
 

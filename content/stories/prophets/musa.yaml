@@ -3,9 +3,9 @@
   summary: A mother puts her baby into the river on a promise, and his sister follows.
   source: Quran 28:4; Quran 28:7-13; Quran 20:38-40
   body: |-
-    Pharaoh had made himself high in the land and split its people into groups. One group he kept down, slaughtering their sons and leaving their women alive. It was then that Allah inspired the mother of Musa, peace be upon him: “Nurse him, and when you are afraid for him, put him into the river. Do not fear and do not grieve. We will bring him back to you, and We will make him one of the messengers.”
+    Pharaoh had made himself high in the land and split its people into groups. One group he kept down, slaughtering their sons and leaving their women alive. It was then that Allah inspired the mother of Musa, peace be upon him: “Nurse him, and when you are afraid for him, put him into the river. Do not fear and do not grieve. We will bring him back to you, and We will make him one of the messengers.” Another surah adds that she was to lay him in a chest, that the river would carry it to the bank, and that Allah cast love over the child.
 
-    She was to lay him in a chest, and the river would carry it to the bank. The people who picked him up were Pharaoh’s own household. But Allah had cast love over the child. “He will be a joy to me and to you,” said Pharaoh’s wife. “Do not kill him. He may be of use to us, or we may take him as a son.” They had no idea what was to come.
+    The people who picked him up, the first surah goes on, were Pharaoh’s own household. “He will be a joy to me and to you,” said Pharaoh’s wife. “Do not kill him. He may be of use to us, or we may take him as a son.” They had no idea what was to come.
 
     His mother’s heart became empty. She came close to giving the secret away, and would have done so if Allah had not held her heart firm. She said to his sister, “Follow him.” The girl watched him from a distance, and they did not notice her.
 
@@ -31,15 +31,15 @@
 - id: story-musa-from-fire-to-sea
   title: From the fire to the sea
   summary: Musa is sent to Pharaoh and says he is afraid. Later, the sea lies ahead and an army behind.
-  source: Quran 20:9-14; Quran 20:24-36; Quran 20:43-47; Quran 20:77; Quran 26:52-66
+  source: Quran 20:9-14; Quran 20:24-36; Quran 20:43-47; Quran 26:52-66
   body: |-
     Musa, peace be upon him, saw a fire and told his family to wait. He might bring them a burning brand from it, or find someone to show the way. When he reached it, he was called by name. “Musa, I am your Lord. Take off your sandals. You are in the sacred valley of Tuwa. I have chosen you, so listen to what is revealed.”
 
     He was told to go to Pharaoh, who had overstepped all bounds. “My Lord, open up my chest for me,” he said, “and make my task easy, and undo a knot from my tongue so that they understand me.” He asked for his brother Harun, peace be upon him, to share the work, and it was granted. They were to speak mildly to Pharaoh, and ask him to let the Children of Israel go. “Our Lord,” they said, “we are afraid that he will rush to harm us.” Allah said, “Do not be afraid. I am with you both. I hear and I see.”
 
-    In time Musa was told to lead the people out by night, and warned that they would be followed. Pharaoh sent through the cities to gather his forces, calling the fugitives a small band. He came after them at sunrise. When the two sides could see each other, Musa’s companions said, “We are going to be caught.” Musa said, “No. My Lord is with me. He will guide me.”
+    Another surah carries the story on. In time Musa was told to lead the people out by night, and warned that they would be followed. Pharaoh sent through the cities to gather his forces, calling the fugitives a small band. He came after them at sunrise. When the two sides could see each other, Musa’s companions said, “We are going to be caught.” Musa said, “No. My Lord is with me. He will guide me.”
 
-    Then Allah revealed to him, “Strike the sea with your staff.” It split, and each side stood like a huge mountain, with a dry path for them to take. Allah saved Musa and everyone who was with him, and drowned those who pursued them.
+    Then Allah revealed to him, “Strike the sea with your staff.” It split, and each side stood like a huge mountain. Allah saved Musa and everyone who was with him, and drowned those who pursued them.
 
     If we set the two scenes side by side, we hear Musa say at the shore what he was once told when he was afraid: his Lord is with him. Words you take in on one hard day may be what you have to offer others on the next.
 

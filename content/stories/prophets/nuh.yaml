@@ -3,9 +3,9 @@
   summary: After centuries of calling people who would not listen, Nuh is told to build.
   source: Quran 29:14; Quran 71:5-10; Quran 11:36-44
   body: |-
-    Nuh, peace be upon him, stayed among his people for a thousand years, less fifty. He called them by night and by day. He spoke to them in public and he spoke to them in private. “Ask your Lord to forgive you,” he said. “He is always ready to forgive.” They put their fingers in their ears and pulled their clothes over themselves, and the more he called, the further they ran.
+    Nuh, peace be upon him, stayed among his people for a thousand years, less fifty. In the surah that bears his name, he tells how he called them by night and by day. He spoke to them in public and he spoke to them in private. “Ask your Lord to forgive you,” he said. “He is always ready to forgive.” They put their fingers in their ears and pulled their clothes over themselves, and the more he called, the further they ran.
 
-    Then it was revealed to him that nobody else would believe, beyond those who already had. He was told not to distress himself over what they did, and to build a ship under Allah’s eyes and by His instruction. So he built. Whenever the leading men of his people went past, they laughed at him.
+    Another surah carries the story on. It was revealed to him that nobody else would believe, beyond those who already had. He was told not to distress himself over what they did, and to build a ship under Allah’s eyes and by His instruction. So he built. Whenever the leading men of his people went past, they laughed at him.
 
     The command came, and water gushed up from the oven. Nuh was told to take on board a pair of every kind, his family except those already sentenced, and everyone who believed. Only a few had believed. “Come aboard,” he said. “In the name of Allah it sails and in His name it anchors. My Lord is Forgiving and Merciful.”
 
