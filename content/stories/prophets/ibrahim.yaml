@@ -5,13 +5,13 @@
   body: |-
     Ibrahim, peace be upon him, asked his father and his people, “What are these statues that you are so devoted to?” They said that they had found their fathers worshipping them. He told them that they and their fathers had plainly gone wrong. They asked whether he was serious or only playing. “Your Lord is the Lord of the heavens and the earth, who created them,” he said, “and I am one of those who bear witness to it.”
 
-    He swore that he would deal with their idols once their backs were turned. And he broke them into pieces, all except the biggest, so that they might come back to it.
+    He swore that he would deal with their idols once their backs were turned. And he broke them into pieces, all except the biggest, so that they might come back to it or, as the words are also read, to Ibrahim and his faith.
 
-    “Who has done this to our gods?” the people asked. Some had heard a young man called Ibrahim talking about them, so he was brought out where everyone could see. “Was it you, Ibrahim?” He said, “Rather, this big one of theirs did it. Ask them, if they can speak.” At that they thought again, and said to one another, “It is you yourselves who are in the wrong.” Then they swung back again. “You know very well that these do not speak.”
+    “Who has done this to our gods?” the people asked. Some had heard a young man called Ibrahim talking about them, so he was brought out where everyone could see. “Was it you, Ibrahim?” He said, “Rather, this big one of theirs did it. Ask them, if they can speak.” At that they thought again, and said to one another, “It is you yourselves who are in the wrong.” Some commentators take them to mean wrong to worship the idols, and others, wrong to leave them unguarded. Then the people swung back again. “You know very well that these do not speak.”
 
     “Then do you worship, instead of Allah, something that can neither help you at all nor harm you?” he asked. “Will you not use your reason?” They said, “Burn him, and stand up for your gods.” But Allah said, “Fire, be cool and safe for Ibrahim.” They had meant to trap him, and Allah made them the greatest losers.
 
-    There is a moment in this story when the crowd sees the truth and says so, before habit pulls them back. We have such moments too, and they are worth acting on while they last.
+    There is a moment in this story when the crowd stops and thinks again, before habit pulls them back. We have such moments too, and they are worth acting on while they last.
 
 - id: story-ibrahims-guests
   title: The guests who did not eat

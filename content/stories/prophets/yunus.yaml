@@ -4,7 +4,7 @@
   free: true
   source: Quran 21:87-88; Quran 37:139-148; Jami at-Tirmidhi 3505 (sahih, al-Albani)
   body: |-
-    Yunus, peace be upon him, was one of Allah’s messengers. He went off in anger, thinking that Allah would not make things hard for him. Commentators explain that his anger was with his people. Surah as-Saffat tells how he fled to a ship that was fully loaded. Lots were drawn, and he was among those who lost. Then the great fish swallowed him.
+    Yunus, peace be upon him, was one of Allah’s messengers. He went off in anger, which many commentators explain as anger with his people. He thought that Allah would not make things hard for him or, as the words are also read, would not decree anything against him. Surah as-Saffat tells how he fled to a ship that was fully loaded. Lots were drawn, and he was among those who lost. Then the great fish swallowed him.
 
     Surah al-Anbiya gives what he called out there, in the layers of darkness: “There is no god but You. Glory be to You. I have been one of the wrongdoers.” Allah answered him and rescued him from his distress. The verse goes on, “And that is how We rescue the believers.”
 

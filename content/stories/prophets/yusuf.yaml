@@ -9,18 +9,18 @@
 
     They took him, and agreed to put him down the well. And Allah revealed to Yusuf that one day he would tell them of what they had done, at a time when they would not be aware. At nightfall they came home weeping. They had gone off racing, they said, and a wolf had eaten him. They brought his shirt with false blood on it. “No,” said Yaqub, “your own souls have talked you into something. So, beautiful patience. Allah is the One whose help I seek against what you describe.”
 
-    A caravan came by and sent a man for water. He let down his bucket and cried, “Good news! Here is a boy!” Yusuf was hidden as merchandise and sold for a few coins. The Egyptian who bought him told his wife to look after him well. That, says the Quran, is how Allah established Yusuf in the land.
+    A caravan came by and sent a man for water. He let down his bucket and cried, “Good news! Here is a boy!” Yusuf was hidden as merchandise and sold for a few coins. Commentators differ on whether the sellers were the travellers or his brothers. The Egyptian who bought him told his wife to look after him well. That, says the Quran, is how Allah established Yusuf in the land.
 
     We might not have chosen the word “established” for a boy who has just been sold. From the middle of our own story, too, we may not be able to tell what is beginning.
 
 - id: story-yusuf-in-prison
   title: Yusuf in prison
-  summary: Jailed though innocent and then forgotten for years, Yusuf is asked to explain a king’s dream.
+  summary: Jailed though innocent and left there for years, Yusuf is asked to explain a king’s dream.
   source: Quran 12:23-56
   body: |-
     Yusuf, peace be upon him, was living in the governor’s house when the governor’s wife tried to seduce him. He refused, and in front of other women of the city she threatened him with prison. “My Lord,” he said, “I would rather have prison than what they are calling me to.” Even after seeing the signs of his innocence, those in charge decided to lock him up for a time.
 
-    Two young men went in with him, and each brought him a dream. “We can see that you are one of those who do good,” they said. He spoke to them about worshipping Allah alone, and then told them what their dreams meant. To the one who would go free he said, “Mention me to your master.” But Satan made the man forget, and Yusuf stayed in prison for several years.
+    Two young men went in with him, and each brought him a dream. “We can see that you are one of those who do good,” they said. He spoke to them about worshipping Allah alone, and then told them what their dreams meant. To the one who would go free he said, “Mention me to your master.” But Satan made him forget, the verse says, and it is read in two ways: the man forgot to mention Yusuf to his master, or Yusuf forgot for that moment to turn to his own Lord. Yusuf stayed in prison for several years.
 
     Then the king dreamed of seven fat cows being eaten by seven thin ones, and of seven green ears of grain and others dry. His council called it a muddle of dreams. At last the freed man remembered, and went to Yusuf. Yusuf said that they should sow for seven years and leave the harvest in the ear, apart from a little to eat. Seven hard years would follow and use up nearly all of it. After them would come a year of relief.
 

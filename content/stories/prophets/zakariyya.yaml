@@ -7,7 +7,7 @@
 
     Another passage tells how he called to his Lord in secret. “My Lord, my bones have grown weak and my head is ablaze with white hair, and I have never been disappointed in praying to You, my Lord. I fear what my relatives may do once I am gone, and my wife cannot have children. So give me, as a gift from You, someone to follow me.” He asked for an heir with whom Allah would be pleased.
 
-    The answer came: “Zakariyya, We give you good news of a boy whose name is Yahya. We have given that name to no one before.” He asked how he could have a son, when his wife was barren and he was so very old. He was told, “So it will be. Your Lord says: it is easy for Me. I created you before, when you were nothing.”
+    The answer came: “Zakariyya, We give you good news of a boy whose name is Yahya. We have given that name to no one before.” Those last words are also read as “We have made no one like him before.” Zakariyya asked how he could have a son, when his wife was barren and he was so very old. He was told, “So it will be. Your Lord says: it is easy for Me. I created you before, when you were nothing.”
 
     He asked for a sign. His sign was that for three nights he would not speak to people, though nothing was wrong with him. He came out of the sanctuary and gestured to his people to glorify Allah morning and evening. Yahya, peace be upon him, was given wisdom while still a child, and tenderness and purity. He was mindful of Allah and good to his parents.
 
