@@ -4,7 +4,7 @@
   free: true
   source: Sahih Muslim 2750
   body: |-
-    Hanzala, may Allah be pleased with him, was one of the scribes of the Prophet ﷺ. In one telling of his story, he had listened to him preach, then gone home, laughed with his children and played with his wife. A fuller telling begins with his meeting Abu Bakr, may Allah be pleased with him, who asked, “How are you, Hanzala?”
+    Hanzala, may Allah be pleased with him, was one of the scribes of the Prophet ﷺ. In one telling of his story, he had listened to the Prophet ﷺ preach, then gone home, laughed with his children and played with his wife. A fuller telling begins with his meeting Abu Bakr, may Allah be pleased with him, who asked, “How are you, Hanzala?”
 
     “Hanzala has become a hypocrite,” he said. “Glory be to Allah!” said Abu Bakr. “What are you saying?” Hanzala explained. “When we are with the Messenger of Allah ﷺ, he reminds us of the Fire and of Paradise until it is as if we could see them. Then we leave him and get caught up with our wives and children and our work, and we forget so much.” Abu Bakr said, “By Allah, the same thing happens to us.”
 
