@@ -1,6 +1,6 @@
 - id: story-abu-bakr-shade-and-milk
   title: Shade and a cup of milk
-  summary: Asked about the night journey he made with the Prophet ﷺ, Abu Bakr remembered a rock, a shepherd and some cooled milk.
+  summary: Asked how he and the Prophet ﷺ had travelled by night, Abu Bakr remembered a rock, a shepherd and some cooled milk.
   source: Sahih al-Bukhari 3615
   body: |-
     Abu Bakr, may Allah be pleased with him, once bought a saddle, and the man who sold it asked him, “Tell me, what did the two of you do when you travelled by night with the Messenger of Allah ﷺ?”

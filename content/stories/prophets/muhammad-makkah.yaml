@@ -28,3 +28,20 @@
     The Prophet ﷺ said, “No. I hope that Allah will bring from their descendants people who worship Allah alone, and set up nothing beside Him.”
 
     We hear both the pain and the hope in this one answer to Aisha. You too can be honest about how much something hurt, and still hope for good from the people who did it, or from their children.
+
+- id: story-the-night-journey
+  title: The Night Journey
+  summary: In the Isra and Miraj, the Prophet ﷺ is taken to Jerusalem and through the heavens, and is given the five prayers.
+  source: Quran 17:1; Sahih Muslim 162; Sahih al-Bukhari 3886
+  body: |-
+    Allah took His servant by night, the Quran says, from the Sacred Mosque to the Farthest Mosque, to show him some of His signs. Reports of that night differ in their details. This is one from Sahih Muslim.
+
+    The Prophet ﷺ was brought al-Buraq, a white mount whose stride reached as far as it could see. He rode to Jerusalem and prayed two rak‘ahs in the mosque. Jibril, peace be upon him, brought him a vessel of wine and a vessel of milk, and he chose the milk. “You have chosen the natural way,” said Jibril.
+
+    Then they rose, and heaven after heaven was opened for them. He met Adam, then Isa and Yahya, then Yusuf, Idris, Harun and Musa, peace be upon them all. Each welcomed him and prayed for his good. In the seventh was Ibrahim, peace be upon him, resting his back against the House that seventy thousand angels enter every day. Then he was taken to the Lote Tree of the utmost boundary, and saw it take on a beauty that no creature can describe.
+
+    Allah prescribed fifty prayers for every day and night. On the way down, Musa told him, “Go back to your Lord and ask Him to lighten it. Your community will not be able to bear that.” He went back, and five were taken off. He kept going between his Lord and Musa until Allah said, “They are five prayers every day and night. Each counts as ten, and that makes fifty.” Musa urged him to ask once more. He answered, “I have gone back to my Lord until I am shy before Him.”
+
+    Another report, in Bukhari, adds that when Quraysh called him a liar, Allah set Jerusalem before his eyes, and he described its landmarks to them while looking at it.
+
+    On a day when five prayers feel like a lot, remember that someone went back again and again to make them lighter for you. The number came down, and their worth stayed the same.
