@@ -3,7 +3,7 @@
   summary: Offered half of a rich man’s property, a newcomer to Madinah blessed him and asked for directions.
   source: Sahih al-Bukhari 3780; Sahih al-Bukhari 2048; Sahih al-Bukhari 1275
   body: |-
-    When the emigrants reached Madinah, the Prophet ﷺ made Abd ar-Rahman ibn Awf the brother of Sad ibn ar-Rabi, may Allah be pleased with them both. Sad said to him, “I am the wealthiest of the Ansar,” the Muslims of the city, and among the things he offered was to split his property in two and give him half.
+    When the emigrants reached Madinah, the Prophet ﷺ made Abd ar-Rahman ibn Awf the brother of Sad ibn ar-Rabi, may Allah be pleased with them both. His new brother told him, “I am the wealthiest of the Ansar,” the Muslims of the city, and among the things he offered was to split his property in two and give him half.
 
     “May Allah bless your family and your wealth for you,” said Abd ar-Rahman. “Where is your market?” They showed him the way to the market of Banu Qaynuqa. He went in the morning and came back with a little profit, some dried curd and butter. He kept going, morning after morning.
 

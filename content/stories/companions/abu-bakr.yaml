@@ -3,7 +3,7 @@
   summary: Asked how he and the Prophet ﷺ had travelled by night, Abu Bakr remembered a rock, a shepherd and some cooled milk.
   source: Sahih al-Bukhari 3615
   body: |-
-    Abu Bakr, may Allah be pleased with him, once bought a saddle, and the man who sold it asked him, “Tell me, what did the two of you do when you travelled by night with the Messenger of Allah ﷺ?”
+    Abu Bakr, may Allah be pleased with him, once bought a saddle, and the man who sold it asked him, “Tell me, what did the two of you do when you travelled by night with the Messenger of Allah ﷺ?” He meant their emigration to Madinah.
 
     They had gone on all night, Abu Bakr said, and into the next day, until it was high noon and the road was empty. A tall rock came into view, with shade that the sun had not reached, and they stopped there. He smoothed a place with his hands, spread a fur on it and said, “Sleep, Messenger of Allah, and I will keep watch around you.”
 

@@ -9,6 +9,6 @@
 
     Another time Anas was playing with the boys when the Prophet ﷺ came by, greeted them all and sent him to do something. It made him late home. “What kept you?” his mother asked. He said that he had been on an errand for the Messenger of Allah ﷺ. “What was it?” “It is a secret.” She said, “Then never tell anyone the secret of the Messenger of Allah ﷺ.” He never did, even long afterwards, when he was telling this story.
 
-    Looking back, Anas said, “I served the Messenger of Allah ﷺ for ten years, and by Allah, he never once said ‘uff’ to me. He never said about anything, ‘Why did you do that?’ or ‘Why did you not do this?’” Other reports of his give the time as nine years.
+    Some of his reports count nine years of service, and some ten. Looking back in one of them, he says, “I served the Messenger of Allah ﷺ for ten years, and by Allah, he never once said ‘uff’ to me. He never said about anything, ‘Why did you do that?’ or ‘Why did you not do this?’”
 
     A laugh in place of a scolding can stay with a child for life. Someone may long remember how you take their next small failure.

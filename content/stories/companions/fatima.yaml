@@ -5,7 +5,7 @@
   body: |-
     Aisha remembered how Fatima, may Allah be pleased with them both, was welcomed by her father. The Prophet ﷺ would stand up, kiss her and seat her in his own place. When he came to see her, she did the same for him.
 
-    The story of the millstone comes in other reports, from her husband Ali, may Allah be pleased with him. At home she did the grinding herself, and the millstone hurt her hands. Hearing that some captives had been brought to her father, she went to ask for a servant. He was out. She told Aisha why she had come, and when he returned Aisha passed it on.
+    The story of the millstone comes in other reports, from her husband Ali, may Allah be pleased with him. At home Fatima did the grinding herself, and the millstone hurt her hands. Hearing that some captives had been brought to her father, she went to ask for a servant. He was out. She told Aisha why she had come, and when he returned Aisha passed it on.
 
     Ali and Fatima had already gone to bed when the Prophet ﷺ arrived. They started to get up, but he said, “Stay where you are.” He sat down between them, so close that Ali could feel the coolness of his feet.
 

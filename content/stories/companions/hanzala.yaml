@@ -4,9 +4,9 @@
   free: true
   source: Sahih Muslim 2750
   body: |-
-    Hanzala, may Allah be pleased with him, was one of the scribes of the Prophet ﷺ. In one telling of his story, he had listened to the Prophet ﷺ preach, then gone home, laughed with his children and played with his wife. A fuller telling begins with his meeting Abu Bakr, may Allah be pleased with him, who asked, “How are you, Hanzala?”
+    Hanzala, may Allah be pleased with him, was one of the scribes of the Prophet ﷺ. One day he heard the Prophet ﷺ preach, then went home, laughed with his children and played with his wife. When he went out again he met Abu Bakr, may Allah be pleased with him. What followed is told more fully in another of his reports.
 
-    “Hanzala has become a hypocrite,” he said. “Glory be to Allah!” said Abu Bakr. “What are you saying?” Hanzala explained. “When we are with the Messenger of Allah ﷺ, he reminds us of the Fire and of Paradise until it is as if we could see them. Then we leave him and get caught up with our wives and children and our work, and we forget so much.” Abu Bakr said, “By Allah, the same thing happens to us.”
+    “How are you, Hanzala?” asked Abu Bakr. “Hanzala has become a hypocrite,” he answered. “Glory be to Allah!” said Abu Bakr. “What are you saying?” Hanzala explained. “When we are with the Messenger of Allah ﷺ, he reminds us of the Fire and of Paradise until it is as if we could see them. Then we leave him and get caught up with our wives and children and our work, and we forget so much.” Abu Bakr said, “By Allah, the same thing happens to us.”
 
     The two of them went together to the Prophet ﷺ. “Hanzala has become a hypocrite, Messenger of Allah,” said Hanzala. “How is that?” he asked, and Hanzala went through it all again.
 

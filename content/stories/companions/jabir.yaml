@@ -5,9 +5,9 @@
   body: |-
     Jabir ibn Abdullah, may Allah be pleased with him, was travelling with the Prophet ﷺ on a camel so slow and tired that he had fallen behind. The Prophet ﷺ came up to him and asked what was wrong. Then he got down, prodded the camel with his stick and said, “Ride.” Now Jabir had to hold it back from overtaking him.
 
-    They talked as they went. The Prophet ﷺ asked whether he had married, and Jabir said he had. He had sisters, he explained, so he had chosen a woman who had been married before and could keep them together, comb their hair and look after them. Then the Prophet ﷺ asked, “Will you sell your camel?” Jabir said yes, and he bought it.
+    They talked as they went. The Prophet ﷺ asked whether he had married, and Jabir said he had. He had sisters, he explained, so he had chosen a woman who had been married before and could keep them together, comb their hair and look after them. Then the Prophet ﷺ asked, “Will you sell your camel?” Jabir said yes, and the sale was made.
 
-    Jabir arrived in the morning and found him at the door of the mosque. “Have you just come?” he asked. “Leave your camel, go in and pray two rak‘ahs.” Then he told Bilal, may Allah be pleased with him, to weigh out the price, and Bilal let the scale tip in Jabir’s favour.
+    Jabir arrived in the morning and found the Prophet ﷺ at the door of the mosque. “Have you just come?” he asked. “Leave your camel, go in and pray two rak‘ahs.” Then he told Bilal, may Allah be pleased with him, to weigh out the price, and Bilal let the scale tip in Jabir’s favour.
 
     Jabir was walking away when he heard, “Call Jabir for me.” He thought, “Now he is going to give me the camel back,” and there was nothing he wanted less. The Prophet ﷺ said, “Take your camel, and its price is yours too.”
 

@@ -7,7 +7,7 @@
 
     In Madinah he was given some date palms, and he gave them to her. When the time came to return those trees to their owner, he gave her others from his own garden in their place.
 
-    Another report tells that after his death Abu Bakr said to Umar, may Allah be pleased with them both, “Come, let us visit Umm Ayman, as the Messenger of Allah ﷺ used to visit her.” When they reached her, she wept. “What makes you cry?” they asked. “What Allah has is better for His Messenger ﷺ.”
+    Another report takes up her story after the Prophet ﷺ had died. Abu Bakr said to Umar, may Allah be pleased with them both, “Come, let us visit Umm Ayman, as the Messenger of Allah ﷺ used to visit her.” When they reached her, she wept. “What makes you cry?” they asked. “What Allah has is better for His Messenger ﷺ.”
 
     She said, “I am not crying because I do not know that what Allah has is better for His Messenger ﷺ. I am crying because revelation has stopped coming from heaven.” Her answer moved them both to tears, and the two men who had been comforting her began to weep with her.
 

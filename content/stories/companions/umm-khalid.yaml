@@ -5,7 +5,7 @@
   body: |-
     Umm Khalid, may Allah be pleased with her, was a little girl when she arrived from Abyssinia. She later told of two things that happened when she was small.
 
-    Some clothes were brought to the Prophet ﷺ, and among them was a small black cloak with a green or yellow pattern. “Who do you think we should give this to?” he asked. Nobody spoke. He said, “Bring me Umm Khalid.” She was carried in, and he took the cloak and put it on her with his own hands. “Wear it out, and wear it thin,” he said, and then, “Umm Khalid, this is sanāh!” It was the Abyssinian word for beautiful. In another of her tellings he runs his hand over the pattern, saying, “Sanāh! Sanāh!”
+    Some clothes were brought to the Prophet ﷺ, and among them was a small black cloak with a green or yellow pattern. “Who do you think we should give this to?” he asked. Nobody spoke. He said, “Bring me Umm Khalid.” She was carried in, and he took the cloak and put it on her with his own hands. “Wear it out, and wear it thin,” he said, which was a way of wishing her a long life. Then he told her, “Umm Khalid, this is sanāh!” It was the Abyssinian word for beautiful. In another of her tellings he runs his hand over the pattern, saying, “Sanāh! Sanāh!”
 
     She also remembered going to him with her father, wearing a yellow shirt. He admired it with the same Abyssinian word. Then she went and began playing with the seal of prophethood, the mark on his body, and her father told her off. “Let her be,” said the Prophet ﷺ. And he said to her three times over, “Wear it out and replace it.”
 

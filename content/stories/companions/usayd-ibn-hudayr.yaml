@@ -7,7 +7,7 @@
 
     The horse began to wheel about. Usayd stopped reciting, and it stood still. He recited, and it wheeled about again. He stopped, and it settled. He recited once more and the same thing happened, and now he was afraid that it would trample the boy. He broke off, went over and pulled Yahya away. Then he raised his head. Above him was something like a canopy of cloud, with what looked like lamps in it.
 
-    In the morning he went to the Prophet ﷺ and told him. The Prophet ﷺ said, “Recite on, son of Hudayr! Recite on, son of Hudayr!” Usayd explained, “Messenger of Allah, I was afraid it would tread on Yahya. He was near it.” And he described the canopy and the lamps.
+    In the morning he went to the Prophet ﷺ and told him. The Prophet ﷺ said, “Recite on, son of Hudayr! Recite on, son of Hudayr!” He meant that he should have kept going. Usayd explained, “Messenger of Allah, I was afraid it would tread on Yahya. He was near it.” And he described the canopy and the lamps.
 
     “Do you know what that was?” the Prophet ﷺ asked. He said no. “Those were the angels. They had come close for your voice. If you had gone on reciting, they would have been there in the morning for people to look at, and would not have hidden from them.”
 
