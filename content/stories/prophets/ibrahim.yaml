@@ -7,7 +7,7 @@
 
     He swore that he would deal with their idols once their backs were turned. And he broke them into pieces, all except the biggest, so that they might come back to it or, as the words are also read, to Ibrahim and his faith.
 
-    “Who has done this to our gods?” the people asked. Some had heard a young man called Ibrahim talking about them, so he was brought out where everyone could see. “Was it you, Ibrahim?” He said, “Rather, this big one of theirs did it. Ask them, if they can speak.” At that they thought again, and said to one another, “It is you yourselves who are in the wrong.” Some commentators take them to mean wrong to worship the idols, and others, wrong to leave them unguarded. Then the people swung back again. “You know very well that these do not speak.”
+    “Who has done this to our gods?” the people asked. Some had heard a young man called Ibrahim talking about them, so he was brought out where everyone could see. “Was it you, Ibrahim?” He said, “Rather, this big one of theirs did it. Ask them, if they can speak.” At that they thought again, and said to one another, “It is you yourselves who are in the wrong.” Wrong to worship the idols, say some commentators; wrong to leave them unguarded, say others. Then the people swung back. “You know very well that these do not speak.”
 
     “Then do you worship, instead of Allah, something that can neither help you at all nor harm you?” he asked. “Will you not use your reason?” They said, “Burn him, and stand up for your gods.” But Allah said, “Fire, be cool and safe for Ibrahim.” They had meant to trap him, and Allah made them the greatest losers.
 
@@ -20,7 +20,7 @@
   body: |-
     Some visitors came in to Ibrahim, peace be upon him, and said, “Peace.” He answered, “Peace.” They were people he did not know. He slipped away to his family, and came back with a fat calf. He set it close to them and asked, “Will you not eat?”
 
-    Then he felt afraid of them. “Do not be afraid,” they said, and they gave him good news of a son who would have knowledge. His wife came forward with a cry and struck her face.
+    Then he felt afraid of them. “Do not be afraid,” they said, and they gave him good news of a son who would have knowledge. His wife came forward with a cry and struck her face. “A barren old woman!” she said.
 
     Another surah tells more of the same visit. The calf was roasted, and Ibrahim’s fear came when he saw that their hands did not reach for it. They were messengers from Allah, sent to the people of Lut, peace be upon him. Ibrahim’s wife was standing there, and she laughed. She was given the news of Ishaq, and after Ishaq, of Yaqub, peace be upon them both. “Am I to give birth, when I am an old woman and my husband here is an old man?” she said. “This is an astonishing thing.” They said, “Are you astonished at Allah’s command? The mercy of Allah and His blessings be on you, people of this house. He is worthy of all praise, full of glory.”
 

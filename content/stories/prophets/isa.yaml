@@ -7,7 +7,9 @@
 
     When Isa sensed their disbelief, he asked, “Who will be my helpers on the way to Allah?” The disciples said, “We are Allah’s helpers. We believe in Allah. Be our witness that we have submitted to Him.”
 
-    Another surah tells how the disciples asked, “Isa, son of Maryam, can your Lord send down to us a table of food from heaven?” Commentators differ on whether this shows doubt or only means “will He”, and the verse is also recited as “can you ask your Lord”. Isa said, “Be mindful of Allah, if you are believers.” They explained themselves. “We want to eat from it, and for our hearts to be at rest, and to know that you have told us the truth, and to be witnesses of it.”
+    Another surah tells how the disciples asked, “Isa, son of Maryam, can your Lord send down to us a table of food from heaven?” Some commentators hear doubt in this, and others only a way of asking “will He”. The words are also recited as “can you ask your Lord”.
+
+    Isa said, “Be mindful of Allah, if you are believers.” They explained themselves. “We want to eat from it, and for our hearts to be at rest, and to know that you have told us the truth, and to be witnesses of it.”
 
     So Isa prayed. “O Allah, our Lord, send down to us a table from heaven, to be a festival for the first of us and the last of us, and a sign from You. And provide for us, for You are the best of providers.” Allah said, “I will send it down to you,” and warned that any of them who disbelieved after that would be punished as no one else had been.
 

@@ -3,9 +3,9 @@
   summary: A visitor does the unthinkable in the mosque, and the Prophet ﷺ asks for a bucket of water.
   source: Sunan Abu Dawud 380 (sahih, al-Albani); Sahih Muslim 285; Sahih al-Bukhari 220; Sahih al-Bukhari 6010
   body: |-
-    Abu Hurayra, may Allah be pleased with him, says in a report in Abu Dawud that the Prophet ﷺ was sitting in the mosque when a bedouin came in and prayed. Then the man made a request of his own: “O Allah, be merciful to me and to Muhammad ﷺ, and let nobody else share that mercy with us.” The Prophet ﷺ told him, “You have fenced in something very wide.” Bukhari’s report of these words adds that he meant the mercy of Allah.
+    Abu Hurayra, may Allah be pleased with him, tells how the Prophet ﷺ was sitting in the mosque when a bedouin came in and prayed. Then the man made a request of his own: “O Allah, be merciful to me and to Muhammad ﷺ, and let nobody else share that mercy with us.” The Prophet ﷺ told him, “You have fenced in something very wide.” He meant the mercy of Allah, as another report explains.
 
-    Not long afterwards, the first report goes on, the man began to urinate in a corner of the mosque. People rushed towards him, but the Prophet ﷺ held them back. “You were sent to make things easy,” he told them. “You were not sent to make them hard.”
+    Not long afterwards, the man began to urinate in a corner of the mosque. People rushed towards him, but the Prophet ﷺ held them back. “You were sent to make things easy,” he told them. “You were not sent to make them hard.”
 
     Anas, may Allah be pleased with him, was there, and has his own account in Sahih Muslim. “Stop! Stop!” the companions cried. “Do not cut him short,” said the Prophet ﷺ. “Leave him.” So they left him until he had finished. Then the Prophet ﷺ called the man over and explained. “These mosques are not the place for urine or for any dirt. They are for remembering Allah, for prayer and for reciting the Quran.” He gave an instruction to one of those present, who fetched a bucket of water and poured it over the spot.
 
@@ -18,7 +18,7 @@
   body: |-
     “A boy was born to me last night,” the Prophet ﷺ announced, “and I have given him the name of my father, Ibrahim.” He meant his forefather, the prophet Ibrahim, peace be upon him. The baby was given into the care of the wife of a blacksmith called Abu Sayf.
 
-    Anas, may Allah be pleased with him, who tells this, says in another report that the child was nursed in the upper part of Madinah, and that they used to go out there with the Prophet ﷺ. The house would be full of smoke. The Prophet ﷺ would go in, pick up his son and kiss him, and then go home. Anas said that he never saw anyone more tender with children.
+    We have this from Anas, may Allah be pleased with him. In another report he remembers going with the Prophet ﷺ to the upper part of Madinah, where the child was nursed. The house would be full of smoke. The Prophet ﷺ would go in, pick up his son and kiss him, and then go home. Anas said that he never saw anyone more tender with children.
 
     In a third report, in Bukhari, Anas remembers him kissing Ibrahim and breathing in his smell. On a later visit they found Ibrahim breathing his last. The eyes of the Prophet ﷺ began to run with tears. Abd ar-Rahman ibn Awf, may Allah be pleased with him, said, “Even you, Messenger of Allah?” He answered, “Ibn Awf, this is mercy.” More tears followed, and he said, “The eye weeps and the heart grieves, and we say only what pleases our Lord. And we are truly grieved, Ibrahim, to be parted from you.”
 
@@ -37,7 +37,7 @@
 
     “This man came to me while I was asleep and drew my sword. I woke up, and he was standing over my head with the blade bare in his hand. He said, ‘Who will protect you from me?’ I said, ‘Allah.’ So he put it back in its sheath and sat down. And here he is.”
 
-    In another of his tellings, Jabir says that when they came to a shady tree they would leave it for the Prophet ﷺ. There the man takes the sword from the tree and first asks, “Are you afraid of me?” and the Prophet ﷺ says, “No.” That account adds that the companions threatened the man. But the first tells how the matter ended: the Messenger of Allah ﷺ did not punish him.
+    In another of Jabir’s tellings, the man takes the sword from the tree and first asks, “Are you afraid of me?” and the Prophet ﷺ says, “No.” That account adds that the companions threatened the man. But the first tells how the matter ended: the Messenger of Allah ﷺ did not punish him.
 
     Few of us will wake to a drawn sword. The second half of the story comes to us more often, when someone who wronged us can no longer do harm and we must decide what to do about them.
 

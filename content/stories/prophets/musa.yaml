@@ -5,7 +5,7 @@
   body: |-
     Pharaoh had made himself high in the land and split its people into groups. One group he kept down, slaughtering their sons and leaving their women alive. It was then that Allah inspired the mother of Musa, peace be upon him: “Nurse him, and when you are afraid for him, put him into the river. Do not fear and do not grieve. We will bring him back to you, and We will make him one of the messengers.” Another surah adds that she was to lay him in a chest, that the river would carry it to the bank, and that Allah cast love over the child.
 
-    The people who picked him up, the first surah goes on, were Pharaoh’s own household. “He will be a joy to me and to you,” said Pharaoh’s wife. “Do not kill him. He may be of use to us, or we may take him as a son.” They had no idea what was to come.
+    The people who picked him up were Pharaoh’s own household. “He will be a joy to me and to you,” said Pharaoh’s wife. “Do not kill him. He may be of use to us, or we may take him as a son.” They had no idea what was to come.
 
     His mother’s heart became empty. She came close to giving the secret away, and would have done so if Allah had not held her heart firm. She said to his sister, “Follow him.” The girl watched him from a distance, and they did not notice her.
 

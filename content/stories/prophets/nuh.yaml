@@ -7,7 +7,7 @@
 
     Another surah carries the story on. It was revealed to him that nobody else would believe, beyond those who already had. He was told not to distress himself over what they did, and to build a ship under Allah’s eyes and by His instruction. So he built. Whenever the leading men of his people went past, they laughed at him.
 
-    The command came, and water gushed up from the oven, a word that many commentators take to mean the face of the earth. Nuh was told to take on board a pair of every kind, his family except those already sentenced, and everyone who believed. Only a few had believed. “Come aboard,” he said. “In the name of Allah it sails and in His name it anchors. My Lord is Forgiving and Merciful.”
+    The command came, and water gushed up from the oven. Some commentators take this to be a real oven, and others the face of the earth. Nuh was told to take on board a pair of every kind, his family except those already sentenced, and everyone who believed. Only a few had believed. “Come aboard,” he said. “In the name of Allah it sails and in His name it anchors. My Lord is Forgiving and Merciful.”
 
     The ship carried them through waves like mountains. Nuh saw his son standing apart and called, “My dear son, come aboard with us.” The son said that he would go to a mountain, which would keep him from the water. Nuh answered that nobody would be protected from Allah’s command that day, except those on whom He had mercy. A wave came between them, and the son was among the drowned. At last the word was given: “Earth, swallow your water. Sky, hold back.” The flood sank away, and the ship came to rest on al-Judi.
 

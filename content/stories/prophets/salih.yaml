@@ -9,6 +9,6 @@
 
     They were given a sign. “This is Allah’s she-camel,” Salih told them. “Leave her to graze on Allah’s earth, and do her no harm, or a punishment will soon seize you.” Another surah adds that the water was to be shared. She would have her turn to drink, and they would have theirs on an appointed day.
 
-    They hamstrung her, Surah Hud goes on, and Salih told them that they had three more days to enjoy in their homes. When the command came, Allah in His mercy saved Salih and the believers with him. The blast seized the wrongdoers, and by morning they lay fallen in their houses. The Quran tells elsewhere that they had challenged him to bring what he warned of, if he really was a messenger, and that he turned away from them and said, “My people, I brought you my Lord’s message and gave you sincere advice, but you have no love for those who advise you.”
+    But they hamstrung her, and Salih told them that they had three more days to enjoy in their homes. When the command came, Allah in His mercy saved Salih and the believers with him. The blast seized the wrongdoers, and by morning they lay fallen in their houses. Elsewhere the Quran tells how Salih turned away from them and said, “My people, I brought you my Lord’s message and gave you sincere advice, but you have no love for those who advise you.”
 
     His parting words leave us with a question. Who is able to tell you something unwelcome, and how do you treat them afterwards?
