@@ -49,8 +49,8 @@
     My Lord, have mercy on them both, as they brought me up when I was small.
   note: >-
     Allah teaches this prayer in a passage about caring for parents as they grow old. Yours may be near, far away or
-    no longer living. If they were absent or hurt you, these words may be hard. They do not call harm care, and you
-    can keep yourself safe and ask for help.
+    no longer living. If they were absent or hurt you, these words may be hard. They excuse no harm, and you can
+    keep yourself safe and ask for help.
 
 - id: dua-for-good-descendants
   title: The prayer of Zakariyya
@@ -97,7 +97,7 @@
     asked for the work to be accepted while it was still going on.
 
 - id: dua-protection-for-children
-  title: Protection for children
+  title: Protection for young and old
   intentions: [family, health]
   arabic: >-
     أَعُوذُ بِكَلِمَاتِ اللَّهِ التَّامَّةِ مِنْ كُلِّ شَيْطَانٍ وَهَامَّةٍ، وَمِنْ كُلِّ عَيْنٍ لَامَّةٍ
@@ -108,8 +108,8 @@
     I take refuge in Allah’s perfect words from every devil and venomous creature, and from every eye that harms.
   note: >-
     The Prophet ﷺ sought protection for his grandsons Hasan and Husayn, may Allah be pleased with them, in these
-    words. He said that Ibrahim had done the same for Ismail and Ishaq, peace be upon them. You can say them with
-    any child in mind.
+    words. He said that Ibrahim had done the same for Ismail and Ishaq, peace be upon them. You can say them for
+    yourself, or with any child in mind.
 
 - id: dua-salawat-ibrahimiyya
   title: Blessings on two households
@@ -156,9 +156,9 @@
   meaning: >-
     My Lord, forgive me, my parents, whoever enters my house as a believer, and all believing men and women.
   note: >-
-    Nuh, peace be upon him, prays this in the last verse of the surah named after him. The verse ends with a plea
-    against the wrongdoers who had long refused him. This first part moves outwards from his parents to his guests,
-    and then to believers he would never meet.
+    Nuh, peace be upon him, prays this in the last verse of his surah, which ends with a plea against the wrongdoers
+    who had long refused him. This first part moves outwards from his parents to his guests, and then to believers
+    he would never meet. If home has been a hard place for you, it can be said from a safe distance.
 
 - id: dua-for-me-and-my-brother
   title: For me and my brother
@@ -203,8 +203,9 @@
     promised them, along with those who were righteous among their parents, their spouses and their descendants. You
     are the Almighty, the Wise.
   note: >-
-    The Quran says that the angels who carry the Throne pray this for the believers. They ask for whole families to
-    be brought in together. You can say it for those who are with you and for those you miss.
+    The Quran says that the angels who carry the Throne pray this for the believers. They ask for those who turn
+    back to be brought in with the righteous of their families. You can say it in hope, for those who are with you
+    and for those you miss.
 
 - id: dua-the-best-at-keeping-safe
   title: For those out of your sight

@@ -25,7 +25,8 @@
     You. And by Your mercy bring me in among Your righteous servants.
   note: >-
     Sulayman, peace be upon him, heard an ant warning the others to get out of his army’s way. He smiled, laughed at
-    her words, and prayed this.
+    her words, and prayed this. He counts what his parents were given along with his own share. Whatever yours have
+    been to you, the thanks here goes to Allah.
 
 - id: dua-fed-and-sheltered
   title: For food and shelter
@@ -127,7 +128,7 @@
     Allah is the greatest, truly great. Praise be to Allah in plenty. Glory be to Allah, early in the day and late.
   note: >-
     A man said this in prayer, and the Prophet ﷺ said that the gates of heaven had been opened for it. Ibn Umar, may
-    Allah be pleased with him, heard him, and never gave the words up afterwards.
+    Allah be pleased with him, never gave the words up after hearing that.
 
 - id: dua-light-of-the-heavens
   title: Praise for the One who holds it all
@@ -249,7 +250,7 @@
   transliteration: >-
     Subhānakallāhumma rabbanā wa bihamdik, Allāhummaghfir lī.
   meaning: >-
-    Glory be to You, O Allah, our Lord, and praise. O Allah, forgive me.
+    Glory be to You, O Allah, our Lord, and praise be to You. O Allah, forgive me.
   note: >-
     Aisha, may Allah be pleased with her, said that the Prophet ﷺ often said this while bowing and prostrating. She
     explained that he was putting the Quran into practice.
@@ -263,8 +264,8 @@
   transliteration: >-
     Subhānakallāhumma wa bihamdik, wa tabārakasmuk, wa ta‘ālā jadduk, wa lā ilāha ghayruk.
   meaning: >-
-    Glory be to You, O Allah, and praise. Your name is blessed, Your majesty is high, and there is no god other than
-    You.
+    Glory be to You, O Allah, and praise be to You. Your name is blessed, Your majesty is high, and there is no god
+    other than You.
   note: >-
     The Prophet ﷺ would open his prayer with these words. If you know them so well that they go by unheard, try them
     once slowly, with the meaning beside them.

@@ -1,6 +1,6 @@
 - id: dua-you-are-the-healer
   title: You are the Healer
-  intentions: [health, family]
+  intentions: [health]
   arabic: >-
     أَذْهِبِ الْبَاسَ رَبَّ النَّاسِ، اشْفِ وَأَنْتَ الشَّافِي لَا شِفَاءَ إِلَّا شِفَاؤُكَ، شِفَاءً لَا يُغَادِرُ سَقَمًا
   source: Sahih al-Bukhari 5675; Sahih al-Bukhari 5743
@@ -178,10 +178,10 @@
     qinī sharra mā qadayt, innaka taqdī wa lā yuqdā ‘alayk, wa innahū lā yadhillu man wālayt, wa lā ya‘izzu man
     ‘ādayt, tabārakta rabbanā wa ta‘ālayt.
   meaning: >-
-    O Allah, guide me with those You guide, keep me well with those You keep well, and take me into Your care with
-    those You care for. Bless me in what You give, and shield me from the harm in what You decree. You decide, and
-    no one decides over You. No one You befriend is brought low, and no one You oppose is raised high. Blessed are
-    You, our Lord, and exalted.
+    O Allah, guide me among those You guide, keep me well among those You keep well, and take me into Your care
+    among those You care for. Bless me in what You give, and shield me from the harm in what You decree. You decide,
+    and no one decides over You. No one You befriend is brought low, and no one You oppose is raised high. Blessed
+    are You, our Lord, and exalted.
   note: >-
     The Prophet ﷺ taught this to his grandson Hasan, may Allah be pleased with him, to say in the witr prayer. Its
     first three requests each ask for a place among others who have been given the same.
@@ -199,8 +199,9 @@
     O Allah, I take refuge in You from hunger, for it is a wretched thing to lie down with. And I take refuge in You
     from treachery, for it is a wretched thing to carry within.
   note: >-
-    Abu Hurayra, may Allah be pleased with him, reports that the Prophet ﷺ used to say this. A need as plain as food
-    has its place in prayer, and there is no shame in telling people about it too.
+    Abu Hurayra, may Allah be pleased with him, reports that the Prophet ﷺ used to say this. It pictures the hunger
+    of going to bed with nothing to eat. A need as plain as food has its place in prayer, and there is no shame in
+    asking people for help with it too.
 
 - id: dua-guard-me-on-every-side
   title: Guarded on every side
@@ -258,4 +259,5 @@
     when it settles, from the harm of those who blow on knots, and from the harm of an envier when he envies.”
   note: >-
     This is Surah al-Falaq, one of the surahs of refuge that close the Quran. Aisha, may Allah be pleased with her,
-    said that the Prophet ﷺ would recite them over anyone in his family who fell ill (Sahih Muslim 2192).
+    said that the Prophet ﷺ would recite them over anyone in his family who fell ill (Sahih Muslim 2192). You can
+    say it on any day, for yourself or with your own family in mind.

@@ -21,8 +21,8 @@
   transliteration: >-
     Subhānakallāhumma wa bihamdik, ash-hadu an lā ilāha illā ant, astaghfiruka wa atūbu ilayk.
   meaning: >-
-    Glory be to You, O Allah, and praise. I bear witness that there is no god but You. I ask Your forgiveness and I
-    turn back to You.
+    Glory be to You, O Allah, and praise be to You. I bear witness that there is no god but You. I ask Your
+    forgiveness and I turn back to You.
   note: >-
     The Prophet ﷺ would say this when he was about to get up from a gathering. Asked about it, he said that it makes
     amends for what happens in the gathering.
@@ -54,6 +54,19 @@
   note: >-
     The Prophet ﷺ said this when he got up from sleep. It speaks of the night as a kind of death and of the morning
     as life handed back.
+
+- id: dua-useful-knowledge
+  title: For knowledge that is of use
+  arabic: >-
+    اللَّهُمَّ إِنِّي أَسْأَلُكَ عِلْمًا نَافِعًا، وَرِزْقًا طَيِّبًا، وَعَمَلًا مُتَقَبَّلًا
+  source: Sunan Ibn Majah 925 (sahih, al-Albani)
+  transliteration: >-
+    Allāhumma innī as’aluka ‘ilman nāfi‘ā, wa rizqan tayyibā, wa ‘amalan mutaqabbalā.
+  meaning: >-
+    O Allah, I ask You for knowledge that is of use, provision that is wholesome, and deeds that are accepted.
+  note: >-
+    Umm Salama, may Allah be pleased with her, reports that the Prophet ﷺ said this as he finished the dawn prayer.
+    Each request is about the quality of the gift, and none names an amount.
 
 - id: dua-after-a-meal
   title: After a meal

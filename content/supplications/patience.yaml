@@ -222,9 +222,9 @@
   meaning: >-
     I bring my anguish and my grief only to Allah.
   note: >-
-    Yaqub, peace be upon him, had chosen beautiful patience, and still wept for his son. When his family reproached
-    him, this began his answer. Patience leaves room to tell Allah what hurts, large or small, and you can still ask
-    people for help.
+    Yaqub, peace be upon him, had chosen beautiful patience, and still grieved for his son. When his family
+    reproached him, this began his answer. Patience leaves room to tell Allah what hurts, large or small, and you
+    can still ask people for help.
 
 - id: dua-certainty-that-lightens-trouble
   title: For certainty and lasting strength

@@ -9,9 +9,9 @@
     Our Lord, give us good in this world and good in the life to come, and shield us from the punishment of the
     Fire.
   note: >-
-    The Quran gives this as the prayer of people who ask for both lives at once. The Prophet ﷺ taught it to a man
-    worn thin by illness (Sahih Muslim 2688). It leaves the good unnamed, so you can say it even when you are unsure
-    what to ask for.
+    The Quran gives this as the prayer of people who ask for both lives at once. The Prophet ﷺ taught the same
+    requests to a man worn thin by illness (Sahih Muslim 2688). They leave the good unnamed, so you can make them
+    even when you are unsure what to ask for.
 
 - id: dua-from-worry-and-grief
   title: Refuge from worry and grief
@@ -141,8 +141,8 @@
     for me from everything bad.
   note: >-
     Abu Hurayra, may Allah be pleased with him, reports this among the prayers of the Prophet ﷺ. It asks for a life
-    that grows in good, and for rest whenever its end comes. It does not ask for that end. If you find yourself
-    wishing for it, please tell someone you trust, or a doctor, today.
+    that grows in good, and for rest whenever its end comes. It does not ask for death. If you find yourself wishing
+    to die, please tell someone you trust, or a doctor, today.
 
 - id: dua-true-entrance
   title: For beginnings and endings
@@ -201,20 +201,6 @@
   note: >-
     The Prophet ﷺ used to ask for these four things together. The last two are about being able to hold back and
     having no need to look at what others own.
-
-- id: dua-useful-knowledge
-  title: For knowledge that is of use
-  intentions: [peace]
-  arabic: >-
-    اللَّهُمَّ إِنِّي أَسْأَلُكَ عِلْمًا نَافِعًا، وَرِزْقًا طَيِّبًا، وَعَمَلًا مُتَقَبَّلًا
-  source: Sunan Ibn Majah 925 (sahih, al-Albani)
-  transliteration: >-
-    Allāhumma innī as’aluka ‘ilman nāfi‘ā, wa rizqan tayyibā, wa ‘amalan mutaqabbalā.
-  meaning: >-
-    O Allah, I ask You for knowledge that is of use, provision that is wholesome, and deeds that are accepted.
-  note: >-
-    Umm Salama, may Allah be pleased with her, reports that the Prophet ﷺ said this as he finished the dawn prayer.
-    Each request is about the quality of the gift, and none names an amount.
 
 - id: dua-for-light
   title: For light
