@@ -6,7 +6,7 @@
   body: |-
     A man asked the Prophet ﷺ about his camel. Should he tie her and trust in Allah, or leave her loose and trust in Allah? The answer was, “Tie her, and trust.” Taking care and having faith belong together.
 
-    This trust is called tawakkul. The Prophet ﷺ pictured it with birds: if you relied on Allah as He deserves, he said, you would be provided for as they are, going out hungry in the morning and coming back full. The birds are provided for, and they still leave the nest. The Quran gives the same order of things. It tells the Prophet ﷺ to consult the people around him, and then, “when you have decided, put your trust in Allah.” Asking advice, making the plan and keeping the appointment are all part of it.
+    This trust is called tawakkul. The Prophet ﷺ pictured it with birds: if you relied on Allah as He deserves, he said, you would be provided for as they are, going out hungry in the morning and coming back full. The birds are provided for, and they still leave the nest. The Quran gives the same order of things. It tells the Prophet ﷺ to consult the people around him, and then, “once you have made up your mind, rely on Allah.” Asking advice, making the plan and keeping the appointment are all part of it.
 
     Trust is needed afterwards too, when things have gone differently from how you hoped. “Be eager for what benefits you, ask Allah’s help, and do not give up,” the Prophet ﷺ said. If something then befalls you, he went on, do not say, “If only I had done this, that would have happened.” Say, “It is Allah’s decree, and He does what He wills.” You can learn from a mistake without going over it every night.
 
@@ -25,7 +25,7 @@
 
     When another person has been hurt, there is something to mend with them as well. The Prophet ﷺ urged anyone who has wronged someone, in their good name or anything else, to settle it with them today. That might mean returning what you took, correcting what you said, or apologising without adding an excuse.
 
-    Perhaps it seems too big, or you have come back over the same thing many times. The Quran has a verse addressed to people who have gone too far against their own selves, and in it Allah still calls them “My servants”. He says, “Do not despair of Allah’s mercy. Allah forgives all sins. He is the Forgiving, the Merciful.”
+    Perhaps it seems too big, or you have come back over the same thing many times. The Quran has a verse addressed to people who have gone too far against their own selves, and in it Allah still calls them “My servants”. He says, “Do not lose hope of Allah’s mercy. Allah forgives all sins. He is the Forgiving, the Merciful.”
 
 - id: concept-mercy
   title: Mercy
@@ -68,4 +68,4 @@
 
     What is promised in return is hard to take in. “Remember Me, and I will remember you,” Allah says. The Prophet ﷺ reported these words from Him too: “I am with him when he remembers Me. If he remembers Me within himself, I remember him within Myself. If he remembers Me in a gathering, I remember him in a better gathering.”
 
-    The Quran says that hearts find rest in the remembrance of Allah. On some days you will feel that, and on others your mind will be off elsewhere by the third repetition. When you find that it has wandered, go back to the meaning of the words. Coming back is itself an act of remembering, and you can do it as often as you need.
+    The Quran says that hearts grow calm in remembering Allah. On some days you will feel that, and on others your mind will be off elsewhere by the third repetition. When you find that it has wandered, go back to the meaning of the words. Coming back is itself an act of remembering, and you can do it as often as you need.

@@ -24,8 +24,6 @@ days:
   - title: The first jab
     text:
       quran: 7:200
-      meaning: >-
-        If a prompting from Satan ever provokes you, seek refuge in Allah. He hears and He knows.
     reading: |-
       Two men were trading insults in front of the Prophet ﷺ, and the face of one had turned red. The Prophet ﷺ said that he knew a sentence which would take away what the man was feeling, if only he said it: “I take refuge in Allah from Satan, the one driven out.” People passed this on. The man replied, “I am not mad.”
 
@@ -75,8 +73,6 @@ days:
   - title: Leaving in peace
     text:
       quran: 25:63
-      meaning: >-
-        The servants of the Most Merciful are those who walk on the earth with an easy, humble step, and when the reckless speak to them, they say, “Peace.”
     reading: |-
       The minute you have learned to wait gives you room for a question: does this need an answer at all? A stranger is rude in a queue. Someone online is determined to misunderstand. A relative brings up the old subject, watching to see whether you will bite.
 

@@ -75,8 +75,6 @@ days:
   - title: You can still ask
     text:
       quran: 28:24
-      meaning: >-
-        So he watered their flock for them, then turned away to the shade and said, “My Lord, whatever good You send down to me, I am in need of it.”
     reading: |-
       After all this counting of blessings, some wishes will still be standing: for work, for a companion, for a body that hurts less. You might wonder whether a contented person is supposed to have stopped wanting them.
 
@@ -86,14 +84,12 @@ days:
     readingSource: Quran 28:21-23
     supplication: dua-good-in-both-worlds
     task: >-
-      Ask Allah for the thing you most want, then add, “and whatever good You send me, I need it.”
+      Ask Allah for the thing you most want, then add, “I am in need of whatever good You send down to me.”
     question: >-
       What good are you really hoping for, underneath the thing you want?
   - title: How He found you
     text:
       quran: 93:6-8
-      meaning: >-
-        Did He not find you an orphan, and give you a home? And find you not knowing the way, and guide you? And find you in need, and give you enough?
     reading: |-
       Waiting for an answer can make you feel forgotten. In this surah Allah assures the Prophet ﷺ that He has not left him, and reminds him of what he has already lived through. He takes him back through three times of need, and each time names what came next.
 

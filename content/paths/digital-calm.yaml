@@ -41,8 +41,6 @@ days:
   - title: Before you pass it on
     text:
       quran: 49:6
-      meaning: >-
-        You who believe, if a wrongdoer brings you news, find out the truth, in case you harm people without knowing and then come to regret what you did.
     reading: |-
       Even a trimmed feed will bring you things that seem to demand action at once. A clip makes your blood rise. A warning ends with “send this to everyone”. Your thumb is moving before you have reached the last line.
 
@@ -91,8 +89,6 @@ days:
   - title: Let it be night
     text:
       quran: 25:47
-      meaning: >-
-        It is He who made the night a garment for you, and sleep a rest, and made the day a rising.
     reading: |-
       You have made room for the prayer and for the people around you. One more person has been going short, and that is you, at one in the morning, with a lit screen a few inches from your face.
 

@@ -24,8 +24,6 @@ days:
   - title: Without the because
     text:
       quran: 7:23
-      meaning: >-
-        The two of them said, “Our Lord, we have wronged ourselves. If You do not forgive us and have mercy on us, we will certainly be among those who lose.”
     reading: |-
       Adam, peace be upon him, and his wife had an excuse ready to hand. They had been deceived, and the Quran says so in the verse before this one. Yet when they speak to their Lord, the deceiver is never mentioned. They say “we”, they say what they did, and they ask for mercy.
 
@@ -77,7 +75,7 @@ days:
       quran: 24:22
       words: 16-26
       meaning: >-
-        Let them pardon and let it pass. Would you not love Allah to forgive you? And Allah is Forgiving, Merciful.
+        Let them pardon and overlook. Would you not love Allah to forgive you? Allah is forgiving and merciful.
     reading: |-
       Abu Bakr used to support his relative Mistah, may Allah be pleased with them both. When a slander spread about Abu Bakr’s daughter Aisha, may Allah be pleased with her, Mistah repeated it. After her innocence was revealed, her father swore that he would never spend anything on the man again. Few of us would have argued.
 
@@ -110,8 +108,6 @@ days:
   - title: No reproach today
     text:
       quran: 12:92
-      meaning: >-
-        He said, “There is no reproach for you today. May Allah forgive you. He is the most merciful of all who show mercy.”
     reading: |-
       The brothers of Yusuf, peace be upon him, had left him at the bottom of a well. Years later they stood before him in hardship, asking for charity, and he had the power to do as he liked. He had recognised them on their first visit, though they did not know him. Now he named the wrong, asking whether they knew what they had done. They admitted it, and this was his answer.
 

@@ -7,8 +7,6 @@ days:
   - title: It is not too late
     text:
       quran: 39:53
-      meaning: >-
-        Say, “My servants who have gone too far against your own selves, do not lose hope of Allah’s mercy. Allah forgives sins, all of them. He is the Forgiving, the Merciful.”
     reading: |-
       The hardest thing about starting again is the memory of the other times. You have made this promise before, perhaps in Ramadan, perhaps with tears, and you know how it went. After a while it can seem more honest to stop promising.
 
@@ -43,8 +41,6 @@ days:
     text:
       quran: 3:159
       words: 22-30
-      meaning: >-
-        Then, once you have made up your mind, rely on Allah. Allah loves those who rely on Him.
     reading: |-
       Being welcomed back leaves a warm wish to be better. A wish can last for years without anything happening, so at some point it has to become a decision.
 
@@ -111,8 +107,6 @@ days:
   - title: Another morning is coming
     text:
       quran: 25:62
-      meaning: >-
-        It is He who made the night and the day follow one another, for anyone who wants to remember or wants to give thanks.
     reading: |-
       We like to save our beginnings for special dates: the new year, Ramadan, a birthday, Monday. Miss one and there seems nothing to do but wait for the next. Allah has arranged things more generously. Night takes over from day and day from night, and the verse says whom this is for: anyone who wants to remember or give thanks. What you missed in the daylight, the evening has room for, and a bad night is followed by a morning.
 

@@ -8,8 +8,6 @@ days:
   - title: Where hearts settle
     text:
       quran: 13:28
-      meaning: >-
-        Those who believe, and whose hearts grow calm at the remembrance of Allah. Listen: it is by remembering Allah that hearts grow calm.
     reading: |-
       Most of us have a condition for feeling at peace. Once the results come, once the rent is paid, once that conversation is over, then we will rest. The day arrives, the relief lasts an afternoon, and another condition takes its place.
 
@@ -25,8 +23,6 @@ days:
   - title: Tell Him about it
     text:
       quran: 2:186
-      meaning: >-
-        When My servants ask you about Me, I am near. I answer the call of the one who calls, when they call on Me. So let them respond to Me and believe in Me, so that they may find the right way.
     reading: |-
       It is possible to think about a problem for weeks and never once mention it to Allah. We go over it with ourselves, rehearse what we will say to other people, perhaps add a general request for things to go well. The particular fear stays unspoken.
 
@@ -95,8 +91,6 @@ days:
     text:
       quran: 9:40
       words: 19-23
-      meaning: >-
-        Do not be sad. Allah is with us.
     reading: |-
       The Prophet ﷺ had been driven from his home and was hiding in a cave with Abu Bakr, may Allah be pleased with him. The men searching for them came so close that Abu Bakr said, “If one of them looked down at his feet, he would see us.” He was right about the facts. The Prophet ﷺ did not dispute them, and added one more: “What do you think, Abu Bakr, of two whose third is Allah?”
 
@@ -109,15 +103,15 @@ days:
       Tell one person you trust, in a sentence or two, what has been on your mind, or write down whom you could approach and how you would begin.
     question: >-
       Whose voice steadies you, and who might need yours?
-  - title: A soul at rest
+  - title: A soul at peace
     text:
       quran: 89:27-28
       meaning: >-
-        O soul that has grown calm, come back to your Lord, pleased with Him and pleasing to Him.
+        O soul at peace, return to your Lord, pleased with Him and pleasing to Him.
     reading: |-
-      This path began with hearts that grow calm when Allah is remembered. Here the same calm has become the name by which a soul is called. The welcome is kept for the end of a whole life, in Allah’s own time, and the one who hears it will have had bills, illnesses and bad nights like anybody else.
+      This path began with hearts that grow calm when Allah is remembered. “Grow calm” and “at peace” are forms of one Arabic word, and here it has become the name by which a soul is called. The welcome is kept for the end of a whole life, in Allah’s own time, and the one who hears it will have had bills, illnesses and bad nights like anybody else.
 
-      The call is to come back, and that is a movement you have been practising. You named a worry and told Allah about it. You did the part that was yours and left the remainder with Him. You allowed the feeling to take its time, and thought about who could keep you company. Each of these was a small return, and a settled heart is made of a great many of them.
+      The call is to return, and that is a movement you have been practising. You named a worry and told Allah about it. You did the part that was yours and left the remainder with Him. You allowed the feeling to take its time, and thought about who could keep you company. Each of these was a small return, and a settled heart is made of a great many of them.
 
       Your worry may have shrunk by now, or it may be just where it was. Others will certainly follow it. When the next one comes you will have somewhere to take it, and you will know the way a little better for having been there.
     readingSource: Quran 13:28

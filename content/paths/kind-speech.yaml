@@ -25,8 +25,6 @@ days:
     text:
       quran: 17:53
       words: 1-10
-      meaning: >-
-        Tell My servants to say what is best. Satan stirs up trouble between them.
     reading: |-
       The pause shows you that some things do need saying, and there is nearly always more than one way to say them. “You are late again” and “I was getting worried” can report the same half hour at the same window. They lead to very different evenings.
 
@@ -41,8 +39,6 @@ days:
   - title: Not even a sigh
     text:
       quran: 17:23
-      meaning: >-
-        Your Lord has laid down that you are to worship Him alone and treat your parents well. Should one of them, or both, grow old in your care, do not say so much as “uff” to them or snap at them. Speak to them in words that honour them.
     reading: |-
       The verse sets kindness to parents next to the worship of Allah, and then singles out something that is barely a word. “Uff” is the puff of breath you let out when you are asked the same question a third time. You could choose every word with care and still, with that one sound, tell someone that they are a burden.
 
@@ -59,8 +55,6 @@ days:
     text:
       quran: 49:12
       words: 1-17
-      meaning: >-
-        You who believe, keep away from much of what you suspect, for some suspicion is a sin. Do not pry, and do not speak ill of one another in each other’s absence.
     reading: |-
       So far you have had a listener’s face to guide you. Speaking of someone who is out of the room is harder, because nobody winces.
 
@@ -112,8 +106,6 @@ days:
     text:
       quran: 14:24-25
       words: 1-21
-      meaning: >-
-        Have you not seen how Allah makes a comparison? A good word is like a good tree, with its root firm and its branches in the sky, giving its fruit in every season by its Lord’s permission.
     reading: |-
       Speech seems the least lasting thing we make. It is over as soon as the breath is. Yet Allah compares a good word to a tree, which stays where it was put and goes on feeding people after the planter has left.
 

@@ -25,8 +25,6 @@ days:
   - title: What it is for
     text:
       quran: 20:14
-      meaning: >-
-        I am Allah. There is no god but Me, so worship Me, and keep up the prayer to remember Me.
     reading: |-
       Musa, peace be upon him, was on an errand. He had seen a fire and told his family to wait while he went to fetch a flame or find directions. When he reached it he was called by name. Allah told him who was speaking, and almost at once spoke of the prayer and gave its purpose: to remember Me.
 
@@ -111,8 +109,6 @@ days:
   - title: Ask to be kept
     text:
       quran: 14:40
-      meaning: >-
-        My Lord, make me one who keeps up the prayer, and those of my descendants too. Our Lord, accept my supplication.
     reading: |-
       These are the words of Ibrahim, peace be upon him. In the verse before, he thanks Allah for the sons given to him in old age, so he says this with a long life of devotion behind him. He is still asking to be made someone who keeps up the prayer.
 

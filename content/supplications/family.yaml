@@ -5,9 +5,6 @@
   words: 3-13
   transliteration: >-
     Rabbanā hab lanā min azwājinā wa dhurriyyātinā qurrata a‘yun, waj‘alnā lil-muttaqīna imāmā.
-  meaning: >-
-    Our Lord, give us in our spouses and our descendants a joy to our eyes, and make us an example for those who are
-    mindful of You.
   note: >-
     The Quran lists this among the prayers of the servants of the Most Merciful. It is worded for “us”, so you need
     no spouse or child of your own to say it: it can take in every household you care about.
@@ -18,9 +15,6 @@
   quran: 14:40
   transliteration: >-
     Rabbij‘alnī muqīmas-salāti wa min dhurriyyatī, rabbanā wa taqabbal du‘ā’.
-  meaning: >-
-    My Lord, make me someone who keeps up the prayer, and those who come from me too. Our Lord, and accept my
-    supplication.
   note: >-
     Ibrahim, peace be upon him, asked this after thanking Allah for the sons given to him in old age. Even then he
     began with his own prayer, and that first request is yours whether or not you have children.
@@ -31,8 +25,6 @@
   quran: 14:41
   transliteration: >-
     Rabbanaghfir lī wa liwālidayya wa lil-mu’minīna yawma yaqūmul-hisāb.
-  meaning: >-
-    Our Lord, forgive me, my parents and the believers on the day the reckoning takes place.
   note: >-
     These words end a long prayer of Ibrahim, peace be upon him, widening from himself to his parents to everyone
     who believes. Praying for a parent never means putting up with harm. If yours do not share your faith, a scholar
@@ -46,7 +38,7 @@
   transliteration: >-
     Rabbirhamhumā kamā rabbayānī saghīrā.
   meaning: >-
-    My Lord, have mercy on them both, as they brought me up when I was small.
+    My Lord, have mercy on them both, as they raised me when I was little.
   note: >-
     Allah teaches this prayer in a passage about caring for parents as they grow old. Yours may be near, far away or
     no longer living. If they were absent or hurt you, these words may be hard. They excuse no harm, and you can
@@ -198,8 +190,8 @@
     ‘adhābal-jahīm. Rabbanā wa adkhilhum jannāti ‘adninil-latī wa‘adtahum wa man salaha min ābā’ihim wa azwājihim wa
     dhurriyyātihim, innaka antal-‘azīzul-hakīm.
   meaning: >-
-    Our Lord, You take in everything with Your mercy and knowledge, so forgive those who turn back and follow Your
-    way, and shield them from the punishment of the Blaze. Our Lord, admit them to the lasting Gardens that You
+    Our Lord, Your mercy and knowledge are wide enough for everything, so forgive those who turn back and follow
+    Your way, and shield them from the punishment of the Blaze. Our Lord, admit them to the lasting Gardens that You
     promised them, along with those who were righteous among their parents, their spouses and their descendants. You
     are the Almighty, the Wise.
   note: >-
@@ -214,8 +206,6 @@
   words: 12-17
   transliteration: >-
     Fallāhu khayrun hāfizā, wa huwa arhamur-rāhimīn.
-  meaning: >-
-    Allah is the best at keeping safe, and He is the most merciful of all who show mercy.
   note: >-
     Yaqub, peace be upon him, had lost one son, and was being asked to trust the same brothers with another. He told
     them of his doubts and then said this. It suits anyone you love and cannot watch over yourself.

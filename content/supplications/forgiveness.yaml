@@ -100,7 +100,7 @@
   transliteration: >-
     Rabbanā zalamnā anfusanā, wa in lam taghfir lanā wa tarhamnā lanakūnanna minal-khāsirīn.
   meaning: >-
-    Our Lord, we have wronged ourselves. Unless You forgive us and have mercy on us, we will surely be among the
+    Our Lord, we have wronged ourselves. If You do not forgive us and have mercy on us, we will surely be among the
     lost.
   note: >-
     Adam, peace be upon him, and his wife said this together after tasting from the tree. They had been deceived,
@@ -114,7 +114,7 @@
   transliteration: >-
     Lā ilāha illā anta subhānaka innī kuntu minaz-zālimīn.
   meaning: >-
-    There is no god but You. Glory be to You. I have been one of those who do wrong.
+    There is no god but You. Glory be to You. I have been one of the wrongdoers.
   note: >-
     Yunus, peace be upon him, called out these words in the darkness. The next verse says that Allah answered him
     and saved him from his anguish, and that this is how He saves the believers.
@@ -127,9 +127,6 @@
   transliteration: >-
     Rabbanaghfir lanā wa li’ikhwāninal-ladhīna sabaqūnā bil-īmān, wa lā taj‘al fī qulūbinā ghillan lil-ladhīna
     āmanū, rabbanā innaka ra’ūfun rahīm.
-  meaning: >-
-    Our Lord, forgive us and our brothers and sisters who came to faith before us, and put no rancour in our hearts
-    towards those who believe. Our Lord, You are kind and merciful.
   note: >-
     The Quran gives these words to those who came after the first emigrants and the people who took them in. You can
     ask to be free of a grudge while still keeping a safe distance from someone who harms you.

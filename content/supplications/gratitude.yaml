@@ -20,9 +20,6 @@
   transliteration: >-
     Rabbi awzi‘nī an ashkura ni‘matakal-latī an‘amta ‘alayya wa ‘alā wālidayya wa an a‘mala sālihan tardāh, wa
     adkhilnī birahmatika fī ‘ibādikas-sālihīn.
-  meaning: >-
-    My Lord, move me to give thanks for the favour You have shown me and my parents, and to do good that pleases
-    You. And by Your mercy bring me in among Your righteous servants.
   note: >-
     Sulayman, peace be upon him, heard an ant warning the others to get out of his army’s way. He smiled, laughed at
     her words, and prayed this. He counts what his parents were given along with his own share. Whatever yours have
@@ -277,8 +274,6 @@
   words: 12-23
   transliteration: >-
     Alhamdu lillāhil-ladhī hadānā lihādhā, wa mā kunnā linahtadiya lawlā an hadānallāh.
-  meaning: >-
-    All praise belongs to Allah, who guided us to this. We would never have found the way had Allah not guided us.
   note: >-
     In the Quran these are the words of the people of the Garden, once all rancour has been taken from their hearts.
     You can borrow them now for any good that you have been led to.
@@ -303,9 +298,6 @@
   quran: 37:180-182
   transliteration: >-
     Subhāna rabbika rabbil-‘izzati ‘ammā yasifūn, wa salāmun ‘alal-mursalīn, wal-hamdu lillāhi rabbil-‘ālamīn.
-  meaning: >-
-    Glory be to your Lord, the Lord of might, far above what they describe. Peace be upon the messengers, and all
-    praise belongs to Allah, Lord of the worlds.
   note: >-
     Surah as-Saffat tells how Allah rescued one messenger after another, and answers those who claimed that He has
     children. It ends by setting Him above such claims, greeting all the messengers at once, and giving praise.

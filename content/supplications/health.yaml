@@ -95,9 +95,6 @@
   quran: 21:83
   transliteration: >-
     Wa Ayyūba idh nādā rabbahū annī massaniyad-durru wa anta arhamur-rāhimīn.
-  meaning: >-
-    Remember Ayyub, when he called to his Lord, “Suffering has touched me, and You are the most merciful of all who
-    show mercy.”
   note: >-
     This is the whole verse; the call of Ayyub, peace be upon him, runs from annī. He said plainly that he was
     suffering, and the next verse says that he was answered. If your own illness goes on, that does not mean that
@@ -239,24 +236,18 @@
   quran: 26:78-80
   transliteration: >-
     Al-ladhī khalaqanī fahuwa yahdīn, wal-ladhī huwa yut‘imunī wa yasqīn, wa idhā maridtu fahuwa yashfīn.
-  meaning: >-
-    He is the One who created me, and He guides me. He is the One who gives me food and drink, and when I fall ill,
-    it is He who heals me.
   note: >-
     This is how Ibrahim, peace be upon him, described the Lord of the worlds to his people. He went on to speak of
     dying and being raised, so he is naming where healing comes from, and making no promise that every illness ends
     in this life.
 
 - id: dua-surah-al-falaq
-  title: Refuge with the Lord of daybreak
+  title: Refuge with the Lord of the daybreak
   intentions: [health, family]
   quran: 113:1-5
   transliteration: >-
     Qul a‘ūdhu birabbil-falaq, min sharri mā khalaq, wa min sharri ghāsiqin idhā waqab, wa min sharrin-naffāthāti
     fil-‘uqad, wa min sharri hāsidin idhā hasad.
-  meaning: >-
-    Say, “I seek shelter with the Lord of daybreak, from the harm in what He has created, from the harm of darkness
-    when it settles, from the harm of those who blow on knots, and from the harm of an envier when he envies.”
   note: >-
     This is Surah al-Falaq, one of the surahs of refuge that close the Quran. Aisha, may Allah be pleased with her,
     said that the Prophet ﷺ would recite them over anyone in his family who fell ill (Sahih Muslim 2192). You can

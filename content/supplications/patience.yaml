@@ -46,9 +46,6 @@
   quran: 3:8
   transliteration: >-
     Rabbanā lā tuzigh qulūbanā ba‘da idh hadaytanā wa hab lanā min ladunka rahmah, innaka antal-wahhāb.
-  meaning: >-
-    Our Lord, do not let our hearts veer away now that You have guided us, and give us mercy from Yourself. You are
-    the One who gives abundantly.
   note: >-
     In the Quran this is the prayer of people firmly grounded in knowledge. With all they know, they still ask to be
     kept from drifting.
@@ -94,8 +91,6 @@
   words: 11-16
   transliteration: >-
     Rabbanā afrigh ‘alaynā sabran wa tawaffanā muslimīn.
-  meaning: >-
-    Our Lord, pour patience over us, and when You take us, let it be as people surrendered to You.
   note: >-
     Pharaoh’s magicians had only just believed when he threatened them with death. They answered him and then turned
     to Allah with these words. The last request is to keep faith to the end of life, however far off that is.

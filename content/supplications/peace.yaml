@@ -94,11 +94,11 @@
   transliteration: >-
     Rabbishrah lī sadrī, wa yassir lī amrī, wahlul ‘uqdatan min lisānī, yafqahū qawlī.
   meaning: >-
-    My Lord, open my heart for me, make my task easy for me, and undo a knot from my tongue, so that they understand
-    what I say.
+    My Lord, open up my chest for me, make my task easy for me, and undo a knot from my tongue, so that they
+    understand what I say.
   note: >-
-    Musa, peace be upon him, asked this on being sent to Pharaoh. You might borrow his words before a conversation
-    you have been dreading.
+    Musa, peace be upon him, asked this on being sent to Pharaoh. An opened chest is a picture of having room to
+    breathe. You might borrow his words before a conversation you have been dreading.
 
 - id: dua-allah-is-enough-for-me
   title: Allah is enough for me
@@ -152,8 +152,8 @@
   transliteration: >-
     Rabbi adkhilnī mudkhala sidq, wa akhrijnī mukhraja sidq, waj‘al lī min ladunka sultānan nasīrā.
   meaning: >-
-    My Lord, bring me in by a true entrance and bring me out by a true exit, and give me from Yourself an authority
-    that helps me.
+    My Lord, let me enter in truth and let me leave in truth, and give me, from Yourself, an authority that supports
+    me.
   note: >-
     Allah taught this to the Prophet ﷺ, and in the Quran it comes just after the verses on the daily prayers and
     prayer at night. It asks for honesty both in how we start a thing and in how we leave it.
@@ -257,8 +257,6 @@
   words: 5-12
   transliteration: >-
     Wa ufawwidu amrī ilallāh, innallāha basīrun bil-‘ibād.
-  meaning: >-
-    I hand my affair over to Allah. Allah truly sees His servants.
   note: >-
     A believer among Pharaoh’s people had hidden his faith, and then spoke up for Musa, peace be upon him. He ended
     his appeal with these words. He had said all that he could, and he left the outcome with Allah.
@@ -270,9 +268,6 @@
   transliteration: >-
     Qul a‘ūdhu birabbin-nās, malikin-nās, ilāhin-nās, min sharril-waswāsil-khannās, al-ladhī yuwaswisu fī
     sudūrin-nās, minal-jinnati wan-nās.
-  meaning: >-
-    Say, “I seek shelter with the Lord of people, the King of people, the God of people, from the harm of the
-    whisperer who slinks away, who whispers in people’s hearts, whether from among the jinn or people.”
   note: >-
     This is the last surah of the Quran. Aisha, may Allah be pleased with her, said that when the Prophet ﷺ was
     unwell he would recite the surahs of refuge over himself, and that when his pain grew severe she recited them

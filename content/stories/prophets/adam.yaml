@@ -9,6 +9,6 @@
 
     Another surah gives his reason: “I am better than he is. You made me from fire and You made him from clay.” It goes on to tell how Adam and his wife were given the Garden to live in. They could eat wherever they liked, and were told to keep away from one tree. Satan whispered to them that it had been forbidden only so that they would not become angels or live for ever, and he swore that he had their good at heart. They tasted it. Their nakedness became plain to them, and they began covering themselves with the Garden’s leaves.
 
-    Their Lord called to them: had He not forbidden them that tree, and told them that Satan was their open enemy? They said, “Our Lord, we have wronged ourselves. Unless You forgive us and have mercy on us, we will surely be among the lost.” They were sent down to live on the earth for a time. Other verses add that Adam received words from his Lord, who accepted his repentance, chose him and guided him.
+    Their Lord called to them: had He not forbidden them that tree, and told them that Satan was their open enemy? They said, “Our Lord, we have wronged ourselves. If You do not forgive us and have mercy on us, we will surely be among the lost.” They were sent down to live on the earth for a time. Other verses add that Adam received words from his Lord, who accepted his repentance, chose him and guided him.
 
     Read their prayer again and you will find that it blames nobody else, though they had been lied to under oath. It is short enough to learn, for the next time you have something to own up to.

@@ -52,7 +52,7 @@
 
     When Ibrahim came again, Ismail was sitting under a large tree near Zamzam, trimming his arrows. He saw his father and stood up, and they greeted each other as a father and son do. “Ismail,” said Ibrahim, “Allah has given me a command.” Ismail said, “Then do what your Lord has commanded you.” “And will you help me?” “I will help you.” Ibrahim pointed to a mound that stood higher than the ground about it. “Allah has commanded me to build a house here.”
 
-    So they raised the foundations. Ismail fetched the stones and Ibrahim built. When the wall grew high, Ismail brought a stone for his father to stand on, and went on handing the others up to him. They worked their way around the House, and as they built they kept saying, “Our Lord, accept this from us. You are the One who hears and knows.”
+    So they raised the foundations. Ismail fetched the stones and Ibrahim built. When the wall grew high, Ismail brought a stone for his father to stand on, and went on handing the others up to him. They worked their way around the House, and as they built they kept saying, “Our Lord, accept this from us. You are the All-Hearing, the All-Knowing.”
 
     The Quran records more of their prayer. They asked to be devoted to Allah, and for a community devoted to Him among their descendants. They asked Him to show them their rites and accept their repentance. And they asked for a messenger from among those people, who would recite His verses to them, teach them the Book and wisdom, and purify them. Allah made the House a place of safety, to which people return.
 

@@ -35,7 +35,7 @@
   body: |-
     Musa, peace be upon him, saw a fire and told his family to wait. He might bring them a burning brand from it, or find someone to show the way. When he reached it, he was called by name. “Musa, I am your Lord. Take off your sandals. You are in the sacred valley of Tuwa. I have chosen you, so listen to what is revealed.”
 
-    He was told to go to Pharaoh, who had overstepped all bounds. “My Lord, open up my chest for me,” he said, “and make my task easy, and undo a knot from my tongue so that they understand me.” He asked for his brother Harun, peace be upon him, to share the work, and it was granted. They were to speak mildly to Pharaoh, and ask him to let the Children of Israel go. “Our Lord,” they said, “we are afraid that he will rush to harm us.” Allah said, “Do not be afraid. I am with you both. I hear and I see.”
+    He was told to go to Pharaoh, who had overstepped all bounds. “My Lord, open up my chest for me,” he said, “make my task easy for me, and undo a knot from my tongue, so that they understand what I say.” He asked for his brother Harun, peace be upon him, to share the work, and it was granted. They were to speak mildly to Pharaoh, and ask him to let the Children of Israel go. “Our Lord,” they said, “we are afraid that he will rush to harm us.” Allah said, “Do not be afraid. I am with you both. I hear and I see.”
 
     Another surah carries the story on. In time Musa was told to lead the people out by night, and warned that they would be followed. Pharaoh sent through the cities to gather his forces, calling the fugitives a small band. He came after them at sunrise. When the two sides could see each other, Musa’s companions said, “We are going to be caught.” Musa said, “No. My Lord is with me. He will guide me.”
 

@@ -7,7 +7,7 @@
 
     “Shuayb,” they said, “does your prayer tell you that we must give up what our fathers worshipped, or stop doing as we like with our own money? And you such a forbearing, sensible man!”
 
-    He answered that he had no wish to go and do the very thing he was forbidding them. “I only want to put things right, as far as I am able. My success comes from Allah alone. In Him I trust, and to Him I turn.” He urged them not to let their quarrel with him bring on them what had come to earlier peoples. “Ask your Lord’s forgiveness and turn back to Him. My Lord is Merciful and Loving.”
+    He answered that he had no wish to go and do the very thing he was forbidding them. “I only want to put things right, as far as I am able. My success comes only through Allah. On Him I rely, and to Him I turn.” He urged them not to let their quarrel with him bring on them what had come to earlier peoples. “Ask your Lord’s forgiveness and turn back to Him. My Lord is Merciful and Loving.”
 
     They said that they did not understand much of what he told them, and that he looked weak to them. If it were not for his clan, they would have stoned him. “Does my clan count for more with you than Allah?” he asked. He told them to carry on in their way, as he would in his, and to watch, as he would be watching. When the command came, Allah in His mercy saved Shuayb and those who believed with him, and the blast seized the wrongdoers.
 

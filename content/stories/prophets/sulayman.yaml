@@ -3,7 +3,7 @@
   summary: Sulayman overhears an ant, learns something from a bird, and writes to the queen of Saba.
   source: Quran 27:16-44
   body: |-
-    Sulayman, peace be upon him, had been taught the speech of birds, and his armies were made up of jinn, people and birds. As they came to a valley of ants, one ant cried, “Ants, go into your homes, or Sulayman and his armies will crush you without knowing it.” He smiled and laughed at her words. “My Lord,” he said, “move me to be thankful for the favour You have shown me and my parents, and to do good that pleases You.”
+    Sulayman, peace be upon him, had been taught the speech of birds, and his armies were made up of jinn, people and birds. As they came to a valley of ants, one ant cried, “Ants, go into your homes, or Sulayman and his armies will crush you without knowing it.” He smiled and laughed at her words. “My Lord,” he said, “move me to give thanks for the favour You have shown me and my parents, and to do good that pleases You.”
 
     He inspected the birds and found the hoopoe missing. It soon arrived, saying, “I have learned something that you have not.” In Saba it had found a woman ruling from a great throne, and she and her people prostrated to the sun. Sulayman sent it back with a letter, which began in the name of Allah and called them to come to him in submission.
 

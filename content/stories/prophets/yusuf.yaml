@@ -29,16 +29,16 @@
     You can be generous and still ask for a wrong to be put right. Yusuf gives his help without bargaining, and he also insists that his name be cleared.
 
 - id: story-yusuf-forgives
-  title: No blame on you today
+  title: No reproach for you today
   summary: The brothers who threw Yusuf into a well stand before him in need, and do not know him.
   free: true
   source: Quran 12:4; Quran 12:15; Quran 12:56-58; Quran 12:76-100
   body: |-
-    Yaqub, peace be upon him, had lost Yusuf, peace be upon him, long ago, and now another of his sons had been kept in Egypt. His eyes had turned white with grief. “I take my anguish and my sorrow only to Allah,” he said. He told his sons to go and search for the two of them, and not to despair of Allah’s relief.
+    Yaqub, peace be upon him, had lost Yusuf, peace be upon him, long ago, and now another of his sons had been kept in Egypt. His eyes had turned white with grief. “I bring my anguish and my grief only to Allah,” he said. He told his sons to go and search for the two of them, and not to despair of Allah’s relief.
 
     They went back to the governor in Egypt, not knowing that he was the brother they had put down a well. “Hardship has struck us and our family,” they said, “and we have only poor goods to offer. Give us full measure, and be charitable to us.” He asked, “Do you know what you did to Yusuf and his brother, when you were ignorant?” They said, “Can it be that you are Yusuf?”
 
-    “I am Yusuf, and this is my brother,” he said. “Allah has been good to us.” They admitted that they had done wrong. He said, “There is no blame on you today. May Allah forgive you. He is the most merciful of all who show mercy.” He gave them his shirt to lay over their father’s face, and told them to bring the whole family.
+    “I am Yusuf, and this is my brother,” he said. “Allah has been good to us.” They admitted that they had done wrong. He said, “There is no reproach for you today. May Allah forgive you. He is the most merciful of all who show mercy.” He gave them his shirt to lay over their father’s face, and told them to bring the whole family.
 
     As the caravan set out, Yaqub said, “I can sense the scent of Yusuf.” Those around him told him that he was as mistaken as ever. Then the shirt was laid on his face, and he could see. In Egypt, Yusuf drew his parents to him and raised them onto the throne, and they all fell prostrate before him, which commentators explain as a greeting of honour. “Father, this is the meaning of my dream from long ago,” he said. “My Lord has made it true. He was good to me when He brought me out of prison, and brought you from the desert, after Satan had come between me and my brothers.”
 

@@ -80,10 +80,10 @@
     on an irritation, ask which kind it is. Leaving a pointless argument can be an act of obedience.
 
 - quran: 12:92
-  title: No blame today
+  title: No reproach today
   meaning: >-
-    He said, “There is no blame on you today. May Allah forgive you. He is the most merciful of all who show
-    mercy.”
+    He said, “There is no reproach for you today. May Allah forgive you. He is the most merciful of all who
+    show mercy.”
   reflection: >-
     Yusuf, peace be upon him, said this to the brothers who had thrown him into a well. By then years had
     passed, he was safe, and they had admitted the wrong. Forgiveness may need time and safety for you as

@@ -2,8 +2,8 @@
   words: 1-21
   title: A word like a tree
   meaning: >-
-    Have you not seen how Allah gives a likeness? A good word is like a good tree, its root firm and
-    its branches in the sky, giving its fruit in every season by its Lord’s permission.
+    Have you not seen how Allah makes a comparison? A good word is like a good tree, its root firm and its
+    branches in the sky, giving its fruit in every season by its Lord’s permission.
   reflection: >-
     Commentators take the good word to be, first of all, that there is no god but Allah, and much else grows
     from it. You may still be living on something true and kind that a person said to you years ago and has
@@ -73,8 +73,8 @@
 - quran: 25:63
   title: Walking lightly
   meaning: >-
-    The servants of the Most Merciful are the ones who tread the earth with humility, and when ignorant people
-    speak to them, their answer is, “Peace.”
+    The servants of the Most Merciful are those who walk on the earth with an easy, humble step, and when
+    ignorant people speak to them, they say, “Peace.”
   reflection: >-
     The description of Allah’s own servants starts out in the street, with how they walk and what
     they do when someone is rude. They seem to have nothing to prove. If you are offered an argument

@@ -53,7 +53,8 @@
   words: 6-23
   title: A heart without grudges
   meaning: >-
-    Our Lord, forgive us and our brothers and sisters who went before us in faith, and leave no bitterness in our hearts towards those who believe. Our Lord, You are truly Tender and Merciful.
+    Our Lord, forgive us and our brothers and sisters who came to faith before us, and put no rancour in our
+    hearts towards those who believe. Our Lord, You are truly tender and merciful.
   reflection: >-
     These are good people praying, and they know that resentment can lodge in them too. They ask Allah to deal with it. If you have tried to reason yourself out of a grudge and it is still there, say this prayer with that person in mind. You do not have to feel warm towards them first.
 

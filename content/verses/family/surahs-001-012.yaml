@@ -40,8 +40,8 @@
 - quran: 3:38
   title: Hope from another’s blessing
   meaning: >-
-    There and then Zakariyya called on his Lord. He said, “My Lord, grant me good offspring from Your own
-    presence. You hear every call.”
+    There and then Zakariyya called on his Lord. He said, “My Lord, give me good descendants as a gift from
+    You. You are the One who hears prayer.”
   reflection: >-
     Zakariyya, peace be upon him, was old and childless when he saw how Allah provided for the girl in his
     care. Seeing her blessing moved him to ask for his own, on the spot. Whatever you have long wished for in

@@ -22,8 +22,8 @@
 - quran: 17:24
   title: The wing of tenderness
   meaning: >-
-    Out of mercy, bring the wing of humility down low for them, and say, “My Lord, be merciful to them both,
-    as they raised me when I was little.”
+    Out of mercy, bring the wing of humility down low for them, and say, “My Lord, have mercy on them both, as
+    they raised me when I was little.”
   reflection: >-
     The verse is about parents, and its picture is a bird bringing its wing down low. Somebody fed
     and carried you through years that you cannot remember, and this prayer asks Allah to meet that

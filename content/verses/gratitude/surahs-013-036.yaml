@@ -78,8 +78,8 @@
   words: 6-24
   title: Help me to be thankful
   meaning: >-
-    My Lord, move me to give thanks for the blessing You have given me and my parents, and to do
-    good that pleases You, and bring me by Your mercy among Your righteous servants.
+    My Lord, move me to give thanks for the favour You have shown me and my parents, and to do good that
+    pleases You. And by Your mercy bring me in among Your righteous servants.
   reflection: >-
     Sulayman, peace be upon him, had just smiled at an ant warning her neighbours about his army. In that
     moment of delight he asked to be made thankful. If a prophet with a kingdom asked for help with gratitude,

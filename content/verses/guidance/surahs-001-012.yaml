@@ -41,8 +41,8 @@
 - quran: 3:8
   title: Keep our hearts steady
   meaning: >-
-    Our Lord, do not let our hearts drift after You have guided us, and grant us mercy from Your own presence.
-    You are the One who gives and gives.
+    Our Lord, do not let our hearts veer away now that You have guided us, and give us mercy from Yourself.
+    You are the One who gives abundantly.
   reflection: >-
     The Quran gives this prayer to people firmly grounded in knowledge. Even they do not take their hearts for
     granted. If your faith feels strong one week and thin the next, you share their concern, and you can do as

@@ -30,8 +30,8 @@
 - quran: 18:10
   title: A prayer in the cave
   meaning: >-
-    When the young men took shelter in the cave, they said, “Our Lord, give us mercy from Yourself,
-    and prepare for us a right way through our situation.”
+    When the young men took shelter in the cave, they said, “Our Lord, give us mercy from Yourself, and
+    prepare for us a right way through what we face.”
   reflection: >-
     These young people had found somewhere to hide, and what came next was unknown to them. They
     asked for mercy first, and left it to Allah to arrange the rest. Their words suit any morning

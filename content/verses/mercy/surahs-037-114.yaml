@@ -3,7 +3,7 @@
   meaning: >-
     Those who carry the Throne, and those around it, glorify their Lord with praise, believe in Him, and ask
     forgiveness for those who believe: “Our Lord, Your mercy and knowledge are wide enough for everything, so
-    forgive those who turn back and follow Your way, and keep them safe from the punishment of the Blaze.”
+    forgive those who turn back and follow Your way, and shield them from the punishment of the Blaze.”
   reflection: >-
     Angels at the Throne itself, along with their praise, ask forgiveness for believers on earth. They pray
     for those who turn back and follow His way, which means people who had something to turn back from. When

@@ -1,8 +1,8 @@
 - quran: 14:40
   title: Asking for help to pray
   meaning: >-
-    My Lord, make me one who keeps up the prayer, and those who descend from me too. Our Lord,
-    accept my plea.
+    My Lord, make me someone who keeps up the prayer, and those who descend from me too. Our Lord, accept my
+    supplication.
   reflection: >-
     This is Ibrahim, peace be upon him, in old age, after a lifetime of devotion, still asking to be
     made someone who keeps up the prayer. He did not assume that he could manage it alone. If prayer
@@ -52,8 +52,8 @@
 - quran: 20:25-28
   title: Room in the chest
   meaning: >-
-    He said, “My Lord, open my chest wide for me, make my task easy for me, and loosen a knot from
-    my tongue, so that they understand what I say.”
+    He said, “My Lord, open up my chest for me, make my task easy for me, and undo a knot from my tongue, so
+    that they understand what I say.”
   reflection: >-
     Sent to speak to Pharaoh, Musa, peace be upon him, asks first for room inside himself, then for ease in
     the task, then for words that will get through. Anyone who has rehearsed a difficult conversation in the

@@ -62,8 +62,8 @@
 - quran: 25:62
   title: Another turn will come
   meaning: >-
-    It is He who made the night and the day follow one another, for whoever wishes to remember or
-    wishes to give thanks.
+    It is He who made the night and the day follow one another, for anyone who wants to remember or wants to
+    give thanks.
   reflection: >-
     Night and day keep taking over from each other, and the verse says who this is for: anyone who
     would like to remember or give thanks. If last night went by without either, here is a morning.

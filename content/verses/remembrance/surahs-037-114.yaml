@@ -1,7 +1,8 @@
 - quran: 37:180-182
   title: Ending with praise
   meaning: >-
-    Glory be to your Lord, the Lord of might, far above what they describe. Peace be upon the messengers, and all praise belongs to Allah, Lord of the worlds.
+    Glory be to your Lord, the Lord of might, far above what they describe. Peace be upon the messengers, and
+    all praise belongs to Allah, Lord of all the worlds.
   reflection: >-
     These lines close a surah that tells of prophets facing flood, fire and the belly of a fish. After all they went through, the last words are peace and praise. You are still in the middle of your own story and cannot see its ending. Saying these verses is a way of trusting the One who can.
 

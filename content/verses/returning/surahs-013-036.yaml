@@ -42,7 +42,7 @@
   words: 11-23
   title: A call from the dark
   meaning: >-
-    Then Yunus called out in the depths of darkness, “There is no god but You. Glory be to You! I have been
+    Then Yunus called out in the depths of darkness, “There is no god but You. Glory be to You. I have been
     one of the wrongdoers.”
   reflection: >-
     Yunus, peace be upon him, had gone off in anger and ended up where no human being could hear

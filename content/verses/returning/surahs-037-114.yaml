@@ -1,7 +1,8 @@
 - quran: 39:53
   title: Never lose hope of mercy
   meaning: >-
-    Say, “My servants who have gone too far against their own selves, do not lose hope of Allah’s mercy. Allah forgives all sins. He is the Ever Forgiving, the Merciful.”
+    Say, “My servants who have gone too far against their own selves, do not lose hope of Allah’s mercy. Allah
+    forgives all sins. He is the Forgiving, the Merciful.”
   reflection: >-
     The people addressed here have gone too far, and Allah still calls them “My servants”. He speaks of what they did as harm to themselves, and the first thing He asks is that they keep hoping. If you have privately decided that one thing in your past is the exception, read the word “all” again, and bring that thing to Him.
 
@@ -61,7 +62,8 @@
 - quran: 89:27-30
   title: The soul at peace
   meaning: >-
-    O soul at peace, return to your Lord, pleased and well pleasing. Come in among My servants, and come into My Garden.
+    O soul at peace, return to your Lord, pleased with Him and pleasing to Him. Come in among My servants, and
+    come into My Garden.
   reflection: >-
     This is the welcome we hope to hear when a whole life has been lived, at the time Allah chooses. You may feel a long way from being a soul at peace. Such peace grows over years, through many small returns to Him on unsettled days. Ask Him for a little of it to live on between now and tonight.
 

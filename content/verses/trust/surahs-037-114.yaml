@@ -91,7 +91,7 @@
 - quran: 113:1-5
   title: Lord of the daybreak
   meaning: >-
-    Say, “I seek shelter with the Lord of the daybreak, from the harm of what He has created, from the harm of
+    Say, “I seek shelter with the Lord of the daybreak, from the harm in what He has created, from the harm of
     the dark when it closes in, from the harm of those who blow on knots, and from the harm of an envier when
     he envies.”
   reflection: >-
