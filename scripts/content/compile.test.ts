@@ -133,6 +133,33 @@ describe('a passage that is used twice', () => {
     expect(duas[0].meaning).toBe('Allah is enough.');
   });
 
+  test('stops the build, naming both places, when its meanings differ', () => {
+    expect(() =>
+      compile({
+        'paths/calm.yaml': pathWith({
+          text: {quran: verse.quran, meaning: 'Ease comes.'},
+        }),
+      }),
+    ).toThrow(
+      'paths/calm.yaml, calm, day 3: meaning differs from that of the same passage in verses/trust/a.yaml, 94:5-6',
+    );
+    expect(() =>
+      compile({
+        'dhikr/a.yaml': [
+          {
+            ...hadith,
+            id: 'dhikr-a',
+            title: 'A',
+            transliteration: 'A',
+            meaning: 'Keep calm.',
+          },
+        ],
+      }),
+    ).toThrow(
+      'dhikr/a.yaml, dhikr-a: meaning differs from that of the same passage in supplications/peace.yaml, dua-a',
+    );
+  });
+
   test('lends no meaning to an excerpt of it', () => {
     expect(() =>
       compile({

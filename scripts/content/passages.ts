@@ -34,6 +34,10 @@ export class Passages {
           );
         } else if (!item.meaning) {
           item.meaning = written.item.meaning;
+        } else if (item.meaning !== written.item.meaning) {
+          faults.push(
+            `${place}: meaning differs from that of the same passage in ${written.place}: keep one and leave the other out`,
+          );
         }
       }
     }
