@@ -169,6 +169,38 @@ describe('a passage that is used twice', () => {
   });
 });
 
+describe('an excerpt of a passage that is also used whole', () => {
+  const withExcerpt = meaning => () =>
+    compile({
+      'verses/trust/a.yaml': [
+        {...verse, meaning: 'So with hardship, there is ease. Truly there is.'},
+      ],
+      'paths/calm.yaml': pathWith({text: {quran: '94:5', meaning}}),
+    });
+
+  test('may differ from it in capitals and punctuation', () => {
+    expect(withExcerpt('“With hardship there is ease!”')).not.toThrow();
+  });
+
+  test('stops the build, naming both places, when its words differ', () => {
+    expect(withExcerpt('With hardship comes ease.')).toThrow(
+      'paths/calm.yaml, calm, day 3: meaning differs from that of the same words within verses/trust/a.yaml, 94:5-6',
+    );
+  });
+});
+
+test('a phrase keeps its own meaning where a verse has the same letters in another sense', () => {
+  const {duas} = compile({
+    'verses/trust/a.yaml': [
+      {...verse, quran: '29:45', meaning: 'Remembering Allah is greater.'},
+    ],
+    'supplications/peace.yaml': [
+      {...dua, arabic: 'اللَّهُ أَكْبَرُ', meaning: 'Allah is the greatest.'},
+    ],
+  });
+  expect(duas[0].meaning).toBe('Allah is the greatest.');
+});
+
 describe('the build stops, naming the file, the entry and the field, for', () => {
   const [VERSES, DUAS, STORIES, PATH] = [
     'verses/trust/a.yaml',

@@ -224,6 +224,7 @@ export function compileContent(
   const faults = [
     ...files.faults,
     ...passages.shareMeanings(),
+    ...passages.excerptFaults(),
     ...linkFaults(content),
   ];
   if (faults.length > 0) {

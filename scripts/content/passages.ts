@@ -12,6 +12,10 @@ const lettersOf = (arabic: string): string =>
     .replace(/\u0649/g, '\u064A')
     .replace(/[^\u0621-\u063A\u0641-\u064A]/g, '');
 
+/** A quotation's capitals and punctuation change with the sentence around it, so only words count. */
+const wordingOf = (meaning: string): string =>
+  ` ${meaning} `.toLowerCase().replace(/\P{L}+/gu, ' ');
+
 /** Every use of each Arabic passage, so that its meaning is written once. */
 export class Passages {
   private readonly uses = new Map<string, Use[]>();
@@ -42,5 +46,23 @@ export class Passages {
       }
     }
     return faults;
+  }
+
+  /** Compares within a surah only, since elsewhere the same letters can mean something else. */
+  *excerptFaults(): Generator<string> {
+    const quoted = [...this.uses].filter(
+      ([, [{item}]]) => item.quran && item.meaning,
+    );
+    for (const [partLetters, [part]] of quoted) {
+      for (const [wholeLetters, [whole]] of quoted) {
+        if (
+          part.item.quran?.surah === whole.item.quran?.surah &&
+          wholeLetters.includes(partLetters) &&
+          !wordingOf(whole.item.meaning).includes(wordingOf(part.item.meaning))
+        ) {
+          yield `${part.place}: meaning differs from that of the same words within ${whole.place}: word them alike`;
+        }
+      }
+    }
   }
 }
