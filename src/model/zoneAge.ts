@@ -1,0 +1,33 @@
+import {phoneOffset} from './zonePhone';
+import {TABLE, rowOf, tableOffset, type RuleChange} from './zoneTable';
+
+const isMissed = ({at, zone}: RuleChange): boolean =>
+  phoneOffset(at, zone) !== tableOffset(at, zone);
+
+/** A newer phone may know that one country called off its plan, but hardly that two did. */
+const missesTwoPlans = (): boolean =>
+  new Set(TABLE.plannedChanges.filter(isMissed).map(({country}) => country))
+    .size > 1;
+
+function knowsLatestChangeIn(zone: string): boolean {
+  const row = rowOf(zone);
+  const latest = [...TABLE.plannedChanges, ...TABLE.pastChanges].find(
+    change => rowOf(change.zone) === row,
+  );
+  return latest !== undefined && !isMissed({...latest, zone});
+}
+
+const verdicts = new Map<string, boolean>();
+
+/**
+ * No phone tells its zone data's version, but that data comes whole, and no later version can undo a change
+ * that has already happened. This makes formatters, so ask only once phone and table disagree.
+ */
+export function isPhoneBehind(zone: string): boolean {
+  const verdict =
+    verdicts.get(zone) ??
+    (TABLE.pastChanges.some(isMissed) ||
+      (!knowsLatestChangeIn(zone) && missesTwoPlans()));
+  verdicts.set(zone, verdict);
+  return verdict;
+}
