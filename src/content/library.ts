@@ -1,47 +1,54 @@
 import type {ContentItem} from '../model/content';
-import {fold} from '../model/folding';
 import {CONCEPT_IDS, POOLS, getItem} from '.';
+import {searchOver, type Match, type Search} from './search';
 import {termsOf} from './searchTerms';
 
 export type Shelf = 'story' | 'concept';
+type IsLocked = (item: ContentItem) => boolean;
 
-const folded = new Map<string, string>();
+let indexed: {locks: string; search: Search} | undefined;
+let latest: {asked: string; matches: Match[]} | undefined;
 
-/** With a space in front, so that every word's beginning can be looked for. */
-function foldOnce(text: string): string {
-  const result = folded.get(text) ?? ` ${fold(text)}`;
-  folded.set(text, result);
-  return result;
+/** Both shelves are searched at once, so that a word from one is not taken for a misspelling on the other. */
+function matchesFor(terms: string[], isLocked: IsLocked): Match[] {
+  const items = [...POOLS.stories, ...CONCEPT_IDS].map(getItem);
+  const locks = items.map(item => Number(isLocked(item))).join('');
+  if (indexed?.locks !== locks) {
+    // Locked text never enters the index, so it cannot sway an order or a correction either.
+    const readable = items.map(item =>
+      isLocked(item) ? {...item, body: ''} : item,
+    );
+    indexed = {locks, search: searchOver(readable)};
+  }
+  const asked = [locks, ...terms].join(' ');
+  if (latest?.asked !== asked) {
+    latest = {asked, matches: indexed.search(terms)};
+  }
+  return latest.matches;
 }
 
 /**
- * A shelf's pieces in which every word of the query begins a word: those with it in the title or summary first,
- * and open ones before locked. A locked piece is matched only on what its card shows.
+ * A shelf's pieces that answer every word of the query: those that do so in the title or summary first,
+ * open ones before locked, then the best first. A locked piece is matched only on what its card shows.
  */
 export function searchShelf(
   shelf: Shelf,
   query: string,
-  isLocked: (item: ContentItem) => boolean,
+  isLocked: IsLocked,
 ): ContentItem[] {
-  const terms = termsOf(query);
-  const holdsAll = (...texts: string[]): boolean =>
-    terms.every(spellings =>
-      spellings.some(word =>
-        texts.some(text => foldOnce(text).includes(` ${word}`)),
-      ),
-    );
-  const items = (shelf === 'story' ? POOLS.stories : CONCEPT_IDS)
-    .map(getItem)
-    .sort((a, b) => (a.title < b.title ? -1 : 1));
-  const onCard = items.filter(({title, meaning}) => holdsAll(title, meaning));
-  return [
-    ...onCard.filter(item => !isLocked(item)),
-    ...onCard.filter(isLocked),
-    ...items.filter(
-      item =>
-        !onCard.includes(item) &&
-        !isLocked(item) &&
-        holdsAll(item.title, item.meaning, item.body),
-    ),
+  const onShelf = (ids: string[]): ContentItem[] =>
+    ids.map(getItem).filter(({kind}) => kind === shelf);
+  const openFirst = (items: ContentItem[]): ContentItem[] => [
+    ...items.filter(item => !isLocked(item)),
+    ...items.filter(isLocked),
   ];
+  const terms = termsOf(query);
+  if (terms.length === 0) {
+    const all = onShelf(shelf === 'story' ? POOLS.stories : CONCEPT_IDS);
+    return openFirst(all.sort((a, b) => (a.title < b.title ? -1 : 1)));
+  }
+  const matches = matchesFor(terms, isLocked);
+  const where = (onCard: boolean): ContentItem[] =>
+    onShelf(matches.filter(match => match.onCard === onCard).map(({id}) => id));
+  return [...openFirst(where(true)), ...where(false)];
 }
