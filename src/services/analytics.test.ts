@@ -2,10 +2,13 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {text} from 'node:stream/consumers';
 import {analyticsFor, localAnalytics, sendingAnalytics} from './analytics';
+import {deviceLog} from './log';
 
 let server, address, received, answer, send;
 
 beforeEach(async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  deviceLog.entries.length = 0;
   received = [];
   answer = response => response.end();
   server = createServer(async (request, response) => {
@@ -74,6 +77,13 @@ test.each([
     ]);
   },
 );
+
+test('a send that fails is logged', async () => {
+  answer = response => response.destroy();
+  sendingAnalytics(address).track('app_opened');
+  await sendsEnded();
+  expect(deviceLog.entries).toMatchObject([{place: 'usage.send'}]);
+});
 
 test('with no address, events stay in memory', () => {
   const analytics = analyticsFor('');

@@ -1,3 +1,4 @@
+import {deviceLog} from './log';
 import type {Analytics, UsageEvent} from './types';
 
 const MOST_KEPT = 1000;
@@ -18,7 +19,7 @@ export const sendingAnalytics = (address: string): Analytics => ({
   sends: true,
   track(name) {
     fetch(address, {method: 'POST', body: name, credentials: 'omit'}).catch(
-      () => {},
+      error => deviceLog.error('usage.send', error),
     );
   },
 });

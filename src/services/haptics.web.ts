@@ -2,6 +2,7 @@ import type {Haptics} from './types';
 
 const LIGHT_MS = 10;
 const STRONG_MS = 80;
+const THREE_BEATS_MS = [30, 50, 30, 50, 30];
 
 // Safari and most desktop browsers have no `vibrate`.
 export const deviceHaptics: Haptics = {
@@ -10,5 +11,8 @@ export const deviceHaptics: Haptics = {
   },
   strong() {
     navigator.vibrate?.(STRONG_MS);
+  },
+  change() {
+    navigator.vibrate?.(THREE_BEATS_MS);
   },
 };

@@ -1,8 +1,38 @@
 import {fakeGeolocation} from '../../tests/support/fakes/geolocation';
-import {SYSTEMS} from '../../tests/support/fakes/phone';
+import {
+  SYSTEMS,
+  freezeTime,
+  loggedPlaces,
+  withBrokenLibrary,
+} from '../../tests/support/fakes/phone';
 
 const FOUND = {status: 'found', lat: 41.01, lng: 28.98};
 const locate = () => require('./location').deviceLocator.locate();
+
+beforeEach(() => {
+  freezeTime();
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
+test.each([
+  ['a prompt', {answer: new Promise(() => {})}],
+  ['a reading', {silent: true}],
+])('%s that never answers times out', async (_, fault) => {
+  Object.assign(fakeGeolocation('android'), fault);
+  const result = locate();
+  await jest.runAllTimersAsync();
+  expect(await result).toEqual({status: 'timeout'});
+});
+
+test('a library that fails to load is logged, and is not fatal', async () => {
+  fakeGeolocation('ios');
+  const fatal = await withBrokenLibrary(
+    'react-native-geolocation-service',
+    async () => expect(await locate()).toEqual({status: 'unavailable'}),
+  );
+  expect(fatal).toEqual([]);
+  expect(loggedPlaces()).toEqual(['location.read']);
+});
 
 test.each([
   ['android', 'android.permission.ACCESS_COARSE_LOCATION'],

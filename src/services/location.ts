@@ -1,7 +1,8 @@
 import {PermissionsAndroid, Platform} from 'react-native';
 import type {AuthorizationResult} from 'react-native-geolocation-service';
-import {POSITION_OPTIONS, readPosition} from './position';
-import type {LocationResult, Locator} from './types';
+import {catchable} from './catchable';
+import {POSITION_OPTIONS, locatorOf, readPosition} from './position';
+import {asPrompt} from './prompts';
 
 type Library = typeof import('react-native-geolocation-service');
 
@@ -15,19 +16,19 @@ async function authorize(geolocation: Library): Promise<AuthorizationResult> {
   return answer === PermissionsAndroid.RESULTS.GRANTED ? 'granted' : 'denied';
 }
 
-async function locate(): Promise<LocationResult> {
-  const geolocation: Library =
-    require('react-native-geolocation-service').default;
-  const answer = await authorize(geolocation);
+export const deviceLocator = locatorOf(async () => {
+  const geolocation: Library = catchable(
+    () => require('react-native-geolocation-service').default,
+  );
+  const answer = await asPrompt(() => authorize(geolocation));
   if (answer !== 'granted') {
     return {status: answer === 'disabled' ? 'unavailable' : 'denied'};
   }
-  return readPosition(geolocation, {
-    ...POSITION_OPTIONS,
-    accuracy: {android: 'balanced', ios: 'reduced'},
-  });
-}
-
-export const deviceLocator: Locator = {
-  locate: () => locate().catch(() => ({status: 'unavailable'})),
-};
+  // Android may ask here to switch location on.
+  return asPrompt(() =>
+    readPosition(geolocation, {
+      ...POSITION_OPTIONS,
+      accuracy: {android: 'balanced', ios: 'reduced'},
+    }),
+  );
+});

@@ -1,9 +1,5 @@
-import {POSITION_OPTIONS, readPosition} from './position';
-import type {Locator} from './types';
+import {POSITION_OPTIONS, locatorOf, readPosition} from './position';
 
-export const deviceLocator: Locator = {
-  locate: () =>
-    readPosition(navigator.geolocation, POSITION_OPTIONS).catch(() => ({
-      status: 'unavailable',
-    })),
-};
+export const deviceLocator = locatorOf(() =>
+  readPosition(navigator.geolocation, POSITION_OPTIONS),
+);

@@ -21,3 +21,5 @@ export function localLog(
     },
   };
 }
+
+export const deviceLog = localLog(line => console.warn(line));

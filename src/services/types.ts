@@ -3,12 +3,20 @@ import type {Entitlement, PlanId, Reminder} from '../model/records';
 
 export type Unsubscribe = () => void;
 
+export interface Away {
+  ms: number;
+  /** The app left only for a prompt of its own, such as a permission or the payment sheet. */
+  forPrompt: boolean;
+}
+
 export interface Clock {
   now(): Instant;
   /** The phone's IANA zone, read afresh. */
   zone(): string;
+  /** Minutes ahead of UTC, for a zone whose name is unknown. */
+  offset(): number;
   uses24Hours(): boolean;
-  onForeground(listener: () => void): Unsubscribe;
+  onForeground(listener: (away: Away) => void): Unsubscribe;
 }
 
 export interface KeyValueStore {
@@ -23,6 +31,26 @@ export interface KeyValueStore {
 export interface Haptics {
   light(): void;
   strong(): void;
+  /** Three beats, where the others have one. */
+  change(): void;
+}
+
+export interface Sharing {
+  /** Android never says whether anything was sent, so its answer is always "shared". */
+  share(text: string): Promise<'shared' | 'copied' | 'cancelled'>;
+}
+
+export interface PickedFile {
+  /** In bytes, where the file's provider says. */
+  size: number | null;
+  /** iOS rejects a file that is not text. */
+  read(): Promise<string>;
+}
+
+export interface Files {
+  save(name: string, text: string): Promise<'saved' | 'cancelled'>;
+  /** Offers every file, whatever its name or type. Gives null on a cancel. */
+  pick(): Promise<PickedFile | null>;
 }
 
 export type LocationResult =
@@ -30,7 +58,7 @@ export type LocationResult =
   | {status: 'denied' | 'timeout' | 'unavailable'};
 
 export interface Locator {
-  /** Asks for permission where needed, and reads the position once. Never rejects. */
+  /** Asks for permission where needed, and reads the position once. Never rejects or hangs. */
   locate(): Promise<LocationResult>;
 }
 
@@ -42,19 +70,20 @@ export interface Plan {
 
 export type PurchaseResult =
   | {status: 'purchased'; entitlement: Entitlement}
-  | {status: 'cancelled' | 'pending'};
+  | {status: 'cancelled' | 'pending' | 'suspended' | 'refused'};
 
-/** Each call rejects when the store is unreachable or refuses. */
+/** Each call rejects when the store is unreachable. */
 export interface BillingService {
   /** True where no store stands behind the prices. */
   readonly isSample: boolean;
   getPlans(): Promise<Plan[]>;
+  /** Takes the place of one that is still unanswered, which ends as cancelled. */
   purchase(planId: PlanId): Promise<PurchaseResult>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
   /** Opens the store's own subscription page. */
   manage(): Promise<void>;
-  /** A purchase that settles outside a `purchase` call: a pending one, or a renewal. */
+  /** Every change that the store announces, the result of a `purchase` included. */
   onEntitlement(listener: (entitlement: Entitlement) => void): Unsubscribe;
 }
 
@@ -64,6 +93,15 @@ export interface ReminderMessage {
   title: string;
   body: string;
   tab: ReminderTab;
+  /** Worth reading however late it comes, so it is never taken away as stale. */
+  lasting?: boolean;
+}
+
+export interface WaitingReminder {
+  id: string;
+  fireAt: Instant;
+  /** Empty where the reminder cannot be trusted to fire as it was asked to. */
+  body: string;
 }
 
 export interface ReminderAccess {
@@ -85,6 +123,8 @@ export interface Reminders {
     fireAt: Instant,
     message: ReminderMessage,
   ): Promise<string | null>;
+  waiting(): Promise<WaitingReminder[]>;
+  /** Leaves one that is already shown. */
   cancel(osNotificationId: string): Promise<void>;
   /** Cancels those waiting and clears those shown. */
   cancelAll(): Promise<void>;
@@ -107,7 +147,7 @@ export interface Analytics {
 }
 
 export interface LogEntry {
-  place: `${'storage' | 'billing' | 'reminders' | 'location' | 'copy' | 'screen'}.${string}`;
+  place: `${'storage' | 'billing' | 'reminders' | 'location' | 'haptics' | 'usage' | 'sharing' | 'copy' | 'screen'}.${string}`;
   kind: string;
 }
 
@@ -124,6 +164,8 @@ export interface Services {
   refusals: KeyValueStore;
   haptics: Haptics;
   locator: Locator;
+  sharing: Sharing;
+  files: Files;
   billing: BillingService;
   reminders: Reminders;
   analytics: Analytics;

@@ -19,37 +19,72 @@ function memoryStorage(initial = {}) {
 }
 
 /** A clock that stands still until it is set. */
-function manualClock(at, startZone) {
-  let [now, zone] = [new Date(at).getTime(), startZone];
+function manualClock(at, startZone, startOffset) {
+  let [now, zone, offset] = [new Date(at).getTime(), startZone, startOffset];
   const listeners = new Set();
   return {
     now: () => now,
     zone: () => zone,
+    offset: () => offset,
     uses24Hours: () => true,
     onForeground(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    set(moment, newZone = zone) {
-      [now, zone] = [new Date(moment).getTime(), newZone];
+    set(moment, newZone = zone, newOffset = offset) {
+      [now, zone, offset] = [new Date(moment).getTime(), newZone, newOffset];
     },
-    foreground: () => Promise.all([...listeners].map(listener => listener())),
+    foreground: ({ms = 0, forPrompt = false} = {}) =>
+      Promise.all([...listeners].map(listener => listener({ms, forPrompt}))),
+  };
+}
+
+/** `picked` is the text of the file that the user will choose, or null for a cancel. */
+function memoryFiles() {
+  const files = {
+    saved: [],
+    picked: null,
+    async save(name, text) {
+      files.saved.push({name, text});
+      return 'saved';
+    },
+    async pick() {
+      const text = files.picked;
+      return text === null
+        ? null
+        : {size: Buffer.byteLength(text), read: async () => text};
+    },
+  };
+  return files;
+}
+
+function memorySharing() {
+  const shared = [];
+  return {
+    shared,
+    async share(text) {
+      shared.push(text);
+      return 'shared';
+    },
   };
 }
 
 export function testServices({
   at = '2027-01-15T09:30+01:00',
   zone = 'Europe/Berlin',
+  offset = 60,
   rows = {},
   ...overrides
 } = {}) {
-  const clock = manualClock(at, zone);
+  const clock = manualClock(at, zone, offset);
   return {
     log: localLog(() => {}),
     clock,
     storage: memoryStorage(rows),
     refusals: memoryStorage(),
-    haptics: {light: jest.fn(), strong: jest.fn()},
+    haptics: {light: jest.fn(), strong: jest.fn(), change: jest.fn()},
+    sharing: memorySharing(),
+    files: memoryFiles(),
     locator: {locate: jest.fn(async () => ({status: 'denied'}))},
     billing: localBilling(clock, memoryStorage()),
     reminders: localReminders(),

@@ -6,6 +6,8 @@ export function fakeGeolocation(system) {
     /** As the system words it: also "never_ask_again", "restricted" or "disabled". */
     answer: 'granted',
     errorCode: null,
+    /** Android's question about switching location on has no timeout. */
+    silent: false,
     asked: [],
     reads: [],
   };
@@ -23,6 +25,9 @@ export function fakeGeolocation(system) {
       ...(system === 'ios' && {requestAuthorization: ask}),
       getCurrentPosition(options, found, failed) {
         phone.reads.push(options);
+        if (phone.silent) {
+          return;
+        }
         const code = phone.answer === 'granted' ? phone.errorCode : 1;
         if (code === null) {
           found({coords: {latitude: 41.01, longitude: 28.98, accuracy: 2000}});

@@ -14,3 +14,44 @@ export function bootPhone(system, nativeModules = {}) {
 
 /** Lets every promise that is already under way settle. */
 export const settle = () => new Promise(resolve => setImmediate(resolve));
+
+/** Fake timers that leave `settle` working. */
+export const freezeTime = now =>
+  jest.useFakeTimers({now, doNotFake: ['setImmediate', 'nextTick']});
+
+/** Lets a test hold back the next call of a native method: `hold` gives the way to release it. */
+export function stalls() {
+  const gates = new Map();
+  return {
+    hold(name) {
+      let release;
+      gates.set(name, new Promise(resolve => (release = resolve)));
+      return release;
+    },
+    take(name) {
+      const gate = gates.get(name);
+      gates.delete(name);
+      return gate;
+    },
+  };
+}
+
+/** Runs `use` with a library that fails as it does under Metro, and gives the fatal errors. */
+export async function withBrokenLibrary(name, use) {
+  const {ErrorUtils} = global;
+  const [handler, fatal] = [ErrorUtils.getGlobalHandler(), []];
+  ErrorUtils.setGlobalHandler(error => fatal.push(error));
+  jest.doMock(name, () => ErrorUtils.reportFatalError(new Error('No module')));
+  try {
+    await use();
+    return fatal;
+  } finally {
+    jest.dontMock(name);
+    ErrorUtils.setGlobalHandler(handler);
+  }
+}
+
+export const loggedPlaces = () =>
+  require('../../../src/services/log').deviceLog.entries.map(
+    ({place}) => place,
+  );
