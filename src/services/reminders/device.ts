@@ -1,12 +1,18 @@
-import type {NotificationSettings} from '@notifee/react-native';
+import type {
+  NotificationSettings,
+  TimestampTrigger,
+} from '@notifee/react-native';
 import {Linking, Platform} from 'react-native';
-import type {Instant} from '../../model/dates';
+import {DAY, MINUTE, type Instant} from '../../model/dates';
+import {asPrompt} from '../prompts';
 import type {ReminderAccess, ReminderMessage, Reminders} from '../types';
+import {onOpen} from './events';
 import {loadNotifee} from './notifee';
-import {reminderTaps} from './taps';
 
 const CHANNEL_ID = 'reminders';
 export const SMALL_ICON = 'ic_notification';
+// An inexact alarm can be an hour late and still be wanted.
+const STALE_AFTER = 90 * MINUTE;
 
 async function accessFrom(
   settings: NotificationSettings,
@@ -26,7 +32,7 @@ async function accessFrom(
 
 function createTrigger(
   fireAt: Instant,
-  {title, body, tab}: ReminderMessage,
+  {title, body, tab, lasting}: ReminderMessage,
   exact: boolean,
 ): Promise<string> {
   const {default: notifee, AlarmType, TriggerType} = loadNotifee();
@@ -34,11 +40,13 @@ function createTrigger(
     {
       title,
       body,
-      data: {tab},
+      data: lasting ? {tab} : {tab, staleAt: String(fireAt + STALE_AFTER)},
       android: {
         channelId: CHANNEL_ID,
         smallIcon: SMALL_ICON,
         pressAction: {id: 'default'},
+        // Android drops an app's new notifications once too many are on show.
+        ...(!lasting && {timeoutAfter: DAY}),
       },
       ios: {sound: 'default'},
     },
@@ -55,10 +63,23 @@ function createTrigger(
   );
 }
 
+async function showSettings(page: keyof ReminderAccess): Promise<void> {
+  const notifee = loadNotifee().default;
+  if (Platform.OS === 'ios') {
+    // Both of Notifee's pages are Android's alone.
+    await Linking.openSettings();
+  } else if (page === 'exact') {
+    await notifee.openAlarmPermissionSettings();
+  } else {
+    await notifee.openNotificationSettings();
+  }
+}
+
 /** `channelName` is what Android's settings call the reminders. */
 export function deviceReminders(channelName: string): Reminders {
-  // Notifee stores a trigger after answering, so its own list may lack the newest.
-  const scheduled = new Set<string>();
+  // Only those set by this process are trusted. A force-stop or the loss of exact alarms ends the
+  // process and drops Android's alarms, yet Notifee goes on listing them.
+  let setHere = new Map<string, {fireAt: Instant; exact: boolean}>();
   // Made once a rebuild, which leaves each reminder a single native call.
   let prepared: Promise<ReminderAccess> | null = null;
 
@@ -82,6 +103,11 @@ export function deviceReminders(channelName: string): Reminders {
     }
   }
 
+  async function cancel(id: string): Promise<void> {
+    setHere.delete(id);
+    await loadNotifee().default.cancelTriggerNotification(id);
+  }
+
   return {
     delivers: true,
     access() {
@@ -89,32 +115,27 @@ export function deviceReminders(channelName: string): Reminders {
       return access();
     },
     async requestAccess() {
-      const settings = await loadNotifee().default.requestPermission({
-        badge: false,
-        carPlay: false,
-      });
+      const settings = await asPrompt(() =>
+        loadNotifee().default.requestPermission({badge: false, carPlay: false}),
+      );
       prepared = null;
       return accessFrom(settings);
     },
-    async openSettings(page) {
-      const notifee = loadNotifee().default;
-      if (Platform.OS === 'ios') {
-        // Both of Notifee's pages are Android's alone.
-        await Linking.openSettings();
-      } else if (page === 'exact') {
-        await notifee.openAlarmPermissionSettings();
-      } else {
-        await notifee.openNotificationSettings();
-      }
-    },
+    openSettings: page => asPrompt(() => showSettings(page)),
     async schedule(_reminder, fireAt, message) {
+      const begunWith = setHere;
       const {allowed, exact} = await (prepared ??= prepare());
       if (!allowed) {
         return null;
       }
       try {
         const id = await createTrigger(fireAt, message, exact);
-        scheduled.add(id);
+        if (setHere !== begunWith) {
+          // `cancelAll` overtook this call.
+          await cancel(id);
+          return null;
+        }
+        setHere.set(id, {fireAt, exact});
         return id;
       } catch (error) {
         // Notifee throws for a time that is not ahead, judged by this same clock.
@@ -124,23 +145,40 @@ export function deviceReminders(channelName: string): Reminders {
         throw error;
       }
     },
-    async cancel(id) {
-      await loadNotifee().default.cancelNotification(id);
-      scheduled.delete(id);
+    async waiting() {
+      prepared = null;
+      const {allowed, exact} = await access();
+      const stored = await loadNotifee().default.getTriggerNotifications();
+      const listed = stored.map(
+        ({notification: {id = '', body = ''}, trigger}) => ({
+          id,
+          fireAt: (trigger as TimestampTrigger).timestamp,
+          body: allowed && setHere.get(id)?.exact === exact ? body : '',
+        }),
+      );
+      // Android stores a trigger after answering, and an alarm without its row shows nothing.
+      const unlisted = [...setHere].flatMap(([id, {fireAt}]) =>
+        fireAt > Date.now() && !listed.some(each => each.id === id)
+          ? {id, fireAt, body: ''}
+          : [],
+      );
+      return [...listed, ...unlisted];
     },
+    cancel,
     async cancelAll() {
       const notifee = loadNotifee().default;
+      const own = [...setHere.keys()];
+      setHere = new Map();
       prepared = null;
       // By id, since Android's cancel-everything empties Notifee's table after it has answered
       // and can take the next reminders with it. Ids are random for the same reason.
       const stored = await notifee.getTriggerNotificationIds();
-      const ids = [...new Set([...stored, ...scheduled])];
-      if (ids.length > 0) {
-        await notifee.cancelAllNotifications(ids);
-        ids.forEach(id => scheduled.delete(id));
+      const ids = new Set([...own, ...stored.filter(id => !setHere.has(id))]);
+      if (ids.size > 0) {
+        await notifee.cancelAllNotifications([...ids]);
       }
       await notifee.cancelDisplayedNotifications();
     },
-    onOpen: reminderTaps(),
+    onOpen,
   };
 }

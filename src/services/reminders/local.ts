@@ -5,7 +5,10 @@ import type {ReminderAccess, ReminderMessage, Reminders} from '../types';
 export interface LocalReminders extends Reminders {
   /** What the system would answer. */
   permission: ReminderAccess;
-  waiting: Map<string, ReminderMessage & {reminder: Reminder; fireAt: Instant}>;
+  scheduled: Map<
+    string,
+    ReminderMessage & {reminder: Reminder; fireAt: Instant}
+  >;
 }
 
 /** Records in memory what a phone would be asked to show. */
@@ -14,7 +17,7 @@ export function localReminders(): LocalReminders {
   const local: LocalReminders = {
     delivers: false,
     permission: {allowed: true, exact: true},
-    waiting: new Map(),
+    scheduled: new Map(),
     access: async () => local.permission,
     requestAccess: async () => local.permission,
     openSettings: async () => {},
@@ -23,13 +26,15 @@ export function localReminders(): LocalReminders {
         return null;
       }
       const id = `${reminder.id}-${++made}`;
-      local.waiting.set(id, {...message, reminder, fireAt});
+      local.scheduled.set(id, {...message, reminder, fireAt});
       return id;
     },
+    waiting: async () =>
+      [...local.scheduled].map(([id, {fireAt, body}]) => ({id, fireAt, body})),
     async cancel(id) {
-      local.waiting.delete(id);
+      local.scheduled.delete(id);
     },
-    cancelAll: async () => local.waiting.clear(),
+    cancelAll: async () => local.scheduled.clear(),
     onOpen: () => () => {},
   };
   return local;

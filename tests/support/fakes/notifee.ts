@@ -1,8 +1,10 @@
-import {bootPhone} from './phone';
+import {bootPhone, stalls} from './phone';
 
 const EVENT = 'app.notifee.notification-event';
 const EXACT_ALARM_TYPES = [2, 3, 4];
 const NOT_DETERMINED = -1;
+const DELIVERED = 3;
+const [ONLY_SHOWN, ONLY_WAITING] = [1, 2];
 
 /**
  * Notifee's native module, after its Java and Objective-C source. The library's own JavaScript,
@@ -10,8 +12,9 @@ const NOT_DETERMINED = -1;
  */
 export function fakeNotifee(system) {
   const android = system === 'android';
-  const headlessTasks = {};
+  const headlessTasks = new Map();
   const unfinishedWrites = [];
+  const gates = stalls();
   const phone = {
     /** 1 allowed, 0 denied, and on iOS -1 before the question. */
     authorization: 1,
@@ -28,6 +31,18 @@ export function fakeNotifee(system) {
     slowTable: false,
     calls: [],
     failing: new Set(),
+    stall: gates.hold,
+    /** Android drops the alarms. The rows stay. */
+    forceStop: () => phone.alarms.clear(),
+    /** Notifee sets an alarm for every row, and one in the past goes off at once. */
+    async reboot() {
+      for (const [id, {trigger}] of phone.rows) {
+        phone.alarms.add(id);
+        if (trigger.timestamp <= Date.now()) {
+          await phone.emit(DELIVERED, phone.deliver(id), {background: true});
+        }
+      }
+    },
     finishWrites: () => unfinishedWrites.splice(0).forEach(write => write()),
     waiting: () => [...phone.alarms].flatMap(id => phone.rows.get(id) ?? []),
     deliver(id) {
@@ -40,7 +55,7 @@ export function fakeNotifee(system) {
     async emit(type, notification, {background = false} = {}) {
       const event = {type, detail: {notification}};
       if (android && background) {
-        await headlessTasks[EVENT]?.()(event);
+        await headlessTasks.get(EVENT)?.()(event);
       } else {
         const name = background ? `${EVENT}-background` : EVENT;
         phone.reactNative.DeviceEventEmitter.emit(name, event);
@@ -54,9 +69,14 @@ export function fakeNotifee(system) {
     authorizationStatus: phone.authorization,
     ...(android ? {android: {alarm: Number(phone.exactAlarms)}} : {ios: {}}),
   });
-  function cancel(ids) {
-    ids.forEach(id => [phone.alarms, phone.shown].map(set => set.delete(id)));
-    write(() => ids.forEach(id => phone.rows.delete(id)));
+  function cancel(ids, only) {
+    if (only !== ONLY_WAITING) {
+      ids.forEach(id => phone.shown.delete(id));
+    }
+    if (only !== ONLY_SHOWN) {
+      ids.forEach(id => phone.alarms.delete(id));
+      write(() => ids.forEach(id => phone.rows.delete(id)));
+    }
   }
 
   const methods = {
@@ -77,7 +97,9 @@ export function fakeNotifee(system) {
       }
     },
     getTriggerNotificationIds: () => [...phone.rows.keys()],
-    cancelNotification: id => cancel([id]),
+    getTriggerNotifications: () => [...phone.rows.values()],
+    cancelTriggerNotification: id => cancel([id], ONLY_WAITING),
+    cancelDisplayedNotification: id => cancel([id], ONLY_SHOWN),
     cancelAllNotificationsWithIds: cancel,
     cancelAllNotifications() {
       phone.shown.clear();
@@ -99,6 +121,7 @@ export function fakeNotifee(system) {
   for (const [name, method] of Object.entries(methods)) {
     native[name] = async (...args) => {
       phone.calls.push(name);
+      await gates.take(name);
       if (phone.failing.has(name)) {
         throw new Error(`${name} failed`);
       }
@@ -106,9 +129,15 @@ export function fakeNotifee(system) {
     };
   }
 
-  phone.reactNative = bootPhone(system, {NotifeeApiModule: native});
-  phone.reactNative.AppRegistry.registerHeadlessTask = (name, task) => {
-    headlessTasks[name] = task;
+  /** A new process on the same phone. */
+  phone.relaunch = () => {
+    headlessTasks.clear();
+    phone.reactNative = bootPhone(system, {NotifeeApiModule: native});
+    phone.reactNative.AppRegistry.registerHeadlessTask = (name, task) => {
+      expect([...headlessTasks.keys()]).not.toContain(name);
+      headlessTasks.set(name, task);
+    };
   };
+  phone.relaunch();
   return phone;
 }
