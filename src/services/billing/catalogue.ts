@@ -1,8 +1,7 @@
 import type {ProductSubscription, RequestPurchaseProps} from 'react-native-iap';
 import {PLAN_IDS, type PlanId} from '../../model/records';
+import type {Iap} from './connection';
 import {PRODUCT_IDS} from './products';
-
-export type Iap = typeof import('react-native-iap');
 
 export interface Listing {
   plan: PlanId;
@@ -28,7 +27,10 @@ export async function fetchListings(iap: Iap): Promise<Listing[]> {
   return listings;
 }
 
-export function requestFor(product: ProductSubscription): RequestPurchaseProps {
+/** Null where Play has no active base plan for the product. */
+export function requestFor(
+  product: ProductSubscription,
+): RequestPurchaseProps | null {
   const sku = product.id;
   if (product.platform === 'ios') {
     return {type: 'subs', request: {apple: {sku}}};
@@ -37,11 +39,12 @@ export function requestFor(product: ProductSubscription): RequestPurchaseProps {
   const offerToken = product.subscriptionOffers.find(
     ({id, basePlanIdAndroid}) => id === basePlanIdAndroid,
   )?.offerTokenAndroid;
-  if (!offerToken) {
-    throw new Error(`${sku} has no active base plan`);
-  }
-  return {
-    type: 'subs',
-    request: {google: {skus: [sku], subscriptionOffers: [{sku, offerToken}]}},
-  };
+  return offerToken
+    ? {
+        type: 'subs',
+        request: {
+          google: {skus: [sku], subscriptionOffers: [{sku, offerToken}]},
+        },
+      }
+    : null;
 }

@@ -1,14 +1,24 @@
+import {Platform} from 'react-native';
 import type {Purchase} from 'react-native-iap';
+import {noEntitlement} from '../../model/access';
+import {DAY} from '../../model/dates';
 import type {Entitlement, PlanId} from '../../model/records';
+import {withDeadline} from '../deadline';
+import {deviceLog} from '../log';
+import {asPrompt} from '../prompts';
 import type {BillingService, Clock, PurchaseResult} from '../types';
-import {fetchListings, requestFor, type Iap} from './catalogue';
+import {fetchListings, requestFor} from './catalogue';
+import {storeConnection, type Iap} from './connection';
 import {entitlementFrom} from './entitlement';
 import {finish, readOwned} from './owned';
-import {planOf} from './products';
+import {PRODUCT_IDS, planOf} from './products';
+import {answerIn, resultFor} from './results';
 
-/** The store's payment sheet, whose result comes through the listeners. */
+const TIME_TO_SHEET = 20_000;
+
+/** A call of `purchase`. Once it has a sheet, its result comes through the store's listeners. */
 interface Checkout {
-  plan: PlanId;
+  sheetFor?: string;
   resolve(result: PurchaseResult): void;
   reject(error: unknown): void;
 }
@@ -16,102 +26,112 @@ interface Checkout {
 /** Sells the plans through the App Store or Google Play. */
 export function deviceBilling(clock: Clock): BillingService {
   const listeners = new Set<(entitlement: Entitlement) => void>();
-  let listening = false;
-  let buying = false;
+  // The latest, until the store has answered it.
   let checkout: Checkout | null = null;
+  // Apple lists no payment that awaits approval, and is silent if it is declined or lapses.
+  let awaitedUntil = 0;
+  let pushes = 0;
 
-  function takeCheckout(): Checkout | null {
-    const taken = checkout;
-    checkout = null;
-    return taken;
+  const {connect, disconnect} = storeConnection(onPurchase, error => {
+    const product = checkout?.sheetFor;
+    if (product && product === (error.productId || product)) {
+      checkout?.reject(error);
+    } else {
+      deviceLog.error('billing.event', error);
+    }
+  });
+
+  const tell = (entitlement: Entitlement): void =>
+    listeners.forEach(listener => listener(entitlement));
+
+  async function readAccount(iap: Iap): Promise<Entitlement> {
+    const owned = await readOwned(iap, clock);
+    if (owned.premium || owned.held) {
+      awaitedUntil = 0;
+    }
+    return clock.now() < awaitedUntil ? {...owned, held: 'pending'} : owned;
   }
 
   function onPurchase(iap: Iap, purchase: Purchase): void {
+    const push = ++pushes;
     finish(iap, purchase);
     const entitlement = entitlementFrom([purchase], clock.now());
-    if (entitlement.premium && checkout) {
-      takeCheckout()?.resolve({status: 'purchased', entitlement});
-    } else if (entitlement.premium) {
-      listeners.forEach(listener => listener(entitlement));
-    } else if (checkout?.plan === planOf(purchase.productId)) {
-      if (purchase.purchaseState === 'pending') {
-        takeCheckout()?.resolve({status: 'pending'});
-      } else {
-        takeCheckout()?.reject(new Error('The purchase grants nothing'));
-      }
+    if (entitlement.premium) {
+      awaitedUntil = 0;
+      // Also during a checkout, whose caller may have stopped waiting.
+      tell(entitlement);
+    } else if (planOf(purchase.productId)) {
+      // One purchase that grants nothing does not speak for the whole account.
+      readAccount(iap).then(
+        account => push === pushes && tell(account),
+        error => deviceLog.error('billing.event', error),
+      );
+    }
+    const result = resultFor(entitlement);
+    if (result || checkout?.sheetFor === purchase.productId) {
+      checkout?.resolve(result ?? {status: 'refused'});
     }
   }
 
-  /** Called before every request: Play drops its connection, and an open one costs nothing. */
-  async function connect(): Promise<Iap> {
-    const iap: Iap = require('react-native-iap');
-    if (!listening) {
-      // StoreKit can answer a checkout with a transaction seen before, which must still end it.
-      iap.purchaseUpdatedListener(purchase => onPurchase(iap, purchase), {
-        dedupeTransactionIOS: false,
-      });
-      iap.purchaseErrorListener(error => takeCheckout()?.reject(error));
-      listening = true;
+  async function prepare(plan: PlanId, afterStall: boolean) {
+    if (afterStall && Platform.OS === 'android') {
+      // The library refuses every checkout until the unanswered one's connection has ended.
+      await disconnect();
     }
-    if (!(await iap.initConnection())) {
-      throw new Error('The store is not available');
+    const iap = await connect();
+    const listing = (await fetchListings(iap)).find(each => each.plan === plan);
+    const request = listing && requestFor(listing.product);
+    return {iap, request, account: await readAccount(iap)};
+  }
+
+  async function openSheet(plan: PlanId, own: Checkout): Promise<void> {
+    const stalled = checkout;
+    checkout = own;
+    stalled?.resolve({status: 'cancelled'});
+    const {iap, request, account} = await withDeadline(
+      prepare(plan, stalled !== null),
+      TIME_TO_SHEET,
+    );
+    // To Play the plans are unrelated products, and it would charge for two at once.
+    const existing = resultFor(account);
+    if (existing) {
+      tell(account);
+      own.resolve(existing);
+    } else if (!request) {
+      own.resolve({status: 'refused'});
+    } else if (checkout === own) {
+      own.sheetFor = PRODUCT_IDS[plan];
+      await asPrompt(() => iap.requestPurchase(request));
     }
-    return iap;
+  }
+
+  async function afterError(error: unknown): Promise<PurchaseResult> {
+    const answer = answerIn(error);
+    if (!answer) {
+      throw error;
+    }
+    if (answer === 'owned') {
+      const account = await readAccount(await connect());
+      tell(account);
+      return resultFor(account) ?? {status: 'refused'};
+    }
+    if (answer === 'pending') {
+      awaitedUntil = clock.now() + DAY;
+      tell({...noEntitlement(clock.now()), held: 'pending'});
+    } else if (answer === 'refused') {
+      deviceLog.error('billing.refusal', error);
+    }
+    return {status: answer};
   }
 
   async function getEntitlement(): Promise<Entitlement> {
     const iap = await connect();
-    const {entitlement} = await readOwned(iap, clock);
-    if (!entitlement.premium) {
+    const account = await readAccount(iap);
+    if (!account.premium && !account.held) {
       // An empty cache says nothing, so "not premium" needs a store that answers.
       await fetchListings(iap);
     }
-    return entitlement;
-  }
-
-  async function afterRefusal(
-    iap: Iap,
-    error: unknown,
-  ): Promise<PurchaseResult> {
-    switch ((error as {code?: string}).code) {
-      case iap.ErrorCode.UserCancelled:
-        return {status: 'cancelled'};
-      case iap.ErrorCode.DeferredPayment:
-      case iap.ErrorCode.Pending:
-        return {status: 'pending'};
-      case iap.ErrorCode.AlreadyOwned:
-      case iap.ErrorCode.DuplicatePurchase: {
-        const {entitlement, pending} = await readOwned(iap, clock);
-        if (entitlement.premium) {
-          return {status: 'purchased', entitlement};
-        }
-        if (pending) {
-          return {status: 'pending'};
-        }
-      }
-    }
-    throw error;
-  }
-
-  async function buy(plan: PlanId): Promise<PurchaseResult> {
-    const iap = await connect();
-    // To Play the plans are unrelated products, and it would charge for two at once.
-    const {entitlement} = await readOwned(iap, clock);
-    if (entitlement.premium) {
-      return {status: 'purchased', entitlement};
-    }
-    const listing = (await fetchListings(iap)).find(each => each.plan === plan);
-    if (!listing) {
-      throw new Error(`The store does not list the ${plan} plan`);
-    }
-    const request = requestFor(listing.product);
-    return new Promise<PurchaseResult>((resolve, reject) => {
-      checkout = {plan, resolve, reject};
-      iap.requestPurchase(request).catch(reject);
-    }).catch(error => {
-      checkout = null;
-      return afterRefusal(iap, error);
-    });
+    return account;
   }
 
   return {
@@ -124,15 +144,15 @@ export function deviceBilling(clock: Clock): BillingService {
       }));
     },
     async purchase(plan) {
-      if (buying) {
-        throw new Error('A purchase is already under way');
+      let own: Checkout | undefined;
+      const result = await new Promise<PurchaseResult>((resolve, reject) => {
+        own = {resolve, reject};
+        openSheet(plan, own).catch(reject);
+      }).catch(afterError);
+      if (checkout === own) {
+        checkout = null;
       }
-      buying = true;
-      try {
-        return await buy(plan);
-      } finally {
-        buying = false;
-      }
+      return result;
     },
     async restore() {
       await (await connect()).restorePurchases();
@@ -140,7 +160,8 @@ export function deviceBilling(clock: Clock): BillingService {
     },
     getEntitlement,
     async manage() {
-      await (await connect()).deepLinkToSubscriptions();
+      const iap = await connect();
+      await asPrompt(() => iap.deepLinkToSubscriptions());
     },
     onEntitlement(listener) {
       listeners.add(listener);

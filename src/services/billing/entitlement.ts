@@ -36,6 +36,25 @@ function playEnd(
   return Math.max(renewal, now + SHORTEST_LEASE);
 }
 
+/** Play gives no date, and in a grace period Apple's has passed. */
+function termOf(purchase: Purchase, end: Instant): Entitlement['term'] {
+  return isApple(purchase) &&
+    purchase.renewalInfoIOS &&
+    purchase.expirationDateIOS === end
+    ? {renews: purchase.renewalInfoIOS.willAutoRenew, on: toIso(end)}
+    : undefined;
+}
+
+function holdOn(purchase: Purchase): Entitlement['held'] {
+  if (purchase.purchaseState === 'pending') {
+    return 'pending';
+  }
+  const suspended = isApple(purchase)
+    ? purchase.renewalInfoIOS?.isInBillingRetry
+    : purchase.isSuspendedAndroid;
+  return suspended ? 'suspended' : undefined;
+}
+
 /** What the store's purchases grant: the one that runs longest, or the newer of two equals. */
 export function entitlementFrom(
   purchases: Purchase[],
@@ -50,15 +69,20 @@ export function entitlementFrom(
       const end = isApple(purchase)
         ? appleEnd(purchase)
         : playEnd(purchase, plan, now);
-      return end > now ? {plan, end, bought: purchase.transactionDate} : [];
+      return end > now
+        ? {plan, end, bought: purchase.transactionDate, purchase}
+        : [];
     })
     .sort((a, b) => b.end - a.end || b.bought - a.bought);
-  return best
-    ? {
-        premium: true,
-        plan: best.plan,
-        expiresAt: toIso(best.end),
-        checkedAt: toIso(now),
-      }
-    : noEntitlement(now);
+  if (!best) {
+    const ours = purchases.filter(({productId}) => planOf(productId));
+    return {...noEntitlement(now), held: ours.map(holdOn).find(Boolean)};
+  }
+  return {
+    premium: true,
+    plan: best.plan,
+    expiresAt: toIso(best.end),
+    checkedAt: toIso(now),
+    term: termOf(best.purchase, best.end),
+  };
 }

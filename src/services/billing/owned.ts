@@ -1,8 +1,9 @@
 import {Platform} from 'react-native';
 import type {Purchase} from 'react-native-iap';
 import type {Entitlement} from '../../model/records';
+import {deviceLog} from '../log';
 import type {Clock} from '../types';
-import type {Iap} from './catalogue';
+import type {Iap} from './connection';
 import {entitlementFrom} from './entitlement';
 import {planOf} from './products';
 
@@ -15,27 +16,25 @@ export function finish(iap: Iap, purchase: Purchase): void {
     purchase.purchaseState === 'purchased' &&
     !finished
   ) {
-    iap.finishTransaction({purchase, isConsumable: false}).catch(() => {});
+    iap
+      .finishTransaction({purchase, isConsumable: false})
+      .catch(error => deviceLog.error('billing.finish', error));
   }
 }
 
 /** What the store's account holds now. Both stores may answer this from their cache. */
-export async function readOwned(
-  iap: Iap,
-  clock: Clock,
-): Promise<{entitlement: Entitlement; pending: boolean}> {
-  const active = await iap.getAvailablePurchases();
+export async function readOwned(iap: Iap, clock: Clock): Promise<Entitlement> {
+  const active = await iap.getAvailablePurchases({
+    includeSuspendedAndroid: true,
+  });
   active.forEach(purchase => finish(iap, purchase));
-  let entitlement = entitlementFrom(active, clock.now());
-  if (!entitlement.premium && Platform.OS === 'ios') {
-    // The library drops all that is past its expiry date, a grace period included.
-    const history = await iap.getAvailablePurchases({
-      onlyIncludeActiveItemsIOS: false,
-    });
-    entitlement = entitlementFrom(history, clock.now());
+  const entitlement = entitlementFrom(active, clock.now());
+  if (entitlement.premium || Platform.OS !== 'ios') {
+    return entitlement;
   }
-  return {
-    entitlement,
-    pending: active.some(({purchaseState}) => purchaseState === 'pending'),
-  };
+  // The library drops all that is past its expiry date: a grace period and a billing retry too.
+  const history = await iap.getAvailablePurchases({
+    onlyIncludeActiveItemsIOS: false,
+  });
+  return entitlementFrom(history, clock.now());
 }

@@ -1,4 +1,4 @@
-import {bootPhone} from './phone';
+import {bootPhone, stalls} from './phone';
 
 const failure = code => new Error(JSON.stringify({code, message: code}));
 
@@ -11,7 +11,9 @@ export function fakeStore(system, clock, prices) {
   const updateListeners = [];
   const errorListeners = [];
   const announced = new Set();
+  const gates = stalls();
   let made = 0;
+  let unanswered = null;
 
   const store = {
     prices,
@@ -21,6 +23,9 @@ export function fakeStore(system, clock, prices) {
     online: true,
     canQuery: true,
     canFinish: true,
+    /** Screen Time can forbid purchases on iOS. */
+    mayPay: true,
+    stall: gates.hold,
     purchases: [],
     finished: [],
     requests: [],
@@ -47,15 +52,21 @@ export function fakeStore(system, clock, prices) {
       return purchase;
     },
     announce(purchase) {
+      unanswered = null;
       const repeated = apple && announced.has(purchase.id);
       announced.add(purchase.id);
       updateListeners
         .filter(({wantsRepeats}) => wantsRepeats || !repeated)
         .forEach(({listener}) => listener(purchase));
     },
-    refuse: code =>
+    refuse(code) {
+      const productId = unanswered;
+      unanswered = null;
+      store.report(code, productId);
+    },
+    report: (code, productId) =>
       errorListeners.forEach(listener =>
-        listener({code, message: code, responseCode: -1}),
+        listener({code, message: code, responseCode: -1, productId}),
       ),
   };
 
@@ -83,7 +94,15 @@ export function fakeStore(system, clock, prices) {
       if (!store.canConnect) {
         throw failure('init-connection');
       }
-      store.connected = true;
+      store.connected = store.mayPay;
+      return store.mayPay;
+    },
+    endConnection() {
+      if (unanswered) {
+        store.refuse('service-disconnected');
+      }
+      store.connected = false;
+      [updateListeners, errorListeners].forEach(each => each.splice(0));
       return true;
     },
     fetchProducts(skus) {
@@ -97,7 +116,10 @@ export function fakeStore(system, clock, prices) {
         throw failure('service-error');
       }
       if (android) {
-        return android.type === 'subs' ? [...store.purchases] : [];
+        const all = android.includeSuspended && !android.type;
+        return android.type === 'in-app'
+          ? []
+          : store.purchases.filter(each => all || !each.isSuspendedAndroid);
       }
       return store.purchases.filter(
         each =>
@@ -107,8 +129,13 @@ export function fakeStore(system, clock, prices) {
     },
     // It resolves with nothing, whatever happens: results go to the listeners.
     requestPurchase(request) {
-      store.requests.push(request);
-      store.onSheet(request.apple?.sku ?? request.google.skus[0]);
+      if (unanswered && !apple) {
+        store.report('developer-error');
+      } else {
+        unanswered = request.apple?.sku ?? request.google.skus[0];
+        store.requests.push(request);
+        store.onSheet(unanswered);
+      }
       return [];
     },
     finishTransaction({ios, android}) {
@@ -144,10 +171,12 @@ export function fakeStore(system, clock, prices) {
   for (const [name, method] of Object.entries(methods)) {
     native[name] = async (...args) => {
       store.calls.push(name);
-      if (!store.connected && name !== 'initConnection') {
+      if (!store.connected && !name.endsWith('Connection')) {
         throw failure('not-prepared');
       }
-      return method(...args);
+      const answer = method(...args);
+      await gates.take(name);
+      return answer;
     };
   }
 
