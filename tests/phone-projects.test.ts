@@ -5,6 +5,7 @@ import app from '../app.json';
 import {dependencies, version} from '../package.json';
 import {ROOT} from '../scripts/root';
 import {PRODUCT_IDS} from '../src/services/billing/products';
+import {OUTBOX} from '../src/services/files';
 import {SMALL_ICON} from '../src/services/reminders/device';
 
 const ID = 'app.dailydevotion';
@@ -82,13 +83,26 @@ describe('both projects', () => {
     expect(read(`${IOS}/SceneDelegate.swift`)).toContain('allowRTL(false)');
   });
 
-  test('keep the records out of backups', () => {
-    expect(manifest).toContain('android:allowBackup="false"');
-    expect(manifest).toContain('Rules="@xml/data_extraction_rules"');
-    const rules = read(`${MAIN}/res/xml/data_extraction_rules.xml`);
-    expect(all(rules, /(exclude domain="database")/g)).toHaveLength(2);
+  test('keep the records out of cloud backups', () => {
+    const [cloud] = all(
+      read(`${MAIN}/res/xml/data_extraction_rules.xml`),
+      /<cloud-backup>([^]*)<\/cloud-backup>/g,
+    );
+    for (const rules of [cloud, read(`${MAIN}/res/xml/backup_rules.xml`)]) {
+      expect(rules).toContain('<exclude domain="database" path="." />');
+      expect(rules).not.toContain('<include');
+    }
     expect(read(`${IOS}/AppDelegate.swift`)).toContain(
       'isExcludedFromBackup = true',
+    );
+  });
+
+  test('remove a half-saved copy at launch', () => {
+    expect(read(`${MAIN}/java/app/dailydevotion/MainApplication.kt`)).toContain(
+      `cacheDir.resolve("${OUTBOX}").deleteRecursively()`,
+    );
+    expect(read(`${IOS}/AppDelegate.swift`)).toContain(
+      `removeItem(at: caches.appendingPathComponent("${OUTBOX}"))`,
     );
   });
 
@@ -192,6 +206,19 @@ describe('Android', () => {
     ).toEqual([]);
   });
 
+  test('lets only the records go to a new phone, and only directly', () => {
+    const records = '<include domain="database" path="async-storage"';
+    const includes = file =>
+      all(read(`${MAIN}/res/${file}.xml`), /(<include .*) \/>/g);
+    expect(manifest).toContain('android:allowBackup="true"');
+    expect(manifest).toContain('Rules="@xml/data_extraction_rules"');
+    expect(manifest).toContain('fullBackupContent="@xml/backup_rules"');
+    expect(includes('xml/data_extraction_rules')).toEqual([records]);
+    expect(includes('xml-v28/backup_rules')).toEqual([
+      `${records} requireFlags="deviceToDeviceTransfer"`,
+    ]);
+  });
+
   test('never signs a release with the debug key', () => {
     expect(all(gradle, /signingConfig = (.*)/g)).toEqual([
       'signingConfigs.findByName("upload")',
@@ -231,12 +258,24 @@ describe('iOS', () => {
   test('ships a privacy manifest with nothing linked or tracked', () => {
     const privacy = read(`${IOS}/PrivacyInfo.xcprivacy`);
     expect(project).toContain('PrivacyInfo.xcprivacy in Resources */,');
+    expect(read('ios/Podfile')).toContain('$RNFANoPrivacyAPI = true');
     expect(plistValues('NSPrivacyCollectedDataType', privacy)).toContain(
       'NSPrivacyCollectedDataTypeProductInteraction',
     );
     expect(
       new Set(plistValues('NSPrivacy\\w*(?:Linked|Tracking)', privacy)),
     ).toEqual(new Set([false]));
+  });
+
+  test('has its libraries patched for zones and stalled calls', () => {
+    expect(
+      read(
+        'node_modules/@notifee/react-native/ios/NotifeeCore/NotifeeCoreUtil.m',
+      ),
+    ).toContain('NSCalendarUnitTimeZone');
+    expect(
+      read('node_modules/react-native-iap/ios/HybridRnIap.swift'),
+    ).not.toContain('await enqueueConnectedOperation(');
   });
 
   test('has its launch screen and an icon without transparency', () => {

@@ -31,11 +31,12 @@
         </intent>
     </queries>
 
+    <!-- Before Android 12 a direct transfer needs allowBackup. The rules give the cloud nothing. -->
     <application
         android:name=".MainApplication"
-        android:allowBackup="false"
+        android:allowBackup="true"
         android:dataExtractionRules="@xml/data_extraction_rules"
-        android:fullBackupContent="false"
+        android:fullBackupContent="@xml/backup_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:supportsRtl="false"
