@@ -7,10 +7,12 @@ import {copyFonts} from './fonts';
 import {buildHijri} from './hijri';
 import {buildLicences} from './licences';
 import {GENERATED} from './root';
+import {buildSites} from './sites';
 
 mkdirSync(GENERATED, {recursive: true});
 buildContent();
 buildCities();
+buildSites();
 buildHijri();
 buildLicences();
 copyFonts();

@@ -2,26 +2,66 @@
 // FILE is a JSON array of places; docs/prayer-times.md has an example.
 import {readFileSync} from 'node:fs';
 import {z} from 'zod';
+import {nearestCity} from '../src/content/cities';
+import {timeSettingsFor} from '../src/content/timeSettings';
 import {timeOf} from '../src/model/dates';
-import {METHODS, TIME_NAMES, byPrayer} from '../src/model/prayers';
+import {
+  ASR_SCHOOLS,
+  METHODS,
+  TIME_NAMES,
+  type Place,
+} from '../src/model/prayers';
 import {timesFor} from '../src/model/times';
 import {isKnownZone, wallClock} from '../src/model/zone';
 
-const place = z.object({
-  id: z.string().regex(/^[^,"\n]+$/, 'Must hold no comma, quote or line break'),
-  method: z.enum(METHODS),
-  country: z.string(),
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
-  tz: z.string().refine(isKnownZone, 'Unknown time zone'),
-  europeCalendar: z.boolean().default(false),
-  hanafiAsr: z.boolean().default(false),
-  from: z.string().date(),
-  days: z.number().int().positive(),
-});
+const latitude = z.number().min(-90).max(90);
+const longitude = z.number().min(-180).max(180);
 
-function rowsOf({id, from, days, ...rest}: z.infer<typeof place>): string[] {
-  const settings = {...rest, adjustments: byPrayer(() => 0)};
+const entry = z
+  .object({
+    id: z
+      .string()
+      .regex(/^[^,"\n]+$/, 'Must hold no comma, quote or line break'),
+    near: z.tuple([latitude, longitude]).optional(),
+    country: z.string().optional(),
+    lat: latitude.optional(),
+    lng: longitude.optional(),
+    tz: z.string().refine(isKnownZone, 'Unknown time zone').optional(),
+    method: z.enum(METHODS).optional(),
+    europeCalendar: z.boolean().optional(),
+    asr: z.enum(ASR_SCHOOLS).optional(),
+    estimateMissing: z.boolean().optional(),
+    from: z.string().date(),
+    days: z.number().int().positive(),
+  })
+  .transform(({near, country, lat, lng, tz, ...rest}, context) => {
+    if (near) {
+      return {...rest, place: nearestCity(near[0], near[1]).city};
+    }
+    if (country && tz && lat !== undefined && lng !== undefined) {
+      const place: Place = {id: '', country, lat, lng, tz};
+      return {...rest, place};
+    }
+    context.addIssue({
+      code: 'custom',
+      message: 'Needs near, or else country, lat, lng and tz',
+    });
+    return z.NEVER;
+  });
+
+function rowsOf({
+  id,
+  place,
+  from,
+  days,
+  europeCalendar,
+  ...choices
+}: z.infer<typeof entry>): string[] {
+  const method =
+    choices.method === 'diyanet' && europeCalendar
+      ? 'diyanetEurope'
+      : choices.method;
+  const settings = timeSettingsFor(place, {...choices, method});
   return timesFor(settings, from, days).map(({date, times}) => {
     const clocks = TIME_NAMES.map(name => {
       const at = times[name];
@@ -36,7 +76,7 @@ function timetable(file: string | undefined): string {
     throw new Error('Usage: npm run -s timetable -- FILE');
   }
   const places = z
-    .array(place)
+    .array(entry)
     .safeParse(JSON.parse(readFileSync(file, 'utf8')));
   if (!places.success) {
     const faults = places.error.issues.map(

@@ -1,7 +1,3 @@
+export {isChecked, methodsAt, printedAsr} from './countries';
 export {nextPrayer, type NextPrayer} from './nextPrayer';
-export {
-  defaultMethod,
-  europeCalendarFit,
-  type EuropeCalendarFit,
-} from './regions';
 export {timesFor} from './timesFor';

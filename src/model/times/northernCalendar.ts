@@ -1,7 +1,7 @@
 import {DAY} from '../dates';
 import {TIME_NAMES} from '../prayers';
 import {northernDay, type NorthernDay} from './northernDay';
-import type {Observer} from './sky';
+import type {Calendar} from './sky';
 import {summerOf, type Summer} from './summer';
 
 const JUNE = 5;
@@ -19,10 +19,8 @@ function remembered<T>(valueOf: (key: number) => T): (key: number) => T {
 }
 
 /** Diyanet's calendar from 44.3° N. A day comes out the same whichever others are asked for. */
-export function northernCalendar(
-  observer: Observer,
-): (day: number) => NorthernDay {
-  const dayAt = remembered(day => northernDay(observer, day));
+export function northernCalendar(sunTimes: Calendar): Calendar {
+  const dayAt = remembered(day => northernDay(sunTimes(day)));
   const summerIn = remembered<Summer>(year =>
     summerOf(dayAt, Date.UTC(year, JUNE, 21) / DAY),
   );
@@ -40,6 +38,7 @@ export function northernCalendar(
       maghrib: summer.maghrib ?? plain.maghrib,
       isha: summer.isha ?? plain.isha,
       estimated: [],
+      sky: plain.sky,
     };
     times.estimated = TIME_NAMES.filter(
       name => times[name] !== plain[name] || plain.estimated.includes(name),

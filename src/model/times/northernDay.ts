@@ -1,8 +1,5 @@
 import type {TimeName} from '../prayers';
-import {diyanetTimes} from './diyanet';
-import {altitude, type Observer, type SolarTimes} from './sky';
-
-export const EUROPE_ISHA_ALTITUDE = altitude(-16);
+import type {SolarTimes} from './sky';
 
 // Day and night each last five hours or more.
 const SHORTEST_HALF_DAY = 150;
@@ -12,17 +9,15 @@ export interface NorthernDay extends SolarTimes {
   sunrise: number;
   asr: number;
   maghrib: number;
-  estimated: TimeName[];
 }
 
 const withinLimits = (halfDay: number): number =>
   Math.min(Math.max(halfDay, SHORTEST_HALF_DAY), LONGEST_HALF_DAY);
 
 /** A day of Diyanet's northern calendar, before any estimate of fajr and isha. */
-export function northernDay(observer: Observer, day: number): NorthernDay {
-  const sun = diyanetTimes(observer, day, EUROPE_ISHA_ALTITUDE);
-  const {fajr, dhuhr, isha} = sun;
-  const polar = sun.midnightSun ? Infinity : 0;
+export function northernDay(sun: SolarTimes): NorthernDay {
+  const {fajr, dhuhr, isha, sky} = sun;
+  const polar = sky === 'midnightSun' ? Infinity : 0;
   const morning = sun.sunrise === null ? polar : dhuhr - sun.sunrise;
   const evening = sun.maghrib === null ? polar : sun.maghrib - dhuhr;
   const keptMorning = withinLimits(morning);
@@ -47,5 +42,6 @@ export function northernDay(observer: Observer, day: number): NorthernDay {
     maghrib: dhuhr + keptEvening,
     isha,
     estimated,
+    sky,
   };
 }

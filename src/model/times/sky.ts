@@ -1,21 +1,27 @@
-import type {TimeName} from '../prayers';
+import type {AsrSchool, Sky, TimeName} from '../prayers';
 import {RADIAN} from './sun';
 
 /** Minutes after 0h UT of the solar day, unrounded; null where the event does not occur. */
 export interface SolarTimes extends Record<TimeName, number | null> {
   dhuhr: number;
   /** Those that a rule has put in place of the sun's. */
-  estimated?: TimeName[];
+  estimated: TimeName[];
+  sky: Sky;
 }
+
+/** Takes days since 1970. */
+export type Calendar = (day: number) => SolarTimes;
 
 export const DAY_MINUTES = 1440;
 
 /** The sine of an altitude in degrees, which is how the formulas take it. */
 export const altitude = (degrees: number): number => Math.sin(degrees * RADIAN);
 
-export const FAJR_ALTITUDE = altitude(-18);
-export const ISHA_ALTITUDE = altitude(-17);
-export const HORIZON = altitude(-0.833);
+/** Degrees by which the sun's centre is below a level horizon as it rises and sets. */
+export const LEVEL_HORIZON = 0.833;
+
+export const moved = (time: number | null, minutes: number): number | null =>
+  time === null ? null : time + minutes;
 
 export interface Observer {
   /** Radians. */
@@ -28,18 +34,14 @@ export interface Observer {
   shadowFactor: number;
 }
 
-export function observerAt(place: {
-  lat: number;
-  lng: number;
-  hanafiAsr: boolean;
-}): Observer {
-  const latitude = place.lat * RADIAN;
+export function observerAt(lat: number, lng: number, asr: AsrSchool): Observer {
+  const latitude = lat * RADIAN;
   return {
     latitude,
     sinLatitude: Math.sin(latitude),
     cosLatitude: Math.cos(latitude),
-    meanNoon: DAY_MINUTES / 2 - 4 * place.lng,
-    shadowFactor: place.hanafiAsr ? 2 : 1,
+    meanNoon: DAY_MINUTES / 2 - 4 * lng,
+    shadowFactor: asr === 'hanafi' ? 2 : 1,
   };
 }
 

@@ -1,0 +1,67 @@
+import {fromDayNumber} from '../model/dates';
+import {
+  byPrayer,
+  type AsrSchool,
+  type Method,
+  type Place,
+  type Prayer,
+  type TimeSettings,
+} from '../model/prayers';
+import {methodsAt, printedAsr} from '../model/times';
+import {hijriOf} from './hijri';
+import {siteOf} from './sites';
+
+export {isChecked, printedAsr} from '../model/times';
+
+/** Null or absent means the city's own timetable, and the asr that the timetable prints. */
+export interface TimeChoices {
+  method?: Method | null;
+  asr?: AsrSchool | null;
+  minutes?: Record<Prayer, number>;
+  estimateMissing?: boolean;
+}
+
+const NO_MINUTES = byPrayer(() => 0);
+const RAMADAN = 9;
+const SHORTEST_MONTH = 29;
+
+// Days are asked for in runs, and `hijriOf` walks its table from the start each time.
+let lastMonth = {first: Infinity, isRamadan: false};
+
+function isRamadan(day: number): boolean {
+  if (day < lastMonth.first || day >= lastMonth.first + SHORTEST_MONTH) {
+    const hijri = hijriOf(fromDayNumber(day));
+    if (!hijri) {
+      return false;
+    }
+    lastMonth = {
+      first: day - hijri.day + 1,
+      isRamadan: hijri.month === RAMADAN,
+    };
+  }
+  return lastMonth.isRamadan;
+}
+
+/** The city's default, then any others that its mosques follow. */
+export const methodsInUse = (place: Place): Method[] =>
+  methodsAt(place, siteOf(place.id).area);
+
+export function timeSettingsFor(
+  place: Place,
+  choices: TimeChoices = {},
+): TimeSettings {
+  const {id, country, lat, lng, tz} = place;
+  const method = choices.method ?? methodsInUse(place)[0];
+  return {
+    country,
+    lat,
+    lng,
+    tz,
+    ...siteOf(id),
+    method,
+    asr: choices.asr ?? printedAsr(method),
+    minutes: choices.minutes ?? NO_MINUTES,
+    estimateMissing: choices.estimateMissing ?? false,
+    isRamadan,
+  };
+}
