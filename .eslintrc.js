@@ -64,7 +64,7 @@ const layerRule = (folder, above) => ({
     'no-restricted-imports': [
       'error',
       {
-        patterns: [...reaching(above), ...(EXTRA[folder] ?? [])],
+        patterns: [...new Set([...reaching(above), ...(EXTRA[folder] ?? [])])],
       },
     ],
   },

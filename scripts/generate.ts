@@ -8,12 +8,14 @@ import {buildHijri} from './hijri';
 import {buildLicences} from './licences';
 import {GENERATED} from './root';
 import {buildSites} from './sites';
+import {buildZones} from './zones';
 
 mkdirSync(GENERATED, {recursive: true});
 buildContent();
 buildCities();
 buildSites();
 buildHijri();
+buildZones();
 buildLicences();
 copyFonts();
 writeFileSync(

@@ -19,7 +19,7 @@ export function buildContent(): void {
   writeFileSync(
     join(GENERATED, 'items.ts'),
     `/*!\n${readFileSync(join(ROOT, 'licences/tanzil.txt'), 'utf8')}*/
-import type {ContentItem, Path, Pools} from '../../src/model/content';
+import type {ContentItem, Path, Pools} from '../../model/content';
 export const POOLS: Pools = ${json(pools)};
 export const CONCEPT_IDS: string[] = ${json(shelf('concept'))};
 export const PHRASE_IDS: string[] = ${json(ids(content.phrases))};
