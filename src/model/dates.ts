@@ -5,6 +5,15 @@ export type MonthKey = string;
 /** Milliseconds since 1970, UTC. */
 export type Instant = number;
 
+/** An instant and the phone's date at it, from one look at the clock. */
+export interface Moment {
+  now: Instant;
+  today: DateKey;
+}
+
+/** Zones span 26 hours, so two clocks can be this many dates apart. */
+export const ZONE_SPREAD = 2;
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;

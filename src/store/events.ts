@@ -6,10 +6,11 @@ import type {ReadResults} from './persistence/reader';
 
 export const recordsRead = createAction<ReadResults>('recordsRead');
 
-export const recordsErased = createAction('recordsErased');
+/** Delete all or a restored copy: these are now the only records that have been read. */
+export const recordsReplaced = createAction<ReadResults>('recordsReplaced');
 
-/** On launch, and on each return to the foreground. */
-export const appOpened = createAction('appOpened');
+/** Of the reminders: on launch, on each return to the foreground, and to try again. */
+export const rebuildAsked = createAction('rebuildAsked');
 
 export const dayPrepared = createAction<{log: DailyLog; shown: string[]}>(
   'dayPrepared',
@@ -17,8 +18,19 @@ export const dayPrepared = createAction<{log: DailyLog; shown: string[]}>(
 
 export const pathActivated = createAction<PathProgress>('pathActivated');
 
+/** Another session takes the counter. `previous` is absent where it is dropped. */
 export const sessionReplaced = createAction<{
   next: DhikrSession;
-  previous: DhikrSession;
-  today: DateKey;
+  previous?: DhikrSession;
 }>('sessionReplaced');
+
+/** Unfinished sessions that format 1 kept under their date join the paused ones. */
+export const leftoversPaused = createAction<{
+  date: DateKey;
+  left: DhikrSession[];
+}>('leftoversPaused');
+
+/** One of the user's own phrases is corrected, or removed where `to` is null. */
+export const phraseChanged = createAction<{from: string; to: string | null}>(
+  'phraseChanged',
+);

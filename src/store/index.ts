@@ -6,11 +6,14 @@ import {
 } from '@reduxjs/toolkit';
 import type {Services} from '../services/types';
 import {needsRescheduling, reschedule} from './actions/reminders';
-import {recordsErased, recordsRead} from './events';
-import {changedRecords} from './persistence/changes';
+import {recordsRead, recordsReplaced} from './events';
+import {changedRecords, recordAt} from './persistence/changes';
+import type {RecordKey} from './persistence/keys';
+import {timelyStorage} from './persistence/timely';
 import {Writer} from './persistence/writer';
 import {createQueue} from './queue';
 import {rootReducer} from './reducer';
+import {areLoaded} from './selectors/records';
 import {writeEnded} from './slices/storage';
 import type {AppDispatch, Context, RootState} from './types';
 
@@ -25,27 +28,35 @@ const saving =
   action => {
     const before = api.getState();
     const result = next(action);
-    const changes =
-      recordsRead.match(action) || recordsErased.match(action)
-        ? []
-        : changedRecords(before, api.getState());
-    if (changes.length > 0) {
-      writer.save(changes);
+    if (!recordsRead.match(action) && !recordsReplaced.match(action)) {
+      const changed = changedRecords(before, api.getState());
+      if (changed.length > 0) {
+        writer.save(changed);
+      }
     }
     return result;
   };
 
 export function createAppStore(services: Services): AppStore {
-  const writer = new Writer(services.storage, saved => {
-    if (saved === store.getState().storage.unsaved) {
-      store.dispatch(writeEnded(saved));
-    }
+  const storage = timelyStorage(services.storage, late => {
+    const state = store.getState();
+    const keys = (late ?? Object.keys(state.storage.keys)) as RecordKey[];
+    writer.save(keys.filter(key => areLoaded(state, key)));
   });
+  const writer = new Writer(
+    {...services, storage},
+    key => recordAt(store.getState(), key),
+    saved => {
+      if (saved === store.getState().storage.unsaved) {
+        store.dispatch(writeEnded(saved));
+      }
+    },
+  );
   const context: Context = {
     ...services,
+    storage,
     writer,
-    storageTurn: createQueue(),
-    remindersTurn: createQueue(),
+    reminderQueue: createQueue(),
   };
 
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
@@ -59,13 +70,12 @@ export function createAppStore(services: Services): AppStore {
 
   const store: AppStore = configureStore({
     reducer: rootReducer,
-    devTools: false,
+    devTools: __DEV__,
     middleware: defaults =>
-      defaults({
-        thunk: {extraArgument: context},
-        immutableCheck: false,
-        serializableCheck: false,
-      }).concat(listeners.middleware, saving(writer)),
+      defaults({thunk: {extraArgument: context}}).concat(
+        listeners.middleware,
+        saving(writer),
+      ),
   });
   return store;
 }

@@ -1,14 +1,15 @@
 import {combineReducers, type UnknownAction} from '@reduxjs/toolkit';
 import {isStepDone} from '../model/paths';
-import {recordsErased, recordsRead} from './events';
+import {recordsRead, recordsReplaced} from './events';
 import {splitKey} from './persistence/keys';
 import type {ReadResults} from './persistence/reader';
 import {clock} from './slices/clock';
-import {dhikr, phrases, sessions} from './slices/dhikr';
+import {dhikr, paused, phrases, sessions, targets} from './slices/dhikr';
 import {entitlement} from './slices/entitlement';
+import {kept} from './slices/kept';
 import {logs, rotation} from './slices/logs';
 import {marks} from './slices/marks';
-import {paths} from './slices/paths';
+import {paths, words} from './slices/paths';
 import {profile} from './slices/profile';
 import {qada} from './slices/qada';
 import {reminders} from './slices/reminders';
@@ -21,9 +22,13 @@ const slices = combineReducers({
   ui: ui.reducer,
   profile: profile.reducer,
   paths: paths.reducer,
+  words: words.reducer,
   rotation,
+  kept: kept.reducer,
   qada: qada.reducer,
   dhikr: dhikr.reducer,
+  paused: paused.reducer,
+  targets,
   phrases,
   reminders: reminders.reducer,
   entitlement: entitlement.reducer,
@@ -53,7 +58,7 @@ function withResults(state: RootState, results: ReadResults): RootState {
   return next;
 }
 
-/** Keeps the two flags of today's log in step with the records that they mirror. */
+/** Keeps the two flags that the log must hold in step with their sources, which screens read instead. */
 function withMirrors(state: RootState): RootState {
   const {today} = state.clock;
   const log = state.logs[today];
@@ -81,18 +86,14 @@ export function rootReducer(
   state: RootState = EMPTY,
   action: UnknownAction,
 ): RootState {
-  if (recordsErased.match(action)) {
-    const keys = Object.fromEntries(
-      Object.keys(state.storage.keys).map(key => [key, 'loaded' as const]),
-    );
-    // Someone who has refused usage events is not opted back in.
-    const {shareUsage} = state.profile;
-    return {
+  if (recordsReplaced.match(action)) {
+    const emptied = {
       ...EMPTY,
       clock: state.clock,
-      storage: {...EMPTY.storage, keys},
-      profile: {...EMPTY.profile, shareUsage},
+      storage: {...EMPTY.storage, generation: state.storage.generation + 1},
+      ui: {...EMPTY.ui, visit: state.ui.visit + 1},
     };
+    return rootReducer(emptied, recordsRead(action.payload));
   }
   const next = slices(state, action);
   return recordsRead.match(action)

@@ -8,9 +8,8 @@ export type {RootState};
 
 export interface Context extends Services {
   writer: Writer;
-  /** Reads and erasure take turns, so that no read lands on newer state. */
-  storageTurn: Queue;
-  remindersTurn: Queue;
+  /** Rebuilds of the reminders run one after another. */
+  reminderQueue: Queue;
 }
 
 export type AppThunk<Result = void> = ThunkAction<

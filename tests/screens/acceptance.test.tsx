@@ -54,7 +54,7 @@ test('Acceptance 9: Prayer reminder scheduling', async () => {
 
   await press('open-settings', 'settings-reminders', 'reminder-maghrib');
   await press(...Array(10).fill('reminder-maghrib-offset-plus'));
-  const today = [...reminders.waiting.values()].filter(
+  const today = [...reminders.scheduled.values()].filter(
     ({fireAt}) => fireAt < Date.parse('2027-01-16T00:00+01:00'),
   );
   expect(today).toMatchObject([
@@ -77,7 +77,7 @@ test('Acceptance 10: Denied notifications', async () => {
   await press('reminder-morning');
   expect(byId('reminder-morning')).toHaveTextContent(hint, {exact: false});
   expect(byId('reminder-morning')).not.toBeChecked();
-  expect(phone.reminders.waiting.size).toBe(0);
+  expect(phone.reminders.scheduled.size).toBe(0);
 
   await press(button(t('reminders.openSystem')));
   expect(openSettings).toHaveBeenCalledWith('allowed');
@@ -90,14 +90,14 @@ test('Acceptance 12: Delete all data', async () => {
   await press('tab-prayer', 'mark-fajr', 'qada-fajr-plus');
   await press('open-settings', 'settings-reminders', 'reminder-asr', 'back');
   await press('settings-delete', 'dialog-cancel');
-  expect(reminders.waiting.size).toBeGreaterThan(0);
+  expect(reminders.scheduled.size).toBeGreaterThan(0);
   expect(storage.rows.has('qada')).toBe(true);
 
   const cancelAll = jest.spyOn(reminders, 'cancelAll');
   await press('settings-delete', 'dialog-confirm');
   expect(byId('onboarding-skip')).toBeVisible();
   expect(cancelAll).toHaveBeenCalled();
-  expect(reminders.waiting.size).toBe(0);
+  expect(reminders.scheduled.size).toBe(0);
   expect([...storage.rows.keys()]).toEqual([]);
 
   await skipOnboarding();

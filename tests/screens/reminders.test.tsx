@@ -36,7 +36,7 @@ test.each([
     'settings-reminders',
     `reminder-${id}`,
   );
-  const [{tab}] = reminders.waiting.values();
+  const [{tab}] = reminders.scheduled.values();
 
   act(() => listening.mock.lastCall[0](tab));
   await pass();
@@ -62,14 +62,14 @@ test('permission is not asked for until a reminder is switched on', async () => 
   expect(request).toHaveBeenCalledTimes(1);
   await press('reminder-fajr');
   expect(request).toHaveBeenCalledTimes(1);
-  expect(reminders.waiting.size).toBe(0);
+  expect(reminders.scheduled.size).toBe(0);
 });
 
 test('Exact alarms refused: reminders are set, and said to be late until that is allowed', async () => {
   const openSettings = jest.spyOn(reminders, 'openSettings');
   reminders.permission = {allowed: true, exact: false};
   await switchOn('asr');
-  expect(reminders.waiting.size).toBeGreaterThanOrEqual(7);
+  expect(reminders.scheduled.size).toBeGreaterThanOrEqual(7);
   expect(screen.getByRole('alert')).toHaveTextContent(t('reminders.mayBeLate'));
 
   await press(button(t('reminders.openSystem')));
@@ -87,7 +87,7 @@ test('permission taken away in system settings is told on the reminder that was 
     t('reminders.refused'),
     {exact: false},
   );
-  expect(reminders.waiting.size).toBe(0);
+  expect(reminders.scheduled.size).toBe(0);
 });
 
 test('reminders that could not be set are told, and set on the next opening', async () => {
@@ -96,5 +96,5 @@ test('reminders that could not be set are told, and set on the next opening', as
   expect(screen.getByRole('alert')).toHaveTextContent(t('reminders.failed'));
   await comeBack(phone);
   expect(screen.queryByRole('alert')).toBeNull();
-  expect(reminders.waiting.size).toBeGreaterThanOrEqual(7);
+  expect(reminders.scheduled.size).toBeGreaterThanOrEqual(7);
 });

@@ -91,7 +91,7 @@ test('OK moves the reminder, and the dialog does not come back', async () => {
   mockDialog.turnTo(22, 15);
   await mockDialog.close('timeSetAction');
   expect(screen.getByText('22:15')).toBeVisible();
-  expect([...reminders.waiting.values()][0].fireAt).toBe(
+  expect([...reminders.scheduled.values()][0].fireAt).toBe(
     Date.parse('2027-01-15T22:15+01:00'),
   );
   expect(mockDialog.shown).toBeNull();

@@ -12,7 +12,7 @@ function turnWheelTo(hour, minute) {
 }
 
 let reminders;
-const firstReminder = () => [...reminders.waiting.values()][0].fireAt;
+const firstReminder = () => [...reminders.scheduled.values()][0].fireAt;
 
 beforeEach(async () => {
   ({reminders} = await open());

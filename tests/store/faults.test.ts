@@ -10,7 +10,7 @@ import {loadLogs} from '../../src/store/actions/history';
 import {eraseEverything, setAside} from '../../src/store/actions/records';
 import {
   CURRENT_KINDS,
-  DATED_KINDS,
+  KEYED_KINDS,
   keysFor,
 } from '../../src/store/persistence/keys';
 import {
@@ -44,7 +44,7 @@ import {
 withStillTimers();
 
 const LOG = `logs/${TODAY}`;
-const KEYS = [...CURRENT_KINDS, ...DATED_KINDS.map(kind => `${kind}/${TODAY}`)];
+const KEYS = [...CURRENT_KINDS, ...KEYED_KINDS.map(kind => `${kind}/${TODAY}`)];
 const thank = text => gratitudeWritten({date: TODAY, text});
 const owe = count => qadaSet({prayer: 'fajr', count});
 const unreadable = ({state}) => selectUnreadable(state, keysFor(TODAY));
@@ -416,10 +416,10 @@ describe('writing', () => {
 describe('Delete all', () => {
   it('empties storage, damaged copies included, cancels every reminder and returns to onboarding', async () => {
     const app = await launch(samplePhone({qada: '{', 'damaged/1/paths': '{'}));
-    expect(app.phone.reminders.waiting.size).toBeGreaterThan(0);
+    expect(app.phone.reminders.scheduled.size).toBeGreaterThan(0);
     await app.act(eraseEverything());
     expect(disk(app.phone)).toEqual({});
-    expect(app.phone.reminders.waiting.size).toBe(0);
+    expect(app.phone.reminders.scheduled.size).toBe(0);
     expect(selectStage(app.state)).toBe('onboarding');
 
     await app.act(finishOnboarding({}), owe(1));
@@ -475,6 +475,6 @@ describe('Delete all', () => {
     expect(selectStage(app.state)).toBe('ready');
     expect(saved(app.phone, 'qada')[0].count).toBe(5);
     expect(savedRecords(app.phone)).toEqual(recordsOf(app));
-    expect(app.phone.reminders.waiting.size).toBeGreaterThan(0);
+    expect(app.phone.reminders.scheduled.size).toBeGreaterThan(0);
   });
 });

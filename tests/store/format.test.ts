@@ -4,7 +4,7 @@ import {listLoggedDates} from '../../src/store/actions/history';
 import {decode, encode} from '../../src/store/persistence/format';
 import {
   CURRENT_KINDS,
-  DATED_KINDS,
+  KEYED_KINDS,
   keysFor,
 } from '../../src/store/persistence/keys';
 import {selectPremium, selectStage} from '../../src/store/selectors/records';
@@ -16,7 +16,7 @@ describe('the saved sample of format 1', () => {
 
   it('holds every kind of record', () => {
     expect(new Set(keys.map(key => key.split('/')[0]))).toEqual(
-      new Set([...CURRENT_KINDS, ...DATED_KINDS]),
+      new Set([...CURRENT_KINDS, ...KEYED_KINDS]),
     );
   });
 
@@ -90,7 +90,10 @@ describe('migration', () => {
       status: 'loaded',
       value: ['\ud83d', '\0"\\'],
     });
-    expect(decode('phrases', null)).toEqual({status: 'loaded', value: undefined});
+    expect(decode('phrases', null)).toEqual({
+      status: 'loaded',
+      value: undefined,
+    });
     expect(decode('phrases', '')).toEqual({status: 'damaged'});
   });
 });

@@ -24,7 +24,7 @@ withStillTimers();
 
 const ALL = ['morning', 'evening', ...PRAYERS];
 const waiting = ({phone}) =>
-  [...phone.reminders.waiting.values()].sort((a, b) => a.fireAt - b.fireAt);
+  [...phone.reminders.scheduled.values()].sort((a, b) => a.fireAt - b.fireAt);
 const instants = app => waiting(app).map(({fireAt}) => fireAt);
 
 async function reminding(ids, {city = CITIES.berlin, ...options} = {}) {

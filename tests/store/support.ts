@@ -50,7 +50,7 @@ export async function launch(phone = phoneWith()) {
     alive = false;
     stop();
   });
-  await settle();
+  await pass(0);
   return {
     phone,
     dispatch: store.dispatch,

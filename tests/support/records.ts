@@ -16,6 +16,17 @@ export const CITIES = {
   berlin: city('2950159', 'Berlin', 'DE', 52.524, 13.411, 'Europe/Berlin'),
   bradford: city('2654993', 'Bradford', 'GB', 53.794, -1.752, 'Europe/London'),
   istanbul: city('745044', 'Istanbul', 'TR', 41.014, 28.95, 'Europe/Istanbul'),
+  jakarta: city('1642911', 'Jakarta', 'ID', -6.215, 106.845, 'Asia/Jakarta'),
+  london: city('2643743', 'London', 'GB', 51.509, -0.126, 'Europe/London'),
+  makkah: city('104515', 'Makkah', 'SA', 21.427, 39.826, 'Asia/Riyadh'),
+  manchester: city(
+    '2643123',
+    'Manchester',
+    'GB',
+    53.481,
+    -2.237,
+    'Europe/London',
+  ),
   newYork: city(
     '5128581',
     'New York City',

@@ -1,39 +1,63 @@
+import {LONG_ABSENCE} from '../../model/dayParts';
 import type {Unsubscribe} from '../../services/types';
-import {appOpened} from '../events';
-import {entitlementChecked} from '../slices/entitlement';
+import {rebuildAsked} from '../events';
+import type {RecordKey} from '../persistence/keys';
+import {cameBack} from '../slices/ui';
 import type {AppThunk} from '../types';
-import {checkEntitlement} from './billing';
+import {checkEntitlement, takeAnswer} from './billing';
 import {followClock, loadToday} from './day';
 import {saveNow} from './records';
-import {noteUsage} from './usage';
+import {keepRefusal, noteUsage} from './usage';
 
 const SECOND = 1000;
+const READ_AGAIN_EVERY = 5 * SECOND;
 
 /** The work of an opening that the first paint does not wait for. */
-const noteOpening = (): AppThunk => dispatch => {
-  dispatch(appOpened());
-  dispatch(noteUsage('app_opened'));
+const catchUp = (): AppThunk => dispatch => {
+  dispatch(rebuildAsked());
   dispatch(checkEntitlement());
+};
+
+const retryFailedReads = (): AppThunk => (dispatch, getState) => {
+  const {keys} = getState().storage;
+  const failed = (Object.keys(keys) as RecordKey[]).filter(
+    key => keys[key] === 'failed',
+  );
+  if (failed.length > 0) {
+    dispatch(loadToday(failed));
+  }
 };
 
 /** Follows the clock, the foreground and the store's billing. Call it once `loadToday` has ended. */
 export const keepCurrent =
   (): AppThunk<Unsubscribe> =>
   (dispatch, _, {clock, billing}) => {
-    dispatch(noteOpening());
-    const ticking = setInterval(() => dispatch(followClock()), SECOND);
+    const launching = setTimeout(() => {
+      dispatch(catchUp());
+      dispatch(keepRefusal());
+      dispatch(noteUsage('app_opened'));
+    }, 0);
+    const timers = [
+      setInterval(() => dispatch(followClock()), SECOND),
+      setInterval(() => dispatch(retryFailedReads()), READ_AGAIN_EVERY),
+    ];
     const subscriptions = [
-      billing.onEntitlement(entitlement =>
-        dispatch(entitlementChecked(entitlement)),
-      ),
-      clock.onForeground(async () => {
+      billing.onEntitlement(entitlement => dispatch(takeAnswer(entitlement))),
+      clock.onForeground(async away => {
         dispatch(saveNow());
+        if (away.ms >= LONG_ABSENCE) {
+          dispatch(cameBack());
+        }
         await dispatch(loadToday());
-        dispatch(noteOpening());
+        dispatch(catchUp());
+        if (!away.forPrompt) {
+          dispatch(noteUsage('app_opened'));
+        }
       }),
     ];
     return () => {
-      clearInterval(ticking);
+      clearTimeout(launching);
+      timers.forEach(timer => clearInterval(timer));
       subscriptions.forEach(unsubscribe => unsubscribe());
     };
   };

@@ -1,55 +1,90 @@
-import {recordsErased, recordsRead} from '../events';
-import type {RecordKey} from '../persistence/keys';
-import {readKeys} from '../persistence/reader';
+import {withDeadline} from '../../services/deadline';
+import {recordsRead, recordsReplaced} from '../events';
+import {decode} from '../persistence/format';
+import {damagedKey, type RecordKey} from '../persistence/keys';
+import {failedReads, readKeys, type ReadResults} from '../persistence/reader';
 import {areLoaded} from '../selectors/records';
-import {entitlement, entitlementChecked} from '../slices/entitlement';
+import {entitlementChecked} from '../slices/entitlement';
 import type {AppThunk} from '../types';
+import {prepareDay} from './prepareDay';
+import {cancelReminders} from './reminders';
+import {keepRefusal} from './usage';
 
-/** Reads those of the keys that are not open yet. Call it only within a storage turn. */
+/** After this the user is told, though an answer that comes later is still taken. */
+const LONGEST_SILENCE = 4000;
+
+/** Reads those of the keys that are not loaded yet. An answer never replaces a record that is. */
 export const readMissing =
   (keys: RecordKey[]): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {storage}) => {
-    const missing = keys.filter(key => !areLoaded(getState(), key));
+  async (dispatch, getState, context) => {
+    const isMissing = (key: RecordKey): boolean => !areLoaded(getState(), key);
+    const missing = [...new Set(keys)].filter(isMissing);
     if (missing.length === 0) {
       return;
     }
-    const results = await readKeys(storage, missing);
-    const heard = getState().entitlement;
-    dispatch(recordsRead(results));
-    // What billing said in this run is newer than a stored entitlement that is read late.
-    if (heard !== entitlement.getInitialState()) {
-      dispatch(entitlementChecked(heard));
+    const {generation} = getState().storage;
+
+    function take(results: ReadResults): void {
+      const {storage, entitlement, ui} = getState();
+      if (storage.generation === generation) {
+        dispatch(recordsRead(results.filter(([key]) => isMissing(key))));
+        // A stored entitlement is older than any answer of this run.
+        if (ui.billingQuestion > 0 && getState().entitlement !== entitlement) {
+          dispatch(entitlementChecked(entitlement));
+        }
+      }
     }
+
+    const read = readKeys(context, missing).then(take);
+    await withDeadline(read, LONGEST_SILENCE).catch(() => {
+      take(failedReads(missing));
+      read.then(() => dispatch(prepareDay()));
+    });
   };
 
 /** Keeps a copy of each damaged record under another key, and lets the record begin again. */
 export const setAside =
-  (keys: RecordKey[]): AppThunk<Promise<void>> =>
-  (dispatch, getState, {storage, storageTurn, clock}) =>
-    storageTurn(async () => {
-      const damaged = keys.filter(
-        key => getState().storage.keys[key] === 'damaged',
-      );
+  (keys: RecordKey[]): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, {storage, clock, log}) => {
+    const damaged = keys.filter(
+      key => getState().storage.keys[key] === 'damaged',
+    );
+    try {
       const stored = await storage.getMany(damaged);
       await storage.setMany(
         Object.fromEntries(
-          damaged.map(key => [
-            `damaged/${clock.now()}/${key}`,
-            stored[key] ?? '',
-          ]),
+          damaged.map(key => [damagedKey(key, clock.now()), stored[key] ?? '']),
         ),
       );
       await storage.removeMany(damaged);
-      await dispatch(readMissing(damaged));
-    });
+    } catch (error) {
+      log.error('storage.setAside', error);
+      return false;
+    }
+    await dispatch(readMissing(damaged));
+    return true;
+  };
 
 export const saveNow =
-  (): AppThunk<Promise<void>> =>
+  (): AppThunk<Promise<boolean>> =>
   (_, __, {writer}) =>
     writer.flush();
 
-/** Rejects where the storage could not be emptied, and then nothing has changed. */
+/** False where the storage could not be emptied, and then nothing has changed. */
 export const eraseEverything =
-  (): AppThunk<Promise<void>> =>
-  (dispatch, _, {writer, storageTurn}) =>
-    storageTurn(() => writer.erase(() => dispatch(recordsErased())));
+  (): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, {writer, storage, log}) => {
+    try {
+      await dispatch(keepRefusal());
+      await writer.replace(async () => {
+        await storage.clear();
+        const keys = Object.keys(getState().storage.keys) as RecordKey[];
+        dispatch(recordsReplaced(keys.map(key => [key, decode(key, null)])));
+      });
+    } catch (error) {
+      log.error('storage.erase', error);
+      return false;
+    }
+    dispatch(cancelReminders());
+    return true;
+  };

@@ -1,20 +1,26 @@
-import type {RootState} from '../reducer';
-import {CURRENT_KINDS, DATED_KINDS, type RecordKey} from './keys';
+import type {RootState} from '../types';
+import {CURRENT_KINDS, KEYED_KINDS, splitKey, type RecordKey} from './keys';
+
+/** A record as the state holds it. */
+export function recordAt(state: RootState, key: RecordKey): unknown {
+  const place = splitKey(key);
+  return place.length === 1 ? state[place[0]] : state[place[0]][place[1]];
+}
 
 /** The records that an action changed, less any whose stored value has not been read. */
 export function changedRecords(
   before: RootState,
   after: RootState,
-): [RecordKey, unknown][] {
-  const changes: [RecordKey, unknown][] = CURRENT_KINDS.filter(
+): RecordKey[] {
+  const changed: RecordKey[] = CURRENT_KINDS.filter(
     kind => before[kind] !== after[kind],
-  ).map(kind => [kind, after[kind]]);
-  for (const kind of DATED_KINDS.filter(each => before[each] !== after[each])) {
-    for (const [date, value] of Object.entries(after[kind])) {
-      if (before[kind][date] !== value) {
-        changes.push([`${kind}/${date}`, value]);
+  );
+  for (const kind of KEYED_KINDS.filter(each => before[each] !== after[each])) {
+    for (const [part, value] of Object.entries(after[kind])) {
+      if (before[kind][part] !== value) {
+        changed.push(`${kind}/${part}`);
       }
     }
   }
-  return changes.filter(([key]) => after.storage.keys[key] === 'loaded');
+  return changed.filter(key => after.storage.keys[key] === 'loaded');
 }

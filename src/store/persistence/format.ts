@@ -1,11 +1,12 @@
 import {z} from 'zod';
 import {schemaOf, type RecordKey} from './keys';
+import {toFormat2} from './toFormat2';
 
 /** Takes one record from a format to the next. */
 export type Migration = (key: RecordKey, data: unknown) => unknown;
 
 /** The first turns format 1 into 2, and so on. docs/storage.md has the steps for adding one. */
-const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [toFormat2];
 
 export type ReadFault = 'failed' | 'damaged' | 'newer';
 
@@ -18,16 +19,14 @@ const envelope = z.object({format: z.number().int().min(1), data: z.unknown()});
 export const encode = (data: unknown): string =>
   JSON.stringify({format: MIGRATIONS.length + 1, data});
 
-export function decode(
+/** Takes a parsed envelope of any format to today's record. */
+export function unwrap(
   key: RecordKey,
-  stored: string | null,
+  row: unknown,
   migrations: Migration[] = MIGRATIONS,
 ): ReadResult {
-  if (stored === null) {
-    return {status: 'loaded', value: undefined};
-  }
   try {
-    const {format, data} = envelope.parse(JSON.parse(stored));
+    const {format, data} = envelope.parse(row);
     if (format > migrations.length + 1) {
       return {status: 'newer'};
     }
@@ -35,6 +34,20 @@ export function decode(
       .slice(format - 1)
       .reduce((older, migrate) => migrate(key, older), data);
     return {status: 'loaded', value: schemaOf(key).parse(current)};
+  } catch {
+    return {status: 'damaged'};
+  }
+}
+
+export function decode(
+  key: RecordKey,
+  stored: string | null,
+  migrations?: Migration[],
+): ReadResult {
+  try {
+    return stored === null
+      ? {status: 'loaded', value: undefined}
+      : unwrap(key, JSON.parse(stored), migrations);
   } catch {
     return {status: 'damaged'};
   }

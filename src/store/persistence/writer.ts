@@ -1,82 +1,90 @@
-import type {KeyValueStore} from '../../services/types';
+import type {Services} from '../../services/types';
+import {createQueue} from '../queue';
+import {BATCH} from './batches';
 import {encode} from './format';
 import type {RecordKey} from './keys';
 
 const RETRY_DELAY = 3000;
-const LONGEST_WAIT = 10_000;
 
 /**
  * Writes one batch at a time. What changes meanwhile waits as its latest value, and whatever
  * changed together is written together.
  */
 export class Writer {
-  private readonly waiting = new Map<RecordKey, unknown>();
-  private running: Promise<void> | null = null;
-  private held = false;
+  private readonly waiting = new Set<RecordKey>();
+  private running: Promise<boolean> | null = null;
+  private holds = 0;
+  private readonly inTurn = createQueue();
   private retry: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
-    private readonly storage: KeyValueStore,
+    private readonly services: Pick<Services, 'storage' | 'log'>,
+    private readonly latest: (key: RecordKey) => unknown,
     private readonly report: (saved: boolean) => void,
   ) {}
 
-  save(changes: [RecordKey, unknown][]): void {
-    changes.forEach(([key, value]) => this.waiting.set(key, value));
+  save(keys: RecordKey[]): void {
+    keys.forEach(key => this.waiting.add(key));
     this.flush();
   }
 
-  /** Resolves once nothing is waiting, or a write has failed. */
-  flush(): Promise<void> {
-    if (!this.running && !this.held && this.waiting.size > 0) {
+  unsaved(): RecordKey[] {
+    return [...this.waiting].filter(key => this.latest(key) !== undefined);
+  }
+
+  /** Resolves once nothing is waiting, or to false once a write has failed. */
+  flush(): Promise<boolean> {
+    if (!this.running && this.holds === 0 && this.waiting.size > 0) {
       clearTimeout(this.retry);
       this.running = this.drain();
     }
-    return this.running ?? Promise.resolve();
+    return this.running ?? Promise.resolve(true);
   }
 
-  /** Empties the storage with no write able to land afterwards. On failure, saving carries on. */
-  async erase(onErased: () => void): Promise<void> {
-    this.held = true;
+  /** Runs a job that replaces the records, with no write beside it. If it fails, saving carries on. */
+  async replace(job: () => Promise<void>): Promise<void> {
+    this.holds++;
     try {
       await this.running;
-      await this.storage.clear();
+      await this.inTurn(job);
       this.waiting.clear();
-      onErased();
     } finally {
-      this.held = false;
+      this.holds--;
       this.flush();
     }
   }
 
-  private async drain(): Promise<void> {
+  private async drain(): Promise<boolean> {
     let saved = true;
     do {
-      const batch = [...this.waiting];
-      saved = await this.write(batch);
-      if (saved) {
-        batch
-          .filter(([key, value]) => this.waiting.get(key) === value)
-          .forEach(([key]) => this.waiting.delete(key));
-      } else {
+      const batch = [...this.waiting].slice(0, BATCH);
+      batch.forEach(key => this.waiting.delete(key));
+      try {
+        await this.write(batch);
+      } catch (error) {
+        this.services.log.error('storage.write', error);
+        saved = false;
+        batch.forEach(key => this.waiting.add(key));
         this.retry = setTimeout(() => this.flush(), RETRY_DELAY);
       }
-    } while (saved && !this.held && this.waiting.size > 0);
+    } while (saved && this.holds === 0 && this.waiting.size > 0);
     this.running = null;
     this.report(saved);
+    return saved;
   }
 
-  private async write(batch: [RecordKey, unknown][]): Promise<boolean> {
-    // A write that hangs is told like one that fails, but not repeated: it could still land.
-    const stalled = setTimeout(() => this.report(false), LONGEST_WAIT);
-    try {
-      await this.storage.setMany(
-        Object.fromEntries(batch.map(([key, value]) => [key, encode(value)])),
-      );
-      return true;
-    } catch {
-      return false;
-    } finally {
-      clearTimeout(stalled);
+  private async write(keys: RecordKey[]): Promise<void> {
+    const {storage} = this.services;
+    const gone = keys.filter(key => this.latest(key) === undefined);
+    await storage.setMany(
+      Object.fromEntries(
+        keys
+          .filter(key => !gone.includes(key))
+          .map(key => [key, encode(this.latest(key))]),
+      ),
+    );
+    if (gone.length > 0) {
+      await storage.removeMany(gone);
     }
   }
 }

@@ -1,20 +1,28 @@
 import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
-import type {City, Method} from '../../model/prayers';
-import {NEW_PROFILE, withCity} from '../../model/profile';
+import {isAfterPrayer} from '../../model/afterPrayer';
+import type {Method} from '../../model/prayers';
+import {
+  NEW_PROFILE,
+  NOWHERE,
+  withCity,
+  type NamedPlace,
+} from '../../model/profile';
 import {profileSchema, type Profile} from '../../model/records';
-import {pathActivated} from '../events';
+import {pathActivated, sessionReplaced} from '../events';
 
 export type Preferences = Pick<
   Profile,
   | 'intentions'
   | 'preferredTime'
-  | 'europeCalendar'
-  | 'hanafiAsr'
-  | 'adjustments'
+  | 'asr'
+  | 'minutes'
+  | 'formerMethod'
   | 'hijriShift'
   | 'textScale'
   | 'theme'
   | 'shareUsage'
+  | 'prayerPause'
+  | 'copySavedAt'
 >;
 
 export const profile = createSlice({
@@ -27,25 +35,42 @@ export const profile = createSlice({
         Object.assign(state, payload);
       }
     },
-    cityChosen: (state, {payload}: PayloadAction<City>) =>
+    cityChosen: (state, {payload}: PayloadAction<NamedPlace>) =>
       withCity(state, payload),
     methodChosen(state, {payload}: PayloadAction<Method>) {
-      state.method = payload;
-      state.methodChosen = true;
+      state.methods[state.place?.country ?? NOWHERE] = payload;
+      state.formerMethod = null;
+    },
+    estimateSwitched(state, {payload: on}: PayloadAction<boolean>) {
+      const others = state.estimatedIn.filter(id => id !== state.cityId);
+      state.estimatedIn =
+        on && state.cityId ? [...others, state.cityId] : others;
     },
     onboarded(
       state,
       {payload}: PayloadAction<Pick<Profile, 'seed' | 'onboardedAt'>>,
     ) {
-      Object.assign(state, payload);
+      // Events stay off until it is known that they were not refused before.
+      Object.assign(state, payload, {shareUsage: false});
     },
   },
   extraReducers: builder =>
-    builder.addCase(pathActivated, (state, {payload}) => {
-      state.activePathId = payload.pathId;
-      state.pathStartDate = payload.startDate;
-    }),
+    builder
+      .addCase(pathActivated, (state, {payload}) => {
+        state.activePathId = payload.pathId;
+        state.pathStartDate = payload.startDate;
+      })
+      .addCase(sessionReplaced, (state, {payload: {next}}) => {
+        if (isAfterPrayer(next.phraseId)) {
+          state.afterPrayer = next.phraseId;
+        }
+      }),
 });
 
-export const {preferencesChanged, cityChosen, methodChosen, onboarded} =
-  profile.actions;
+export const {
+  preferencesChanged,
+  cityChosen,
+  methodChosen,
+  estimateSwitched,
+  onboarded,
+} = profile.actions;

@@ -7,9 +7,11 @@ export interface StorageState {
   /** Only a loaded key is ever written. One not listed has not been read. */
   keys: Partial<Record<RecordKey, ReadResult['status']>>;
   unsaved: boolean;
+  /** Rises when the records are replaced, so that a read from before then is dropped. */
+  generation: number;
 }
 
-const initialState: StorageState = {keys: {}, unsaved: false};
+const initialState: StorageState = {keys: {}, unsaved: false, generation: 0};
 
 export const storage = createSlice({
   name: 'storage',

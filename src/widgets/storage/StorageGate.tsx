@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Notice from '../../components/Notice';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useRecords} from '../../hooks/useRecords';
 import {loadToday} from '../../store/actions/day';
 import {setAside} from '../../store/actions/records';
 import {splitKey, type RecordKey} from '../../store/persistence/keys';
@@ -15,14 +16,15 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Shows its children only while these records can be saved, and otherwise says why not. */
+/** Reads these records, shows its children only while they can be saved, and otherwise says why not. */
 export default function StorageGate({keys, children}: Props): ReactElement {
+  const read = useRecords(keys);
   const unreadable = useAppSelector(
     state => selectUnreadable(state, keys),
     shallowEqual,
   );
   return unreadable.length === 0 ? (
-    <>{children}</>
+    <>{read && children}</>
   ) : (
     <Unreadable keys={unreadable} />
   );
@@ -34,6 +36,7 @@ function Unreadable({keys}: {keys: RecordKey[]}): ReactElement {
   const statuses = useAppSelector(state => state.storage.keys);
   const [asking, setAsking] = useState(false);
   const [failed, setFailed] = useState(false);
+  const [retrying, setRetrying] = useState(false);
   const damaged = keys.filter(key => statuses[key] === 'damaged');
   const namesOf = (list: RecordKey[]): string =>
     [...new Set(list.map(key => t(`storage.names.${splitKey(key)[0]}`)))].join(
@@ -43,12 +46,16 @@ function Unreadable({keys}: {keys: RecordKey[]}): ReactElement {
     ? 'newer'
     : 'unreadable';
 
-  function beginAgain(): void {
+  async function beginAgain(): Promise<void> {
     setAsking(false);
-    dispatch(setAside(damaged)).then(
-      () => dispatch(loadToday()),
-      () => setFailed(true),
-    );
+    setFailed(!(await dispatch(setAside(damaged))));
+    dispatch(loadToday());
+  }
+
+  async function retry(): Promise<void> {
+    setRetrying(true);
+    await dispatch(loadToday(keys));
+    setRetrying(false);
   }
 
   return (
@@ -63,7 +70,8 @@ function Unreadable({keys}: {keys: RecordKey[]}): ReactElement {
       <Button
         kind="quiet"
         label={t('common.retry')}
-        onPress={() => dispatch(loadToday(keys))}
+        busy={retrying}
+        onPress={retry}
       />
       {damaged.length > 0 && (
         <Button

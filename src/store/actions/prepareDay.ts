@@ -1,0 +1,49 @@
+import {POOLS, hasItem} from '../../content';
+import {addDays, type DateKey} from '../../model/dates';
+import {isEvening} from '../../model/dayParts';
+import {selectForDay} from '../../model/selection';
+import {dayPrepared} from '../events';
+import {areLoaded, selectStage} from '../selectors/records';
+import {pathsFollowedDate} from '../slices/paths';
+import type {AppThunk} from '../types';
+import {pauseLeftovers, renewSpentSession} from './dhikr';
+import {thisMoment} from './moment';
+
+/** Makes a date's selection where there is none. */
+export const prepareLog =
+  (date: DateKey): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const {seed, intentions} = state.profile;
+    const {log, shown} = selectForDay(
+      {
+        date,
+        seed,
+        intentions,
+        pools: POOLS,
+        shown: state.rotation,
+        exists: hasItem,
+      },
+      state.logs[date],
+    );
+    const early = date === state.clock.today && !isEvening(state.clock.minutes);
+    dispatch(
+      dayPrepared({
+        log: {...log, openedEarly: log.openedEarly || early},
+        // A log that cannot be saved must not use up a turn of the rotation.
+        shown: areLoaded(state, `logs/${date}`) ? shown : state.rotation,
+      }),
+    );
+  };
+
+/** Brings every record that depends on the date up to today. */
+export const prepareDay = (): AppThunk => (dispatch, getState) => {
+  const state = getState();
+  if (selectStage(state) === 'ready') {
+    dispatch(pathsFollowedDate(state.clock.today));
+    dispatch(prepareLog(state.clock.today));
+    dispatch(pauseLeftovers(state.clock.today));
+    dispatch(pauseLeftovers(addDays(state.clock.today, -1)));
+    dispatch(renewSpentSession(dispatch(thisMoment())));
+  }
+};
