@@ -28,17 +28,13 @@ body {
 }
 
 body {
-  background: #12301a;
   text-rendering: geometricPrecision;
   -webkit-tap-highlight-color: transparent;
 }
 
-/* The width matches `size.column` in src/theme/metrics.ts. */
 #root {
   display: flex;
   height: 100%;
-  max-width: 440px;
-  margin: 0 auto;
   overflow: hidden;
   background: light-dark(#ffffff, #0f1711);
   color-scheme: light dark;

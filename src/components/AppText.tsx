@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {useTheme, type Colour, type Variant} from '../theme';
 
@@ -14,7 +14,7 @@ interface Props extends TextProps {
   heading?: 1 | 2 | 3;
 }
 
-function AppText({
+export default function AppText({
   variant = 'body',
   tone = 'body',
   centred,
@@ -41,8 +41,6 @@ function AppText({
     />
   );
 }
-
-export default memo(AppText);
 
 const styles = StyleSheet.create({
   centred: {textAlign: 'center'},

@@ -17,6 +17,7 @@ const INKS = {
   danger: 'onDanger',
   quiet: 'brand',
   link: 'brand',
+  onDeep: 'onDeepSoft',
 } satisfies Record<string, Colour>;
 
 interface Props extends Omit<TouchProps, 'children'> {
@@ -86,5 +87,6 @@ const useStyles = themedStyles(({colors}) => ({
     borderColor: colors.softEdge,
   },
   link: {},
+  onDeep: {},
   disabled: {backgroundColor: colors.chip, borderColor: colors.chip},
 }));

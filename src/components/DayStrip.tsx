@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {GUTTER, radius, size, space, themedStyles} from '../theme';
 import AppText from './AppText';
@@ -12,7 +12,7 @@ export interface StripDay {
   number: number;
   /** What a screen reader says. */
   label: string;
-  state: 'open' | 'done' | 'locked';
+  state: 'open' | 'partly' | 'done' | 'locked';
   chosen: boolean;
   testID: string;
 }
@@ -26,7 +26,7 @@ interface Props {
 // Seven cells share a phone's width, which leaves their text little room to grow.
 const MOST_FONT_SCALE = 1.15;
 
-const DayCell = memo(function Cell({
+function DayCell({
   id,
   caption,
   number,
@@ -67,7 +67,7 @@ const DayCell = memo(function Cell({
       </View>
     </Touch>
   );
-});
+}
 
 export default function DayStrip({label, days, onChoose}: Props): ReactElement {
   const styles = useStyles();
@@ -100,6 +100,7 @@ const useStyles = themedStyles(({colors}) => ({
     borderWidth: 1.5,
   },
   open: {borderColor: colors.chip, backgroundColor: colors.chip},
+  partly: {borderColor: colors.doneEdge, backgroundColor: colors.soft},
   done: {borderColor: colors.doneEdge, backgroundColor: colors.done},
   locked: {borderColor: colors.border, borderStyle: 'dashed', borderWidth: 1},
   chosenDisc: {borderColor: colors.brand, backgroundColor: colors.brand},

@@ -14,6 +14,9 @@ interface Props {
   cancel?: string;
   /** Red is kept for what destroys records. */
   destructive?: boolean;
+  /** What was confirmed is under way, and the dialog stays until it ends. */
+  busy?: boolean;
+  onShow?: () => void;
   onConfirm(): void;
   onClose(): void;
   children?: ReactNode;
@@ -25,6 +28,8 @@ export default function Dialog({
   confirm,
   cancel,
   destructive,
+  busy,
+  onShow,
   onConfirm,
   onClose,
   children,
@@ -32,7 +37,7 @@ export default function Dialog({
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay title={title} onShow={onShow} onClose={() => busy || onClose()}>
       <ScrollView
         style={styles.dialog}
         contentContainerStyle={styles.content}
@@ -50,12 +55,14 @@ export default function Dialog({
           <Button
             kind={destructive ? 'danger' : 'main'}
             label={confirm}
+            busy={busy}
             onPress={onConfirm}
             testID="dialog-confirm"
           />
           <Button
             kind="link"
             label={cancel ?? t('common.cancel')}
+            disabled={busy}
             onPress={onClose}
             testID="dialog-cancel"
           />

@@ -5,7 +5,7 @@ import Fallback from './Fallback';
 
 interface Props {
   /** Puts away whatever would be shown again at once. */
-  onFailure(): void;
+  onFailure(error: unknown): void;
   children: ReactNode;
 }
 
@@ -21,8 +21,8 @@ export default class ErrorBoundary extends Component<Props, State> {
     return {failed: true};
   }
 
-  componentDidCatch(): void {
-    this.props.onFailure();
+  componentDidCatch(error: unknown): void {
+    this.props.onFailure(error);
   }
 
   render(): ReactNode {

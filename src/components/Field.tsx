@@ -1,4 +1,11 @@
-import {useState, type ReactElement} from 'react';
+import {
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {useTranslation} from 'react-i18next';
 import {TextInput, type TextInputProps} from 'react-native';
 import {radius, size, space, themedStyles, useTheme} from '../theme';
 import AlertText from './AlertText';
@@ -13,26 +20,46 @@ interface Props extends TextInputProps {
   error?: string | null;
   /** It stands on the night card, where nothing is ever red. */
   onDeep?: boolean;
+  /** Stands between the label and the box, where no keyboard or tab bar covers it. */
+  status?: ReactNode;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
+
+// Far beyond any field's own limit. The input stops a longer paste there before laying it out.
+const LONGEST_LINE = 2000;
+const LONGEST_TEXT = 40_000;
 
 export default function Field({
   label,
   search,
   error,
   onDeep,
+  status,
+  onChangeText,
   onFocus,
   onBlur,
   ...rest
 }: Props): ReactElement {
+  const {t} = useTranslation();
   const styles = useStyles();
   const {colors, isDark, maxFontScale} = useTheme();
   const [focused, setFocused] = useState(false);
+  const [refused, setRefused] = useState(false);
+  const longest = rest.multiline ? LONGEST_TEXT : LONGEST_LINE;
+  const tone = onDeep ? 'onDeep' : 'danger';
   return (
     <Stack gap="sm">
       {!search && (
         <AppText variant="label" tone={onDeep ? 'onDeep' : 'heading'}>
           {label}
         </AppText>
+      )}
+      {refused ? (
+        <AlertText variant="small" tone={tone}>
+          {t('common.hugePaste')}
+        </AlertText>
+      ) : (
+        status
       )}
       <Stack
         row
@@ -60,6 +87,13 @@ export default function Field({
             enterKeyHint: 'search',
           })}
           {...rest}
+          maxLength={longest + 1}
+          onChangeText={text => {
+            setRefused(text.length >= longest);
+            if (text.length < longest) {
+              onChangeText?.(text);
+            }
+          }}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);
@@ -76,7 +110,7 @@ export default function Field({
         />
       </Stack>
       {error ? (
-        <AlertText variant="small" tone={onDeep ? 'onDeep' : 'danger'}>
+        <AlertText variant="small" tone={tone}>
           {error}
         </AlertText>
       ) : null}

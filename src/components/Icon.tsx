@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import * as drawings from '../assets/icons';
 import {size as sizes, useTheme, type Colour} from '../theme';
 
@@ -12,7 +12,11 @@ interface Props {
 
 const FIRM = {flexShrink: 0};
 
-function Icon({name, size = sizes.icon, tone = 'accent'}: Props): ReactElement {
+export default function Icon({
+  name,
+  size = sizes.icon,
+  tone = 'accent',
+}: Props): ReactElement {
   const Drawing = drawings[name];
   const {colors} = useTheme();
   return (
@@ -25,5 +29,3 @@ function Icon({name, size = sizes.icon, tone = 'accent'}: Props): ReactElement {
     />
   );
 }
-
-export default memo(Icon);

@@ -1,9 +1,16 @@
-import type {ComponentType, ReactElement, ReactNode} from 'react';
+import {
+  useId,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import type {ModalProps} from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space, useTheme} from '../theme';
 import {useReducedMotion} from '../theme/useReducedMotion';
+import {isStrayTap} from './strayTaps';
+import {useModalTurn} from './useModalTurn';
 
 // The library's code runs when the first dialog opens, so launch does without it.
 const loadModal = (): ComponentType<Partial<ModalProps>> =>
@@ -13,6 +20,7 @@ interface Props {
   title: string;
   /** A sheet stands on the bottom edge, and a dialog at the centre. */
   sheet?: boolean;
+  onShow?: () => void;
   onClose(): void;
   children: ReactNode;
 }
@@ -21,18 +29,21 @@ interface Props {
 export default function Overlay({
   title,
   sheet,
+  onShow,
   onClose,
   children,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const Modal = loadModal();
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
-  return (
+  const id = useId();
+  const animationType = useReducedMotion() ? 'none' : 'fade';
+  return useModalTurn() ? (
     <Modal
       isVisible
       aria-label={title}
       statusBarTranslucent
-      {...{animationType: useReducedMotion() ? 'none' : 'fade'}}
+      {...{animationType, onShow}}
       // With our patch, 0 leaves out the library's animation, which runs on the JavaScript thread.
       animationInTiming={0}
       hasBackdrop={false}
@@ -41,7 +52,7 @@ export default function Overlay({
       <View
         aria-hidden
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={event => isStrayTap(event, id) || onClose()}
         style={[StyleSheet.absoluteFill, {backgroundColor: colors.scrim}]}
       />
       <KeyboardAvoidingView
@@ -54,7 +65,7 @@ export default function Overlay({
         {children}
       </KeyboardAvoidingView>
     </Modal>
-  );
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,27 +1,18 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {formatSource} from '../i18n/format';
 import type {ContentItem} from '../model/content';
 import type {Colour} from '../theme';
 import AppText from './AppText';
 
 interface Props {
-  item: ContentItem;
+  item: Pick<ContentItem, 'source' | 'quran'>;
   tone: Colour;
 }
 
-export default function SourceLine({
-  item: {source, quran},
-  tone,
-}: Props): ReactElement {
-  const {t} = useTranslation();
+export default function SourceLine({item, tone}: Props): ReactElement {
   return (
     <AppText variant="caption" tone={tone} centred>
-      {quran
-        ? t(quran.excerpt ? 'item.excerpt' : 'item.passage', {
-            source,
-            surah: quran.surah,
-          })
-        : source}
+      {formatSource(item)}
     </AppText>
   );
 }

@@ -9,6 +9,7 @@ import Touch from './Touch';
 
 interface Props {
   label: string;
+  detail?: string;
   /** For a screen reader, where the label leans on the row above. */
   spoken?: string;
   value: number;
@@ -24,7 +25,8 @@ interface Props {
 
 export default function Stepper({
   label,
-  spoken = label,
+  detail,
+  spoken: given,
   value,
   shown,
   least,
@@ -35,6 +37,7 @@ export default function Stepper({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const spoken = given ?? label;
   const number = (
     <AppText
       variant="section"
@@ -49,9 +52,16 @@ export default function Stepper({
   );
   return (
     <Stack row wrap gap="sm" style={styles.stepper}>
-      <AppText variant="label" tone="heading" style={styles.label}>
-        {label}
-      </AppText>
+      <Stack style={styles.label}>
+        <AppText variant="label" tone="heading">
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" tone="muted" tabular>
+            {detail}
+          </AppText>
+        ) : null}
+      </Stack>
       <Stack row gap="xs" style={styles.controls}>
         <IconButton
           kind="soft"

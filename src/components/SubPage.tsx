@@ -5,15 +5,16 @@ import Scroll from './Scroll';
 
 interface Props {
   title: string;
+  steady?: boolean;
   children: ReactNode;
 }
 
 /** A scrolling page under a title and a way back. */
-export default function SubPage({title, children}: Props): ReactElement {
+export default function SubPage({title, ...rest}: Props): ReactElement {
   return (
     <Screen>
       <PageBar title={title} />
-      <Scroll>{children}</Scroll>
+      <Scroll {...rest} />
     </Screen>
   );
 }

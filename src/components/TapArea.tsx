@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {GUTTER} from '../theme';
+import {isStrayTap} from './strayTaps';
 
 export interface TapAreaProps {
   label: string;
@@ -43,7 +44,11 @@ export default function TapArea({
   // Its size comes from layout, and its place on the page from a lone finger.
   const frame = useRef<Partial<LayoutRectangle>>({});
 
-  function land({nativeEvent}: GestureResponderEvent): void {
+  function land(event: GestureResponderEvent): void {
+    if (isStrayTap(event, frame)) {
+      return;
+    }
+    const {nativeEvent} = event;
     const {changedTouches, touches, target} = nativeEvent;
     if (touches.length === 1) {
       frame.current = {

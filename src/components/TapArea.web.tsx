@@ -1,5 +1,6 @@
 import type {MouseEvent, PointerEvent, ReactElement} from 'react';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
+import {isStrayTap} from './strayTaps';
 import type {TapAreaProps} from './TapArea';
 
 export default function TapArea({
@@ -11,7 +12,8 @@ export default function TapArea({
   ...rest
 }: TapAreaProps): ReactElement {
   const browser = {
-    onPointerDown: ({button}: PointerEvent) => button === 0 && onTap(),
+    onPointerDown: (event: PointerEvent) =>
+      event.button === 0 && !isStrayTap(event, hint) && onTap(),
     // A click that no pointer made comes from the keyboard or a screen reader.
     onClick: ({detail}: MouseEvent) => detail === 0 && onActivate(),
   } as object;

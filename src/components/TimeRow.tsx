@@ -3,12 +3,13 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {formatTime} from '../i18n/format';
 import {DAY, MINUTE, minutesOf, timeOf} from '../model/dates';
 import {useTheme} from '../theme';
-import Dialog from './Dialog';
+import Button from './Button';
 import Row from './Row';
+import Sheet from './Sheet';
 
 export interface TimeRowProps {
   label: string;
@@ -67,21 +68,30 @@ export default function TimeRow({
         testID={testID}
       />
       {draft && (
-        <Dialog
+        // The wheel is 320 wide, which is more than a dialog has.
+        <Sheet
           title={label}
-          confirm={t('common.save')}
-          onConfirm={() => save(draft)}
-          onClose={close}>
+          onClose={close}
+          footer={
+            <Button
+              label={t('common.save')}
+              onPress={() => save(draft)}
+              testID="dialog-confirm"
+            />
+          }>
           <DateTimePicker
             mode="time"
             timeZoneName="UTC"
             display="spinner"
             themeVariant={isDark ? 'dark' : 'light'}
             value={draft}
+            style={styles.wheel}
             onValueChange={(_, date) => setDraft(date)}
           />
-        </Dialog>
+        </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({wheel: {alignSelf: 'center'}});

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useId, type ReactElement, type ReactNode} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {size} from '../theme';
+import {isStrayTap} from './strayTaps';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -14,11 +15,20 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'children'> {
 }
 
 /** Whatever can be pressed: at least a thumb's size, and it fades under the finger. */
-export default function Touch({style, ...rest}: TouchProps): ReactElement {
+export default function Touch({
+  style,
+  onPress,
+  ...rest
+}: TouchProps): ReactElement {
+  const id = useId();
   return (
     <Pressable
       role="button"
       {...rest}
+      // To the user, two pages' Back buttons are one control.
+      onPress={event =>
+        isStrayTap(event, id, rest['aria-label']) || onPress?.(event)
+      }
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -6,7 +6,7 @@ const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xff10];
 const DIRECTION_MARKS = /[\u200E\u200F\u061C\u202A-\u202E\u2066-\u2069]/g;
 const GROUPED = /^[1-9]\d{0,2}([,.\s'’٬،])\d{3}(\1\d{3})*$/;
 
-const plainDigits = (text: string): string =>
+export const plainDigits = (text: string): string =>
   text.replace(/[^ -~]/g, character => {
     const code = character.charCodeAt(0);
     const zero = ZEROS.find(each => code >= each && code <= each + 9);
@@ -23,12 +23,15 @@ export function readWholeNumber(
   if (text === '') {
     return {fault: 'blank'};
   }
-  if (/^\d+$/.test(text) || GROUPED.test(text)) {
-    const value = Number(text.replace(/\D/g, ''));
-    return value >= least && value <= most ? {value} : {fault: 'range'};
-  }
-  if (/^[-−–]\s*\d/.test(text)) {
+  const negative = /^[-−–]\s*\d/.test(text);
+  if (negative && least >= 0) {
     return {fault: 'negative'};
   }
-  return {fault: /^\d*[.,٫]\d+$/.test(text) ? 'fraction' : 'digits'};
+  const unsigned = text.replace(/^[-−–+]\s*/, '');
+  if (/^\d+$/.test(unsigned) || GROUPED.test(unsigned)) {
+    const size = Number(unsigned.replace(/\D/g, ''));
+    const value = negative ? 0 - size : size;
+    return value >= least && value <= most ? {value} : {fault: 'range'};
+  }
+  return {fault: /^\d*[.,٫]\d+$/.test(unsigned) ? 'fraction' : 'digits'};
 }

@@ -82,14 +82,39 @@ export function fitEdit(before: string, after: string, limit: number): string {
   return start + characters(added, room).join('') + end;
 }
 
-const INVISIBLE = /[\s\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g;
+/** How much of an edited text lies after the caret. `selected` is the selection before the edit, if it is known. */
+export function lengthAfterCaret(
+  before: string,
+  after: string,
+  selected: {start: number; end: number},
+): number {
+  if (
+    after.startsWith(before.slice(0, selected.start)) &&
+    after.endsWith(before.slice(selected.end))
+  ) {
+    return before.slice(selected.end).length;
+  }
+  let length = 0;
+  while (
+    length < before.length &&
+    before.at(-1 - length) === after.at(-1 - length)
+  ) {
+    length++;
+  }
+  return length;
+}
+
+const VISIBLE = /[^\s\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069]/;
+
+export const hasWords = (text: string | null | undefined): text is string =>
+  VISIBLE.test(text ?? '');
 
 export function readPhrase(
   typed: string,
   limit: number,
 ): {phrase: string} | {fault: 'blank' | 'long'} {
   const phrase = typed.trim().replace(/\s+/g, ' ');
-  if (phrase.replace(INVISIBLE, '') === '') {
+  if (!hasWords(phrase)) {
     return {fault: 'blank'};
   }
   return exceeds(phrase, limit) ? {fault: 'long'} : {phrase};

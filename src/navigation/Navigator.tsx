@@ -2,6 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
@@ -19,6 +20,7 @@ const PAGES: Record<Page, () => ComponentType> = {
   PastDays: () => require('../screens/PastDays/PastDaysScreen').default,
   PastDay: () => require('../screens/PastDays/PastDayScreen').default,
   CityPicker: () => require('../screens/CityPicker/CityPickerScreen').default,
+  Month: () => require('../screens/Month/MonthScreen').default,
   PrayerOptions: () =>
     require('../screens/PrayerOptions/PrayerOptionsScreen').default,
   Settings: () => require('../screens/Settings/SettingsScreen').default,
@@ -33,17 +35,21 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const KEEP_TITLE = {enabled: false};
 
-export default function Navigator({
-  onboarded,
-}: {
+interface Props {
   onboarded: boolean;
-}): ReactElement {
+  onScreen(name: string | undefined): void;
+}
+
+export default function Navigator({onboarded, onScreen}: Props): ReactElement {
+  const container = useNavigationContainerRef();
   const {isDark, colors} = useTheme();
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
   const base = isDark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
       theme={{...base, colors: {...base.colors, background: colors.page}}}
+      ref={container}
+      onStateChange={() => onScreen(container.getCurrentRoute()?.name)}
       direction="ltr"
       documentTitle={KEEP_TITLE}>
       <Stack.Navigator

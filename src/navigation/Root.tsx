@@ -1,47 +1,60 @@
-import {useEffect, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import ErrorBoundary from '../components/ErrorBoundary';
 import Fallback from '../components/Fallback';
 import {useAppDispatch, useAppSelector} from '../hooks/store';
+import {useServices} from '../hooks/useServices';
 import Paywall from '../screens/Paywall/Paywall';
 import {keepCurrent} from '../store/actions/lifecycle';
 import {selectStage} from '../store/selectors/records';
 import {uiChanged} from '../store/slices/ui';
 import {ThemeProvider} from '../theme';
 import StorageGate from '../widgets/storage/StorageGate';
-import UnsavedBanner from '../widgets/storage/UnsavedBanner';
+import Banners from './Banners';
+import Column from './Column';
 import Navigator from './Navigator';
 
 /** Chooses what the app shows, from what could be read. */
 export default function Root(): ReactElement | null {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {log} = useServices();
   const stage = useAppSelector(selectStage);
   const theme = useAppSelector(state => state.profile.theme);
   const textScale = useAppSelector(state => state.profile.textScale);
-  const paywallOpen = useAppSelector(state => state.ui.paywallOpen);
+  const paywall = useAppSelector(state => state.ui.paywall);
+  const [counting, setCounting] = useState(false);
   const loaded = stage !== 'loading';
   useEffect(
     () => (loaded ? dispatch(keepCurrent()) : undefined),
     [dispatch, loaded],
   );
 
+  function recover(error: unknown): void {
+    log.error('screen.draw', error);
+    dispatch(uiChanged({paywall: null}));
+  }
+
   return loaded ? (
     <ThemeProvider choice={theme} textScale={textScale}>
-      {stage === 'unreadable' ? (
-        <Fallback
-          title={t('storage.blockedTitle')}
-          text={t('storage.blockedText')}>
-          <StorageGate keys={['profile']} />
-        </Fallback>
-      ) : (
-        <ErrorBoundary
-          onFailure={() => dispatch(uiChanged({paywallOpen: false}))}>
-          <Navigator onboarded={stage === 'ready'} />
-          {paywallOpen && <Paywall />}
-        </ErrorBoundary>
-      )}
-      <UnsavedBanner />
+      <Column>
+        {stage === 'unreadable' ? (
+          <Fallback
+            title={t('storage.blockedTitle')}
+            text={t('storage.blockedText')}>
+            <StorageGate keys={['profile']} />
+          </Fallback>
+        ) : (
+          <ErrorBoundary onFailure={recover}>
+            <Navigator
+              onboarded={stage === 'ready'}
+              onScreen={name => setCounting(name === 'Dhikr')}
+            />
+            {paywall && <Paywall wanted={paywall.wanted} />}
+          </ErrorBoundary>
+        )}
+        <Banners floatOnly={counting} />
+      </Column>
     </ThemeProvider>
   ) : null;
 }

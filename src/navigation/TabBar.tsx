@@ -1,7 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touch from '../components/Touch';
@@ -14,14 +14,10 @@ const MOST_FONT_SCALE = 1.15;
 interface ButtonProps {
   name: keyof TabRoutes;
   current: boolean;
-  open(name: keyof TabRoutes): void;
+  onPress(): void;
 }
 
-const TabButton = memo(function Button({
-  name,
-  current,
-  open,
-}: ButtonProps): ReactElement {
+function TabButton({name, current, onPress}: ButtonProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const id = name.toLowerCase() as Lowercase<keyof TabRoutes>;
@@ -30,7 +26,7 @@ const TabButton = memo(function Button({
     <Touch
       role="tab"
       aria-selected={current}
-      onPress={() => open(name)}
+      onPress={onPress}
       testID={`tab-${id}`}
       style={styles.tab}>
       <View style={[styles.marker, current && styles.current]} />
@@ -43,7 +39,7 @@ const TabButton = memo(function Button({
       </AppText>
     </Touch>
   );
-});
+}
 
 export default function TabBar({
   state,
@@ -58,7 +54,15 @@ export default function TabBar({
           key={key}
           name={name as keyof TabRoutes}
           current={index === state.index}
-          open={navigation.navigate}
+          onPress={() => {
+            // The open tab hears this, and scrolls to its top.
+            navigation.emit({
+              type: 'tabPress',
+              target: key,
+              canPreventDefault: true,
+            });
+            navigation.navigate(name);
+          }}
         />
       ))}
     </View>
@@ -66,7 +70,14 @@ export default function TabBar({
 }
 
 const useStyles = themedStyles(({colors, lift}) => ({
-  bar: {flexDirection: 'row', backgroundColor: colors.card, ...lift('bar')},
+  // Android draws no box shadow before version 9.
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    ...lift('bar'),
+  },
   tab: {flex: 1, alignItems: 'center', gap: 2, paddingBottom: space.sm},
   // Colour alone would not tell everyone which tab is open.
   marker: {

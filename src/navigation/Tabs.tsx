@@ -2,7 +2,14 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import {useEffect, type ComponentType, type ReactElement} from 'react';
+import {
+  Fragment,
+  useEffect,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {useAppSelector} from '../hooks/store';
 import {useServices} from '../hooks/useServices';
 import {useShowTab} from '../hooks/useShowTab';
 import type {TabRoutes} from '../types/routes';
@@ -22,6 +29,19 @@ const renderBar = (props: BottomTabBarProps): ReactElement => (
   <TabBar {...props} />
 );
 
+/** After a long absence a tab is mounted afresh, which puts it at its top and on today. */
+function ThisVisit({children}: {children: ReactNode}): ReactElement {
+  return (
+    <Fragment key={useAppSelector(state => state.ui.visit)}>
+      {children}
+    </Fragment>
+  );
+}
+
+const renderTab = ({children}: {children: ReactNode}): ReactElement => (
+  <ThisVisit>{children}</ThisVisit>
+);
+
 export default function Tabs(): ReactElement {
   const showTab = useShowTab();
   const {reminders} = useServices();
@@ -29,6 +49,7 @@ export default function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={renderBar}
+      screenLayout={renderTab}
       screenOptions={{headerShown: false, freezeOnBlur: true}}>
       {(Object.keys(TABS) as (keyof TabRoutes)[]).map(name => (
         <Tab.Screen key={name} name={name} getComponent={TABS[name]} />

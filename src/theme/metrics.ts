@@ -27,7 +27,7 @@ export const size = {
   badge: 48,
   dialog: 340,
   /** The widest that a page is laid out, in a browser or on a tablet. */
-  column: 440,
+  column: 500,
 } as const;
 
 export const GUTTER = space.lg;

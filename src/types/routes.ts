@@ -13,10 +13,12 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Item: {id: string};
-  PathDetail: {id: string};
+  PathDetail: {id: string; day?: number};
   PastDays: undefined;
   PastDay: {date: string};
-  CityPicker: undefined;
+  /** `showTimes` is for a caller that does not show the new city's times itself. */
+  CityPicker: {showTimes: boolean} | undefined;
+  Month: undefined;
   PrayerOptions: undefined;
   Settings: undefined;
   Reminders: undefined;

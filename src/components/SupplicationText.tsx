@@ -1,32 +1,25 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import type {ContentItem} from '../model/content';
+import {space} from '../theme';
 import AppText from './AppText';
 import ArabicText from './ArabicText';
-import Card from './Card';
-import Eyebrow from './Eyebrow';
 import SourceLine from './SourceLine';
 import Stack from './Stack';
 
 interface Props {
   item: ContentItem;
-  label: string;
-  /** Says who prayed it and when, so that words for an occasion do not come as a shock. */
+  /** Says who prayed it and when. */
   withNote?: boolean;
-  onPress?: () => void;
-  testID?: string;
 }
 
-export default function SupplicationCard({
+export default function SupplicationText({
   item,
-  label,
   withNote,
-  onPress,
-  testID,
 }: Props): ReactElement {
   return (
-    <Card fill="soft" onPress={onPress} testID={testID}>
-      <Stack gap="xs">
-        <Eyebrow label={label} icon={onPress && 'forward'} />
+    <>
+      <Stack gap="xs" style={styles.tucked}>
         <AppText variant="section" tone="heading">
           {item.title}
         </AppText>
@@ -42,6 +35,8 @@ export default function SupplicationCard({
       </AppText>
       <AppText centred>{item.meaning}</AppText>
       <SourceLine item={item} tone="muted" />
-    </Card>
+    </>
   );
 }
+
+const styles = StyleSheet.create({tucked: {marginTop: -space.sm}});

@@ -4,8 +4,6 @@ import type {ContentItem} from '../model/content';
 import {size, space, themedStyles} from '../theme';
 import AppText from './AppText';
 import ArabicText from './ArabicText';
-import Card from './Card';
-import Eyebrow from './Eyebrow';
 import Icon from './Icon';
 import SourceLine from './SourceLine';
 import Stack from './Stack';
@@ -13,29 +11,19 @@ import Stack from './Stack';
 interface Props {
   /** A verse or a hadith. */
   item: ContentItem;
-  label: string;
-  withReflection?: boolean;
-  onPress?: () => void;
-  testID?: string;
+  withNote?: boolean;
 }
 
-export default function QuotationCard({
-  item,
-  label,
-  withReflection,
-  onPress,
-  testID,
-}: Props): ReactElement {
+export default function QuotationText({item, withNote}: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Card fill="feature" onPress={onPress} testID={testID}>
-      <Eyebrow label={label} tone="onDeepSoft" icon={onPress && 'forward'} />
+    <>
       <ArabicText text={item.arabic ?? ''} tone="onDeep" />
       <AppText variant="lead" tone="onDeep" centred>
         {item.meaning}
       </AppText>
       <SourceLine item={item} tone="onDeepSoft" />
-      {withReflection && (
+      {withNote && (
         <>
           <Stack row gap="md" style={styles.ornament}>
             <View style={styles.rule} />
@@ -47,7 +35,7 @@ export default function QuotationCard({
           </AppText>
         </>
       )}
-    </Card>
+    </>
   );
 }
 

@@ -1,0 +1,78 @@
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import AlertText from '../components/AlertText';
+import {useAppDispatch, useAppSelector} from '../hooks/store';
+import {uiChanged} from '../store/slices/ui';
+import {GUTTER, radius, size, space, themedStyles} from '../theme';
+
+const TOAST_MS = 4000;
+
+/**
+ * A passing message floats over the top of the screen. That changes are unsaved stays under it
+ * until a write succeeds, but floats too where nothing may move, as on the counter.
+ */
+export default function Banners({
+  floatOnly,
+}: {
+  floatOnly: boolean;
+}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const {top, bottom} = useSafeAreaInsets();
+  const unsaved = useAppSelector(state => state.storage.unsaved);
+  const toast = useAppSelector(state => state.ui.toast);
+  useEffect(() => {
+    if (toast) {
+      const timer = setTimeout(
+        () => dispatch(uiChanged({toast: null})),
+        TOAST_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [dispatch, toast]);
+  const floating = [styles.floating, {top: top + space.sm}];
+  return (
+    <>
+      {unsaved && (
+        <View
+          testID="storage-unsaved"
+          style={[
+            styles.banner,
+            floatOnly ? floating : {paddingBottom: bottom + space.sm},
+          ]}>
+          <AlertText variant="caption" tone="onDeep">
+            {t(floatOnly ? 'notes.unsaved' : 'storage.unsaved')}
+          </AlertText>
+        </View>
+      )}
+      {toast ? (
+        <View testID="toast" style={[styles.banner, floating]}>
+          <AlertText variant="small" tone="onDeep">
+            {toast}
+          </AlertText>
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({colors, lift}) => ({
+  banner: {
+    paddingVertical: space.sm,
+    paddingHorizontal: GUTTER,
+    backgroundColor: colors.night,
+  },
+  floating: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    justifyContent: 'center',
+    minHeight: size.button,
+    borderRadius: radius.card,
+    pointerEvents: 'none',
+    ...lift('card'),
+  },
+}));
