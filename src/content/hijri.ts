@@ -8,6 +8,8 @@ export interface HijriDate {
   day: number;
 }
 
+export const RAMADAN = 9;
+
 /** The Umm al-Qura date, or null outside the table's years. */
 export function hijriOf(date: DateKey): HijriDate | null {
   const {firstYear, firstDay, longMonths} = table;

@@ -1,28 +1,18 @@
 import {fromDayNumber} from '../model/dates';
 import {
   byPrayer,
-  type AsrSchool,
   type Method,
   type Place,
-  type Prayer,
   type TimeSettings,
 } from '../model/prayers';
+import type {TimeChoices} from '../model/profile';
 import {methodsAt, printedAsr} from '../model/times';
-import {hijriOf} from './hijri';
+import {RAMADAN, hijriOf} from './hijri';
 import {siteOf} from './sites';
 
 export {isChecked, printedAsr} from '../model/times';
 
-/** Null or absent means the city's own timetable, and the asr that the timetable prints. */
-export interface TimeChoices {
-  method?: Method | null;
-  asr?: AsrSchool | null;
-  minutes?: Record<Prayer, number>;
-  estimateMissing?: boolean;
-}
-
 const NO_MINUTES = byPrayer(() => 0);
-const RAMADAN = 9;
 const SHORTEST_MONTH = 29;
 
 // Days are asked for in runs, and `hijriOf` walks its table from the start each time.

@@ -1,11 +1,29 @@
-import {hijriOf} from '../content/hijri';
+import {useTranslation} from 'react-i18next';
+import {RAMADAN, hijriOf, type HijriDate} from '../content/hijri';
 import {formatHijri} from '../i18n/format';
 import {addDays, type DateKey} from '../model/dates';
+import {selectHijriDay, selectPrayerDate} from '../store/selectors/prayer';
 import {useAppSelector} from './store';
 
-/** The Hijri date with the user's shift, or null beyond the calendar's table. */
-export function useHijri(date: DateKey): string | null {
+/** A date in the Hijri calendar, with the user's shift. It gives null beyond the calendar's table. */
+export function useHijri(): (date: DateKey) => HijriDate | null {
   const shift = useAppSelector(state => state.profile.hijriShift);
-  const hijri = hijriOf(addDays(date, shift));
-  return hijri && formatHijri(hijri);
+  return date => hijriOf(addDays(date, shift));
 }
+
+/** The present Hijri date in words. From maghrib it is the night of the next. */
+export function useHijriNow(): string | null {
+  const {t} = useTranslation();
+  const day = useAppSelector(selectHijriDay);
+  const isNight = useAppSelector(selectPrayerDate) < day;
+  const hijri = useHijri()(day);
+  return (
+    hijri &&
+    (isNight
+      ? t('calendar.nightOf', {date: formatHijri(hijri)})
+      : formatHijri(hijri))
+  );
+}
+
+export const useIsRamadan = (date: DateKey): boolean =>
+  useHijri()(date)?.month === RAMADAN;

@@ -1,35 +1,46 @@
-import {useNavigation} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
 import SubPage from '../../components/SubPage';
-import {useAppDispatch} from '../../hooks/store';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import type {City} from '../../model/prayers';
-import {chooseCity} from '../../store/actions/city';
+import {selectChoices} from '../../store/selectors/prayer';
+import {cityChosen, methodChosen} from '../../store/slices/profile';
+import type {StackRoutes} from '../../types/routes';
 import CitySearch from '../../widgets/city/CitySearch';
-import EuropeCalendarDialog from '../../widgets/prayer/EuropeCalendarDialog';
+import CityTimetable from '../../widgets/prayer/CityTimetable';
 
-export default function CityPickerScreen(): ReactElement {
+export default function CityPickerScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<StackRoutes, 'CityPicker'>): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
-  const [asking, setAsking] = useState(false);
+  const {method} = useAppSelector(selectChoices);
+  const [picked, setPicked] = useState<City>();
 
   function pick(city: City): void {
-    const {offerEuropeCalendar} = dispatch(chooseCity(city));
-    return offerEuropeCalendar ? setAsking(true) : navigation.goBack();
+    dispatch(cityChosen(city));
+    return route.params?.showTimes ? setPicked(city) : navigation.goBack();
   }
 
-  return (
+  return picked ? (
+    <SubPage key="times" title={picked.name}>
+      <CityTimetable
+        place={picked}
+        method={method}
+        onChoose={chosen => dispatch(methodChosen(chosen))}
+      />
+      <Button
+        label={t('common.done')}
+        onPress={() => navigation.goBack()}
+        testID="city-done"
+      />
+    </SubPage>
+  ) : (
     <SubPage title={t('city.choose')}>
       <CitySearch onPick={pick} />
-      {asking && (
-        <EuropeCalendarDialog
-          onClose={() => {
-            setAsking(false);
-            navigation.goBack();
-          }}
-        />
-      )}
     </SubPage>
   );
 }

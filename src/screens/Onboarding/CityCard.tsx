@@ -1,33 +1,39 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../components/Button';
 import CheckRow from '../../components/CheckRow';
-import Stack from '../../components/Stack';
-import CitySearch, {whereIs} from '../../widgets/city/CitySearch';
+import {useAppSelector} from '../../hooks/store';
+import CitySearch from '../../widgets/city/CitySearch';
+import CityTimetable from '../../widgets/prayer/CityTimetable';
 import type {CardProps} from './types';
 
 export default function CityCard({
-  answers: {city},
+  answers: {city, method},
   onAnswer,
 }: CardProps): ReactElement {
   const {t} = useTranslation();
+  const chosenThere = useAppSelector(
+    state => city && state.profile.methods[city.country],
+  );
   const forget = (): void => onAnswer({city: undefined});
   return city ? (
-    <Stack gap="sm">
+    <>
       <CheckRow
         icon="pin"
         title={city.name}
-        detail={whereIs(city)}
+        detail={t('onboarding.city.another')}
         checked
         onPress={forget}
+        testID="onboarding-city"
       />
-      <Button
-        kind="link"
-        label={t('onboarding.city.another')}
-        onPress={forget}
+      <CityTimetable
+        place={city}
+        method={method ?? chosenThere}
+        onChoose={chosen => onAnswer({method: chosen})}
       />
-    </Stack>
+    </>
   ) : (
-    <CitySearch onPick={picked => onAnswer({city: picked})} />
+    <CitySearch
+      onPick={picked => onAnswer({city: picked, method: undefined})}
+    />
   );
 }

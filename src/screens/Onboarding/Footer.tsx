@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GUTTER, space, themedStyles} from '../../theme';
 
@@ -23,6 +23,8 @@ const useStyles = themedStyles(({colors, lift}) => ({
     gap: space.md,
     paddingTop: space.md,
     paddingHorizontal: GUTTER,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
     backgroundColor: colors.page,
     ...lift('bar'),
   },

@@ -13,7 +13,10 @@ import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useBackButton} from '../../hooks/useBackButton';
 import {useShowTab} from '../../hooks/useShowTab';
 import {finishOnboarding, type Answers} from '../../store/actions/onboarding';
+import {selectPlace} from '../../store/selectors/prayer';
+import {selectPathUnderWay} from '../../store/selectors/today';
 import FatwaNotice from '../../widgets/legal/FatwaNotice';
+import RestoreCopy from '../../widgets/storage/RestoreCopy';
 import CityCard from './CityCard';
 import Footer from './Footer';
 import IntentionCard from './IntentionCard';
@@ -35,6 +38,8 @@ export default function OnboardingScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const profile = useAppSelector(state => state.profile);
+  const place = useAppSelector(selectPlace);
+  const pathUnderWay = useAppSelector(selectPathUnderWay);
   const [redo] = useState(profile.onboardedAt !== null);
   const [step, setStep] = useState(0);
   const [answers, setAnswers] = useState<Answers>(
@@ -42,13 +47,15 @@ export default function OnboardingScreen(): ReactElement {
       ? {
           intentions: profile.intentions,
           preferredTime: profile.preferredTime,
-          pathId: profile.activePathId ?? undefined,
+          city: place ?? undefined,
+          pathId: pathUnderWay,
         }
       : {},
   );
   const card = CARDS.at(step);
   const name = card?.answer ?? 'notice';
-  const answer = (given: Answers): void => setAnswers({...answers, ...given});
+  const answer = (given: Answers): void =>
+    setAnswers(earlier => ({...earlier, ...given}));
 
   const previous = step > 0 ? () => setStep(step - 1) : null;
   useBackButton(previous);
@@ -93,7 +100,7 @@ export default function OnboardingScreen(): ReactElement {
 
   return (
     <Screen sky="night">
-      <Scroll key={step} hero={hero}>
+      <Scroll key={`${step} ${answers.city?.id}`} hero={hero}>
         <Card fill="panel" lifted>
           <AppText variant="small" tone="heading">
             {t(`onboarding.${name}.text`)}
@@ -103,6 +110,13 @@ export default function OnboardingScreen(): ReactElement {
           <card.Choices answers={answers} onAnswer={answer} />
         ) : (
           <FatwaNotice />
+        )}
+        {step === 0 && !redo && (
+          <RestoreCopy
+            kind="link"
+            label={t('copy.fromOldPhone')}
+            testID="onboarding-restore-copy"
+          />
         )}
       </Scroll>
       <Footer>

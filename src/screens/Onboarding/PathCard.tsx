@@ -6,7 +6,7 @@ import Stack from '../../components/Stack';
 import {PATHS} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
-import type {Path} from '../../model/content';
+import {PATH_LENGTH, type Path} from '../../model/content';
 import {bestFitFirst} from '../../model/paths';
 import {lookOf} from '../../widgets/paths/pathLook';
 import RestartDialog from '../../widgets/paths/RestartDialog';
@@ -15,7 +15,7 @@ import type {CardProps} from './types';
 export default function PathCard({answers, onAnswer}: CardProps): ReactElement {
   const {t} = useTranslation();
   const {locked, enter} = useAccess();
-  const {intentions, activePathId} = useAppSelector(state => state.profile);
+  const {intentions} = useAppSelector(state => state.profile);
   const progress = useAppSelector(state => state.paths);
   const [asking, setAsking] = useState<Path | null>(null);
   const ranked = bestFitFirst(PATHS, answers.intentions ?? intentions);
@@ -27,8 +27,8 @@ export default function PathCard({answers, onAnswer}: CardProps): ReactElement {
   ]);
 
   function choose(path: Path): void {
-    const wouldReset =
-      path.id !== activePathId && !!progress[path.id]?.completedDays.length;
+    // One with days left is picked up, and only a finished one starts again.
+    const wouldReset = progress[path.id]?.completedDays.length === PATH_LENGTH;
     return wouldReset ? setAsking(path) : onAnswer({pathId: path.id});
   }
 

@@ -43,9 +43,8 @@ export default function Countdown({until}: {until: Instant}): ReactElement {
         : 'minutes';
   return (
     <AppText
-      variant="figure"
+      variant="title"
       tone="brand"
-      centred
       tabular
       role="timer"
       aria-label={t(`countdown.spoken.${unit}`, parts)}

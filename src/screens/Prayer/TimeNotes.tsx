@@ -1,43 +1,32 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import {useAppSelector} from '../../hooks/store';
-import type {DateKey} from '../../model/dates';
-import {TIME_NAMES} from '../../model/prayers';
+import {addDays} from '../../model/dates';
 import {
   selectClocksDiffer,
-  selectEuropeFit,
+  selectPrayerDate,
   selectTimesOn,
-  selectUsesEuropeCalendar,
 } from '../../store/selectors/prayer';
-import EuropeCalendarDialog from '../../widgets/prayer/EuropeCalendarDialog';
+import MissingTimes from '../../widgets/prayer/MissingTimes';
 
 /** What someone should know before relying on today's times. */
-export default function TimeNotes({
-  date,
-}: {
-  date: DateKey;
-}): ReactElement | null {
+export default function TimeNotes(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const day = useAppSelector(state => selectTimesOn(state, date));
+  const today = useAppSelector(selectPrayerDate);
+  const day = useAppSelector(state => selectTimesOn(state, today));
+  const yesterday = useAppSelector(state =>
+    selectTimesOn(state, addDays(today, -1)),
+  );
   const city = useAppSelector(state => state.profile.place?.name);
   const clocksDiffer = useAppSelector(selectClocksDiffer);
-  const fit = useAppSelector(selectEuropeFit);
-  const usesEurope = useAppSelector(selectUsesEuropeCalendar);
-  const [asking, setAsking] = useState(false);
-  if (!day) {
-    return null;
-  }
-  const absent = TIME_NAMES.filter(name => day.times[name] === null).map(name =>
-    t(`prayers.${name}`),
-  );
   const estimates = [
-    day.estimated.length > 0 && t('prayer.estimateNote'),
-    day.estimated.includes('maghrib') && t('prayer.estimatedMaghrib'),
-    usesEurope && fit === 'unchecked' && t('europe.unchecked'),
+    day?.estimated.some(name => !day.filled.includes(name)) &&
+      t('prayer.estimateNote'),
+    day?.estimated.includes('maghrib') && t('prayer.estimatedMaghrib'),
   ].filter(Boolean);
   return (
     <>
@@ -53,23 +42,17 @@ export default function TimeNotes({
           />
         </Notice>
       )}
-      {absent.length > 0 && (
-        <Notice
-          text={t('prayer.absentNote', {names: absent.join(', ')})}
-          testID="prayer-absent">
-          {fit !== 'none' && !usesEurope && (
-            <Button
-              kind="quiet"
-              label={t('prayer.useEstimate')}
-              onPress={() => setAsking(true)}
-            />
-          )}
-        </Notice>
-      )}
+      <MissingTimes />
       {estimates.length > 0 && (
         <Notice text={estimates.join(' ')} testID="prayer-estimates" />
       )}
-      {asking && <EuropeCalendarDialog onClose={() => setAsking(false)} />}
+      {(day?.ramadanIsha || yesterday?.ramadanIsha) && (
+        <Notice
+          icon="isha"
+          text={t(day?.ramadanIsha ? 'ramadan.isha' : 'ramadan.ishaBack')}
+          testID="prayer-ramadan-isha"
+        />
+      )}
     </>
   );
 }

@@ -4,17 +4,16 @@ import AppText from '../../components/AppText';
 import Section from '../../components/Section';
 import Stepper from '../../components/Stepper';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useHijri} from '../../hooks/useHijri';
+import {useHijriNow} from '../../hooks/useHijri';
 import {formatSigned} from '../../i18n/format';
 import {LIMITS} from '../../model/records';
-import {selectToday} from '../../store/selectors/records';
 import {preferencesChanged} from '../../store/slices/profile';
 
 export default function HijriShift(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const shift = useAppSelector(state => state.profile.hijriShift);
-  const hijri = useHijri(useAppSelector(selectToday));
+  const hijri = useHijriNow();
   return (
     <Section title={t('options.hijri')} note={t('options.hijriNote')}>
       <Stepper

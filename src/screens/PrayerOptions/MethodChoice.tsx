@@ -1,61 +1,56 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import CheckRow from '../../components/CheckRow';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
 import Section from '../../components/Section';
-import Stack from '../../components/Stack';
-import SwitchRow from '../../components/SwitchRow';
+import {methodsInUse} from '../../content/timeSettings';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {METHODS, type Method} from '../../model/prayers';
-import {selectEuropeFit} from '../../store/selectors/prayer';
-import {methodChosen, preferencesChanged} from '../../store/slices/profile';
-import EuropeCalendarDialog from '../../widgets/prayer/EuropeCalendarDialog';
+import {isChecked} from '../../model/times';
+import {selectChoices, selectPlace} from '../../store/selectors/prayer';
+import {methodChosen} from '../../store/slices/profile';
+import MethodRows from '../../widgets/prayer/MethodRows';
+
+const ALWAYS_SHOWN: Method[] = ['mwl', 'diyanet'];
 
 export default function MethodChoice(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const method = useAppSelector(state => state.profile.method);
-  const europeCalendar = useAppSelector(state => state.profile.europeCalendar);
-  const hanafiAsr = useAppSelector(state => state.profile.hanafiAsr);
-  const fit = useAppSelector(selectEuropeFit);
-  const [asking, setAsking] = useState(false);
-
-  function choose(chosen: Method): void {
-    dispatch(methodChosen(chosen));
-    setAsking(chosen === 'diyanet' && fit !== 'none' && !europeCalendar);
-  }
-
+  const place = useAppSelector(selectPlace);
+  const inUse = place ? methodsInUse(place) : [];
+  const chosen: Method | undefined =
+    useAppSelector(selectChoices).method ?? inUse[0];
+  const [atOpening] = useState(chosen);
+  const [showAll, setShowAll] = useState(false);
+  const methods = new Set([
+    ...inUse,
+    ...ALWAYS_SHOWN,
+    ...(atOpening ? [atOpening] : []),
+    ...(showAll ? METHODS : []),
+  ]);
   return (
-    <Section title={t('options.method')}>
-      <Stack gap="sm" role="radiogroup" aria-label={t('options.method')}>
-        {METHODS.map(each => (
-          <CheckRow
-            key={each}
-            role="radio"
-            title={t(`options.methods.${each}.name`)}
-            detail={t(`options.methods.${each}.detail`)}
-            checked={each === method}
-            onPress={() => choose(each)}
-            testID={`method-${each}`}
-          />
-        ))}
-      </Stack>
-      {method === 'diyanet' && fit !== 'none' && (
-        <SwitchRow
-          title={t('europe.title')}
-          detail={t(fit === 'unchecked' ? 'europe.unchecked' : 'europe.detail')}
-          on={europeCalendar}
-          onSwitch={on => dispatch(preferencesChanged({europeCalendar: on}))}
-          testID="option-europe"
+    <Section
+      title={t('options.method')}
+      note={t(
+        inUse.length > 1 ? 'options.mosquesDiffer' : 'options.methodNote',
+      )}>
+      <MethodRows
+        place={place}
+        methods={[...methods]}
+        chosen={chosen}
+        onChoose={method => dispatch(methodChosen(method))}
+      />
+      {!showAll && (
+        <Button
+          kind="link"
+          label={t('options.showAll')}
+          onPress={() => setShowAll(true)}
+          testID="methods-all"
         />
       )}
-      <SwitchRow
-        title={t('options.hanafi')}
-        detail={t('options.hanafiDetail')}
-        on={hanafiAsr}
-        onSwitch={on => dispatch(preferencesChanged({hanafiAsr: on}))}
-        testID="option-hanafi"
-      />
-      {asking && <EuropeCalendarDialog onClose={() => setAsking(false)} />}
+      {place && chosen && !isChecked(chosen, place) && (
+        <Notice text={t('options.unchecked')} testID="method-unchecked" />
+      )}
     </Section>
   );
 }

@@ -1,22 +1,50 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import Notice from '../../components/Notice';
 import Section from '../../components/Section';
 import SubPage from '../../components/SubPage';
+import {useAppSelector} from '../../hooks/store';
 import {PRAYERS} from '../../model/prayers';
+import {
+  selectChoices,
+  selectFirstGap,
+  selectPlace,
+  selectTimeSettings,
+} from '../../store/selectors/prayer';
+import EstimateSwitch from '../../widgets/prayer/EstimateSwitch';
+import TimesPreview from '../../widgets/prayer/TimesPreview';
 import Adjustment from './Adjustment';
+import AsrChoice from './AsrChoice';
 import HijriShift from './HijriShift';
 import MethodChoice from './MethodChoice';
 
 export default function PrayerOptionsScreen(): ReactElement {
   const {t} = useTranslation();
+  const place = useAppSelector(selectPlace);
+  const method = useAppSelector(selectTimeSettings)?.method;
+  const [offerEstimate] = useState(
+    useAppSelector(state => selectChoices(state).estimateMissing),
+  );
+  const hasGap = useAppSelector(state => !!selectFirstGap(state));
   return (
     <SubPage title={t('options.title')}>
+      {place && method ? (
+        <TimesPreview place={place} method={method} />
+      ) : (
+        <Notice text={t('options.noCity')} />
+      )}
       <MethodChoice />
-      <Section title={t('options.minutes')} note={t('options.minutesNote')}>
-        {PRAYERS.map(prayer => (
-          <Adjustment key={prayer} prayer={prayer} />
-        ))}
-      </Section>
+      {(offerEstimate || hasGap) && <EstimateSwitch />}
+      <AsrChoice />
+      {place && (
+        <Section
+          title={t('options.minutes')}
+          note={t('options.minutesNote', {city: place.name})}>
+          {PRAYERS.map(prayer => (
+            <Adjustment key={prayer} place={place} prayer={prayer} />
+          ))}
+        </Section>
+      )}
       <HijriShift />
     </SubPage>
   );

@@ -1,13 +1,21 @@
 import type {Intention} from '../../model/content';
 import {toIso} from '../../model/dates';
-import type {City} from '../../model/prayers';
+import {firstUndoneDay} from '../../model/paths';
+import type {Method} from '../../model/prayers';
+import type {NamedPlace} from '../../model/profile';
 import type {DayPart} from '../../model/records';
-import {cityChosen, onboarded, preferencesChanged} from '../slices/profile';
+import {selectPathUnderWay} from '../selectors/today';
+import {
+  cityChosen,
+  methodChosen,
+  onboarded,
+  preferencesChanged,
+} from '../slices/profile';
 import type {AppThunk} from '../types';
 import {checkEntitlement} from './billing';
-import {prepareDay} from './day';
-import {startPath} from './paths';
-import {noteUsage} from './usage';
+import {resumePath, startPath} from './paths';
+import {prepareDay} from './prepareDay';
+import {noteUsage, wasRefused} from './usage';
 
 const SEEDS = 1_000_000;
 
@@ -15,12 +23,14 @@ const SEEDS = 1_000_000;
 export interface Answers {
   intentions?: Intention[];
   preferredTime?: DayPart;
-  city?: City;
+  city?: NamedPlace;
+  /** For that city's country. */
+  method?: Method;
   pathId?: string;
 }
 
 export const finishOnboarding =
-  ({intentions, preferredTime, city, pathId}: Answers): AppThunk =>
+  ({intentions, preferredTime, city, method, pathId}: Answers): AppThunk =>
   (dispatch, getState, {clock}) => {
     const {profile} = getState();
     dispatch(
@@ -32,8 +42,16 @@ export const finishOnboarding =
     if (city) {
       dispatch(cityChosen(city));
     }
-    if (pathId && pathId !== profile.activePathId) {
-      dispatch(startPath(pathId));
+    if (city && method) {
+      dispatch(methodChosen(method));
+    }
+    if (pathId && pathId !== selectPathUnderWay(getState())) {
+      const progress = getState().paths[pathId];
+      dispatch(
+        progress && firstUndoneDay(progress)
+          ? resumePath(pathId)
+          : startPath(pathId),
+      );
     }
     if (!profile.onboardedAt) {
       dispatch(
@@ -43,7 +61,10 @@ export const finishOnboarding =
         }),
       );
       dispatch(prepareDay());
-      dispatch(noteUsage('onboarding_finished'));
       dispatch(checkEntitlement());
+      dispatch(wasRefused()).then(refused => {
+        dispatch(preferencesChanged({shareUsage: !refused}));
+        dispatch(noteUsage('onboarding_finished'));
+      });
     }
   };

@@ -1,14 +1,15 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+import {timeSettingsFor} from '../../content/timeSettings';
 import {addDays, type DateKey} from '../../model/dates';
 import {isLateNight} from '../../model/dayParts';
 import {EDITABLE_DAYS} from '../../model/marks';
+import {missingFrom, prayerNow} from '../../model/prayerNow';
 import type {DayTimes, TimeSettings} from '../../model/prayers';
-import {
-  europeCalendarFit,
-  nextPrayer,
-  timesFor,
-  type EuropeCalendarFit,
-} from '../../model/times';
+import {choicesAt, type NamedPlace} from '../../model/profile';
+import type {Profile} from '../../model/records';
+import {isPausedOn} from '../../model/reminderPlan';
+import {timesFor} from '../../model/times';
 import {isKnownZone, offsetAt, wallClock} from '../../model/zone';
 import type {RootState} from '../types';
 
@@ -24,38 +25,33 @@ const select = createSelector.withTypes<RootState>();
 const LATEST_ONLY = {memoize: lruMemoize};
 const selectNow = (state: RootState): number => state.clock.now;
 
-/** Null with no city, or where the phone does not know the city's zone. */
-export const selectTimeSettings = select(
+/** Null with no city, or one whose zone neither the phone nor the app knows. */
+export const selectPlace = select(
   [
+    state => state.profile.cityId,
     state => state.profile.place,
     state => state.profile.lat,
     state => state.profile.lng,
-    state => state.profile.method,
-    state => state.profile.europeCalendar,
-    state => state.profile.hanafiAsr,
-    state => state.profile.adjustments,
   ],
-  (
-    place,
-    lat,
-    lng,
-    method,
-    europeCalendar,
-    hanafiAsr,
-    adjustments,
-  ): TimeSettings | null =>
-    place && lat !== null && lng !== null && isKnownZone(place.tz)
-      ? {
-          lat,
-          lng,
-          tz: place.tz,
-          country: place.country,
-          method,
-          europeCalendar,
-          hanafiAsr,
-          adjustments,
-        }
+  (id, place, lat, lng): NamedPlace | null =>
+    id && place && lat !== null && lng !== null && isKnownZone(place.tz)
+      ? {...place, id, lat, lng}
       : null,
+);
+
+export const selectChoices = select(
+  [state => state.profile, selectPlace],
+  choicesAt,
+  {
+    ...LATEST_ONLY,
+    memoizeOptions: {resultEqualityCheck: shallowEqual},
+  },
+);
+
+export const selectTimeSettings = select(
+  [selectPlace, selectChoices],
+  (place, choices): TimeSettings | null =>
+    place && timeSettingsFor(place, choices),
 );
 
 /** Prayer follows the city's clock, and the phone's until there is a city. */
@@ -96,7 +92,11 @@ export const selectTimesOn = (
   date: DateKey,
 ): DayTimes | undefined => selectTimes(state).find(day => day.date === date);
 
-export const selectNextPrayer = select([selectTimes, selectNow], nextPrayer);
+export const selectPrayerNow = select(
+  [selectTimes, selectNow],
+  prayerNow,
+  LATEST_ONLY,
+);
 
 export const selectIsLateNight = (state: RootState): boolean =>
   isLateNight(
@@ -105,18 +105,29 @@ export const selectIsLateNight = (state: RootState): boolean =>
     selectTimesOn(state, selectPrayerDate(state)),
   );
 
-export function selectEuropeFit(state: RootState): EuropeCalendarFit {
-  const settings = selectTimeSettings(state);
-  return settings ? europeCalendarFit(settings) : 'none';
+export const selectPause = (state: RootState): Profile['prayerPause'] =>
+  isPausedOn(state.profile.prayerPause, selectPrayerDate(state))
+    ? state.profile.prayerPause
+    : null;
+
+/** The date whose Hijri day it now is. That day begins at maghrib, or at midnight where there is none. */
+export function selectHijriDay(state: RootState): DateKey {
+  const today = selectPrayerDate(state);
+  const unended = selectTimes(state).find(({date, times: {maghrib}}) =>
+    maghrib === null ? date >= today : maghrib > state.clock.now,
+  );
+  return unended?.date ?? today;
 }
 
-export const selectUsesEuropeCalendar = (state: RootState): boolean =>
-  state.profile.method === 'diyanet' &&
-  state.profile.europeCalendar &&
-  selectEuropeFit(state) !== 'none';
+const DAYS_OF_WARNING = 10;
 
-/** On Diyanet's method, in a city where Diyanet itself publishes by the other calendar. */
-export const selectLacksEuropeCalendar = (state: RootState): boolean =>
-  state.profile.method === 'diyanet' &&
-  !state.profile.europeCalendar &&
-  selectEuropeFit(state) !== 'none';
+/** The first day, from today, on which the sun gives some prayer no time, if that is soon. */
+export const selectFirstGap = select(
+  [selectTimes, selectPrayerDate],
+  (days, today): DayTimes | undefined =>
+    days
+      .filter(({date}) => date >= today)
+      .slice(0, DAYS_OF_WARNING + 1)
+      .find(day => missingFrom(day).length > 0),
+  LATEST_ONLY,
+);

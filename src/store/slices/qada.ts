@@ -1,17 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {QADA_PRAYERS} from '../../model/prayers';
-import {LIMITS, type QadaCount} from '../../model/records';
+import {NO_QADA} from '../../model/qada';
+import type {Qada} from '../../model/records';
 
 export const qada = createSlice({
   name: 'qada',
-  initialState: QADA_PRAYERS.map((prayer): QadaCount => ({prayer, count: 0})),
-  reducers: {
-    qadaSet(state, {payload: {prayer, count}}: PayloadAction<QadaCount>) {
-      if (Number.isInteger(count) && count >= 0 && count <= LIMITS.qada) {
-        state[QADA_PRAYERS.indexOf(prayer)].count = count;
-      }
-    },
-  },
+  initialState: NO_QADA,
+  reducers: {qadaChanged: (_, {payload}: PayloadAction<Qada>) => payload},
 });
 
-export const {qadaSet} = qada.actions;
+export const {qadaChanged} = qada.actions;

@@ -1,4 +1,4 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Field from '../../components/Field';
@@ -9,7 +9,6 @@ import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
 import {useLoaded} from '../../hooks/useLoaded';
 import type {City} from '../../model/prayers';
-import {isKnownZone} from '../../model/zone';
 import LocateButton from './LocateButton';
 
 type CityList = typeof import('../../content/cities');
@@ -18,7 +17,7 @@ const loadCities = (): Promise<CityList> => import('../../content/cities');
 
 const MOST_RESULTS = 12;
 
-export const whereIs = ({region, countryName}: City): string =>
+const whereIs = ({region, countryName}: City): string =>
   [region, countryName].filter(Boolean).join(', ');
 
 export default function CitySearch({
@@ -32,21 +31,9 @@ export default function CitySearch({
   const [query, setQuery] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
   const searching = query.trim() !== '';
-  const results = useMemo(
-    () =>
-      searching
-        ? cities?.searchCities(query, MOST_RESULTS)
-        : cities?.suggestedCities(zone),
-    [cities, query, searching, zone],
-  );
-
-  function pick(city: City): void {
-    if (isKnownZone(city.tz)) {
-      onPick(city);
-    } else {
-      setProblem(t('city.unknownZone', {city: city.name}));
-    }
-  }
+  const results = searching
+    ? cities?.searchCities(query, MOST_RESULTS, zone)
+    : cities?.suggestedCities(zone);
 
   return (
     <Stack gap="md">
@@ -60,7 +47,7 @@ export default function CitySearch({
       {cities && !searching && (
         <LocateButton
           nearestCity={cities.nearestCity}
-          onFound={pick}
+          onFound={onPick}
           onProblem={setProblem}
         />
       )}
@@ -83,7 +70,7 @@ export default function CitySearch({
             key={place}
             title={city.name}
             detail={whereIs(city)}
-            onPress={() => pick(city)}
+            onPress={() => onPick(city)}
             testID="city-result"
           />
         ))}

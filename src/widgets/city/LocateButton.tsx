@@ -1,10 +1,12 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
-import Dialog from '../../components/Dialog';
+import Question from '../../components/Question';
+import {useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
 import {formatNumber} from '../../i18n/format';
 import type {City} from '../../model/prayers';
+import {offsetAt} from '../../model/zone';
 
 interface Nearest {
   city: City;
@@ -12,7 +14,11 @@ interface Nearest {
 }
 
 interface Props {
-  nearestCity(lat: number, lng: number): Nearest;
+  nearestCity(
+    lat: number,
+    lng: number,
+    onPhoneClock: (tz: string) => boolean,
+  ): Nearest;
   onFound(city: City): void;
   onProblem(message: string | null): void;
 }
@@ -26,6 +32,9 @@ export default function LocateButton({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {locator} = useServices();
+  const {now, zone} = useAppSelector(state => state.clock);
+  const onPhoneClock = (tz: string): boolean =>
+    offsetAt(now, tz) === offsetAt(now, zone);
   const [busy, setBusy] = useState(false);
   const [distant, setDistant] = useState<Nearest | null>(null);
   // A slow fix must not replace a city that the user has meanwhile searched for.
@@ -39,6 +48,7 @@ export default function LocateButton({
 
   async function locate(): Promise<void> {
     onProblem(null);
+    setDistant(null);
     setBusy(true);
     const fix = await locator.locate();
     setBusy(false);
@@ -48,8 +58,8 @@ export default function LocateButton({
     if (fix.status !== 'found') {
       return onProblem(t(`city.location.${fix.status}`));
     }
-    const nearest = nearestCity(fix.lat, fix.lng);
-    return nearest.km > NEAR_ENOUGH_KM
+    const nearest = nearestCity(fix.lat, fix.lng, onPhoneClock);
+    return nearest.km > NEAR_ENOUGH_KM || !onPhoneClock(nearest.city.tz)
       ? setDistant(nearest)
       : onFound(nearest.city);
   }
@@ -65,18 +75,21 @@ export default function LocateButton({
         testID="city-locate"
       />
       {distant && (
-        <Dialog
-          title={t('city.distantTitle', {city: distant.city.name})}
-          message={t('city.distantText', {
-            city: distant.city.name,
-            km: formatNumber(Math.round(distant.km)),
-          })}
+        <Question
+          text={t(
+            onPhoneClock(distant.city.tz) ? 'city.distant' : 'city.otherClock',
+            {
+              city: distant.city.name,
+              country: distant.city.countryName,
+              km: formatNumber(Math.round(distant.km)),
+            },
+          )}
           confirm={t('city.distantAccept')}
           onConfirm={() => {
             setDistant(null);
             onFound(distant.city);
           }}
-          onClose={() => setDistant(null)}
+          onCancel={() => setDistant(null)}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
@@ -7,7 +7,7 @@ import Icon from '../../components/Icon';
 import Stack from '../../components/Stack';
 import Touch from '../../components/Touch';
 import {useAppSelector} from '../../hooks/store';
-import {useHijri} from '../../hooks/useHijri';
+import {useHijriNow} from '../../hooks/useHijri';
 import {formatDate} from '../../i18n/format';
 import type {DateKey} from '../../model/dates';
 import {isNight} from '../../model/dayParts';
@@ -33,12 +33,16 @@ export default function DayHero({
   const styles = useStyles();
   const navigation = useNavigation();
   const city = useAppSelector(state => state.profile.place?.name);
-  const hijri = useHijri(date);
+  const hijri = useHijriNow();
+  // Today and Prayer both stay mounted, so only the one in view takes the id.
+  const focused = useIsFocused();
   const bar = (
     <>
       <Touch
         aria-label={city ? t('city.change', {city}) : t('city.choose')}
-        onPress={() => navigation.navigate('CityPicker')}
+        onPress={() =>
+          navigation.navigate('CityPicker', {showTimes: !cityTestID})
+        }
         testID={cityTestID}
         style={styles.pill}>
         <Icon name="pin" size={size.iconSmall} tone="onDeep" />
@@ -60,7 +64,10 @@ export default function DayHero({
           {formatDate(date)}
         </AppText>
         {hijri && (
-          <AppText variant="small" tone="onDeepSoft">
+          <AppText
+            variant="small"
+            tone="onDeepSoft"
+            testID={focused ? 'hijri-date' : undefined}>
             {hijri}
           </AppText>
         )}

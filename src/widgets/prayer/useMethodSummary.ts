@@ -1,19 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/store';
-import {selectUsesEuropeCalendar} from '../../store/selectors/prayer';
+import {printedAsr} from '../../model/times';
+import {selectChoices, selectTimeSettings} from '../../store/selectors/prayer';
 
-/** The method and every option in force, in a line. */
+/** Whose timetable it is, and how the user has changed it, in a line. */
 export function useMethodSummary(): string {
   const {t} = useTranslation();
-  const method = useAppSelector(state => state.profile.method);
-  const hanafiAsr = useAppSelector(state => state.profile.hanafiAsr);
-  const adjustments = useAppSelector(state => state.profile.adjustments);
-  const europe = useAppSelector(selectUsesEuropeCalendar);
+  const {asr, minutes, method: chosen} = useAppSelector(selectChoices);
+  const method = useAppSelector(selectTimeSettings)?.method ?? chosen;
   return [
-    t(`options.methods.${method}.name`),
-    europe && t('options.summary.europe'),
-    hanafiAsr && t('options.hanafi'),
-    Object.values(adjustments).some(Boolean) && t('options.summary.adjusted'),
+    method ? t(`methods.${method}.name`) : t('options.byCity'),
+    asr && method && asr !== printedAsr(method) && t(`options.summary.${asr}`),
+    minutes && t('options.summary.adjusted'),
   ]
     .filter(Boolean)
     .join(', ');

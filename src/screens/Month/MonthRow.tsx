@@ -1,0 +1,99 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import AppText from '../../components/AppText';
+import Stack from '../../components/Stack';
+import {useAppSelector} from '../../hooks/store';
+import {useHijri} from '../../hooks/useHijri';
+import {formatClock, formatDate, formatHijri} from '../../i18n/format';
+import {TIME_NAMES, type DayTimes} from '../../model/prayers';
+import {wallClock} from '../../model/zone';
+import {selectPrayerZone} from '../../store/selectors/prayer';
+import {radius, space, themedStyles} from '../../theme';
+import FastLine from '../../widgets/prayer/FastLine';
+
+interface Props {
+  day: DayTimes;
+  isToday: boolean;
+  /** The six times fit on a line, under the table's own names. Otherwise each carries its name. */
+  wide: boolean;
+}
+
+export default function MonthRow({day, isToday, wide}: Props): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const zone = useAppSelector(selectPrayerZone);
+  const uses24Hours = useAppSelector(state => state.clock.uses24Hours);
+  const hijri = useHijri()(day.date);
+  return (
+    <View
+      accessible
+      testID={`month-${day.date}`}
+      style={[styles.row, isToday && styles.today]}>
+      <Stack row wrap style={[styles.inset, styles.dates]}>
+        <AppText variant="smallStrong" tone="brand">
+          {formatDate(day.date, 'short')}
+        </AppText>
+        {hijri && (
+          <AppText variant="caption" tone="muted">
+            {formatHijri(hijri, 'dayMonth')}
+          </AppText>
+        )}
+      </Stack>
+      <Stack row wrap style={!wide && styles.inset}>
+        {TIME_NAMES.map(name => {
+          const at = day.times[name];
+          const time =
+            at === null
+              ? t('prayer.dash')
+              : formatClock(wallClock(at, zone).minutes, uses24Hours);
+          const shown = day.estimated.includes(name) ? `${time}*` : time;
+          const label = t(`prayers.${name}`);
+          return wide ? (
+            <AppText
+              key={name}
+              variant="small"
+              tone="heading"
+              centred
+              tabular
+              accessibilityLabel={`${label} ${shown}`}
+              role="img"
+              style={styles.sixth}>
+              {shown}
+            </AppText>
+          ) : (
+            <Stack key={name} style={styles.third}>
+              <AppText variant="tab" tone="muted">
+                {label}
+              </AppText>
+              <AppText variant="small" tone="heading" tabular>
+                {shown}
+              </AppText>
+            </Stack>
+          );
+        })}
+      </Stack>
+      <View style={styles.inset}>
+        <FastLine day={day} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  row: {
+    gap: 2,
+    paddingTop: space.sm,
+    paddingBottom: space.xs + 2,
+    borderRadius: radius.row,
+    backgroundColor: colors.chip,
+  },
+  today: {
+    backgroundColor: colors.panel,
+    boxShadow: `inset 0 0 0 1.5px ${colors.accent}`,
+  },
+  inset: {paddingHorizontal: space.sm + 2},
+  dates: {justifyContent: 'space-between', columnGap: space.sm},
+  sixth: {width: '16.66%'},
+  third: {width: '33.33%', paddingTop: space.xs},
+}));
