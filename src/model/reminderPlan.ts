@@ -1,11 +1,18 @@
-import {DAY, MINUTE, datesFrom, minutesOf, type Instant} from './dates';
+import {
+  DAY,
+  MINUTE,
+  datesFrom,
+  minutesOf,
+  type DateKey,
+  type Instant,
+} from './dates';
 import type {DayTimes} from './prayers';
-import type {Reminder} from './records';
+import type {Profile, Reminder} from './records';
 import {instantAt, wallClock} from './zone';
 
 const DAYS_AHEAD = 7;
-// Android keeps 50 and iOS 64. One place is left for the notice that reminders have run out.
-const MOST_PLANNED = 49;
+/** Android keeps 50 and iOS 64. */
+export const MOST_WAITING = 50;
 
 export interface PlannedReminder {
   reminder: Reminder;
@@ -20,6 +27,7 @@ function occurrences(
   days: DayTimes[],
   now: Instant,
   zone: string,
+  daysAhead: number,
 ): PlannedReminder[] {
   const {prayer, time, offsetMin} = reminder;
   if (prayer) {
@@ -35,22 +43,41 @@ function occurrences(
           };
     });
   }
-  return datesFrom(wallClock(now, zone).date, DAYS_AHEAD + 1).map(date => {
+  return datesFrom(wallClock(now, zone).date, daysAhead + 1).map(date => {
     const fireAt = instantAt({date, minutes: minutesOf(time ?? '00:00')}, zone);
     return {reminder, fireAt, eventAt: fireAt, estimated: false};
   });
 }
 
-/** The next seven days' reminders, soonest first. Morning and evening follow the phone's zone. */
-export const planReminders = (
+export const isPausedOn = (
+  pause: Profile['prayerPause'],
+  date: DateKey,
+): boolean =>
+  pause !== null && (pause.resumesOn === null || date < pause.resumesOn);
+
+/**
+ * The next seven days' reminders, soonest first. Morning and evening follow the phone's zone.
+ * The week is counted from a pause's end, so that it ends without the app being opened.
+ */
+export function planReminders(
   reminders: Reminder[],
   days: DayTimes[],
   now: Instant,
   zone: string,
-): PlannedReminder[] =>
-  reminders
-    .filter(({enabled}) => enabled)
-    .flatMap(reminder => occurrences(reminder, days, now, zone))
-    .filter(({fireAt}) => fireAt > now && fireAt <= now + DAYS_AHEAD * DAY)
-    .sort((a, b) => a.fireAt - b.fireAt)
-    .slice(0, MOST_PLANNED);
+  pause: Profile['prayerPause'] = null,
+): PlannedReminder[] {
+  const wanted = days.filter(({date}) => !isPausedOn(pause, date));
+  const pausedAhead = pause?.resumesOn
+    ? days.filter(day => !wanted.includes(day) && (day.times.dhuhr ?? 0) > now)
+    : [];
+  const daysAhead = DAYS_AHEAD + pausedAhead.length;
+  return (
+    reminders
+      .filter(({enabled}) => enabled)
+      .flatMap(reminder => occurrences(reminder, wanted, now, zone, daysAhead))
+      .filter(({fireAt}) => fireAt > now && fireAt <= now + daysAhead * DAY)
+      .sort((a, b) => a.fireAt - b.fireAt)
+      // One place is left for the notice that reminders have run out.
+      .slice(0, MOST_WAITING - 1)
+  );
+}

@@ -7,7 +7,7 @@ import {wallClock} from '../model/zone';
 import type {ReminderMessage} from '../services/types';
 import type {RootState} from './types';
 
-interface Notification {
+export interface PlannedNotification {
   reminder: Reminder;
   fireAt: Instant;
   message: ReminderMessage;
@@ -18,7 +18,7 @@ export function notificationsFor(
   plan: PlannedReminder[],
   {profile, clock}: RootState,
   cityZone: string,
-): Notification[] {
+): PlannedNotification[] {
   // Naming the clock time keeps a reminder true when it arrives late.
   function messageFor({
     reminder: {prayer, kind},
@@ -62,6 +62,7 @@ export function notificationsFor(
           message: {
             title: t('notification.last.title'),
             body: t('notification.last.body'),
+            lasting: true,
             tab: 'Today',
           },
         },

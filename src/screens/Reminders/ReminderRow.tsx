@@ -1,4 +1,4 @@
-import {memo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import Stepper from '../../components/Stepper';
 import SwitchRow from '../../components/SwitchRow';
@@ -6,24 +6,45 @@ import TimeRow from '../../components/TimeRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {LIMITS, type Reminder} from '../../model/records';
 import {switchReminder} from '../../store/actions/reminders';
+import {
+  selectPause,
+  selectPrayerDate,
+  selectTimesOn,
+} from '../../store/selectors/prayer';
 import {reminderChanged} from '../../store/slices/reminders';
 
-function ReminderRow({
-  reminder: {id, prayer, time, offsetMin, enabled},
-}: {
+interface Props {
   reminder: Reminder;
-}): ReactElement {
+  onSwitch(): void;
+  /** Stands right under the switch. */
+  children: ReactNode;
+}
+
+export default function ReminderRow({
+  reminder: {id, prayer, time, offsetMin, enabled},
+  onSwitch,
+  children,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const uses24Hours = useAppSelector(state => state.clock.uses24Hours);
   const suggested = useAppSelector(state => state.profile.preferredTime === id);
   const refused = useAppSelector(state => state.ui.remindersRefused);
+  const isPaused = useAppSelector(state => !!selectPause(state));
+  const hasNoTime = useAppSelector(
+    state =>
+      !!prayer &&
+      selectTimesOn(state, selectPrayerDate(state))?.times[prayer] === null,
+  );
   const [tried, setTried] = useState(false);
   const name = t(`reminders.names.${id}`);
 
   function detail(): string | null {
     if (refused && (enabled || tried)) {
       return t('reminders.refused');
+    }
+    if (enabled && prayer && (isPaused || hasNoTime)) {
+      return t(isPaused ? 'pause.row' : 'reminders.noTime');
     }
     if (enabled && prayer) {
       return t(offsetMin === 0 ? 'reminders.onTime' : 'reminders.before', {
@@ -42,10 +63,12 @@ function ReminderRow({
         on={enabled}
         onSwitch={on => {
           setTried(true);
+          onSwitch();
           dispatch(switchReminder(id, on));
         }}
         testID={`reminder-${id}`}
       />
+      {children}
       {enabled && time && (
         <TimeRow
           label={t('reminders.time', {name})}
@@ -72,5 +95,3 @@ function ReminderRow({
     </>
   );
 }
-
-export default memo(ReminderRow);

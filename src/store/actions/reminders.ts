@@ -1,8 +1,11 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 import type {Reminder} from '../../model/records';
 import {planReminders} from '../../model/reminderPlan';
-import {appOpened, recordsErased} from '../events';
+import {withDeadline} from '../../services/deadline';
+import type {ReminderAccess} from '../../services/types';
+import {rebuildAsked, recordsReplaced} from '../events';
 import {notificationsFor} from '../notifications';
+import {replaceReminders, type Attempt} from '../replaceReminders';
 import {
   selectPrayerZone,
   selectTimeSettings,
@@ -15,6 +18,7 @@ import type {AppThunk, RootState} from '../types';
 
 const inputsOf = (state: RootState): unknown[] => [
   selectTimeSettings(state),
+  state.profile.prayerPause,
   state.clock.zone,
   state.clock.today,
   state.clock.uses24Hours,
@@ -28,8 +32,8 @@ export function needsRescheduling(
   before: RootState,
 ): boolean {
   if (
-    appOpened.match(action) ||
-    recordsErased.match(action) ||
+    rebuildAsked.match(action) ||
+    recordsReplaced.match(action) ||
     reminderChanged.match(action)
   ) {
     return true;
@@ -42,69 +46,102 @@ export function needsRescheduling(
   return inputsOf(after).some((input, i) => input !== earlier[i]);
 }
 
-const scheduleAll =
+const DEADLINE = 5000;
+
+const rebuild =
   (signal: {aborted: boolean}): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {reminders: service, clock}) => {
-    await service.cancelAll();
-    const {allowed, exact} = await service.access();
+  async (dispatch, getState, {reminders: service, clock, log}) => {
+    let failed = false;
+    const attempt: Attempt = call =>
+      withDeadline(call, DEADLINE).catch(error => {
+        log.error('reminders.rebuild', error);
+        failed = true;
+        dispatch(uiChanged({remindersFailed: true}));
+        // A reminder that is set late may no longer be wanted.
+        call.then(
+          late => typeof late === 'string' && dispatch(rebuildAsked()),
+          () => {},
+        );
+        return undefined;
+      });
+
+    const access = await attempt(service.access());
+    if (!access) {
+      return;
+    }
     const state = getState();
     const wanted = state.reminders.some(({enabled}) => enabled);
     dispatch(
       uiChanged({
-        remindersRefused: !allowed && (wanted || state.ui.remindersRefused),
-        remindersMayBeLate: allowed && wanted && !exact,
+        remindersRefused:
+          !access.allowed && (wanted || state.ui.remindersRefused),
+        remindersMayBeLate: access.allowed && wanted && !access.exact,
       }),
     );
-    const plan =
-      allowed && wanted
+    const plan = notificationsFor(
+      access.allowed && wanted
         ? planReminders(
             state.reminders,
             selectTimes(state),
             clock.now(),
             state.clock.zone,
+            state.profile.prayerPause,
           )
-        : [];
-    const next: Partial<Record<Reminder['id'], string | null>> = {};
-    for (const {reminder, fireAt, message} of notificationsFor(
-      plan,
+        : [],
       state,
       selectPrayerZone(state),
-    )) {
-      const id = await service.schedule(reminder, fireAt, message);
-      next[reminder.id] ??= id;
-      if (signal.aborted) {
-        return;
-      }
+    );
+    const ids = await replaceReminders(service, plan, attempt, signal);
+    if (ids) {
+      const next: Partial<Record<Reminder['id'], string | null>> = {};
+      plan.forEach(({reminder}, i) => (next[reminder.id] ??= ids[i]));
+      dispatch(remindersScheduled(next));
+      dispatch(uiChanged({remindersFailed: failed}));
     }
-    dispatch(remindersScheduled(next));
   };
 
 /** Rebuilds take turns, and one that a later rebuild has overtaken stops early. */
 export const reschedule =
   (signal: {aborted: boolean}): AppThunk<Promise<void>> =>
-  (dispatch, getState, {remindersTurn}) =>
-    remindersTurn(async () => {
+  (dispatch, getState, {reminderQueue}) =>
+    reminderQueue(async () => {
       // With the settings unreadable, what is already scheduled is better than nothing.
       if (!signal.aborted && areLoaded(getState(), 'profile', 'reminders')) {
-        const remindersFailed = await dispatch(scheduleAll(signal)).then(
-          () => false,
-          () => true,
-        );
-        dispatch(uiChanged({remindersFailed}));
+        await dispatch(rebuild(signal));
       }
     });
+
+/** For Delete all. It waits for no rebuild, and the one that follows takes whatever it misses. */
+export const cancelReminders =
+  (): AppThunk =>
+  (_, __, {reminders, log}) => {
+    reminders
+      .cancelAll()
+      .catch(error => log.error('reminders.cancelAll', error));
+  };
 
 /** Permission is asked for here and nowhere else. */
 export const switchReminder =
   (id: Reminder['id'], enabled: boolean): AppThunk<Promise<void>> =>
-  async (dispatch, _, {reminders}) => {
-    try {
+  (dispatch, _, {reminders, log}) => {
+    async function change(): Promise<void> {
       if (enabled && !(await reminders.requestAccess()).allowed) {
-        dispatch(uiChanged({remindersRefused: true}));
+        dispatch(uiChanged({remindersRefused: true, remindersFailed: false}));
       } else {
         dispatch(reminderChanged({id, enabled}));
       }
-    } catch {
-      dispatch(uiChanged({remindersFailed: true}));
     }
+    // The user may be reading the system's question, so a later answer still counts.
+    return withDeadline(change(), 4 * DEADLINE).catch(error => {
+      log.error('reminders.access', error);
+      dispatch(uiChanged({remindersFailed: true}));
+    });
+  };
+
+export const openReminderSettings =
+  (page: keyof ReminderAccess): AppThunk =>
+  (_, __, {reminders, log}) => {
+    reminders
+      .openSettings(page)
+      .catch(error => log.error('reminders.settings', error));
   };
