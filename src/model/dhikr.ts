@@ -1,21 +1,33 @@
-import {toIso, type DateKey, type Instant} from './dates';
+import {isAfterPrayer} from './afterPrayer';
+import {MINUTE, toIso, type Moment} from './dates';
 import type {DhikrSession} from './records';
 
 export const TARGET_PRESETS = [33, 99, 100] as const;
 
-export type DhikrChoice = Pick<DhikrSession, 'phrase' | 'phraseId' | 'target'>;
+const REST_BETWEEN_PRAYERS = 10 * MINUTE;
+/** Long enough to tell that the counting has stopped. */
+const REST_AT_MIDNIGHT = 2 * MINUTE;
 
-export const beginSession = (
-  {phrase, phraseId, target}: DhikrChoice,
-  id: string,
-  now: Instant,
-): DhikrSession => ({
-  id,
+export type Phrase = Pick<DhikrSession, 'phrase' | 'phraseId'>;
+export type DhikrChoice = Phrase & Pick<DhikrSession, 'target'>;
+
+/** What a phrase is remembered by. The two forms of "After prayer" are one. */
+export const phraseKey = ({phrase, phraseId}: Phrase): string =>
+  isAfterPrayer(phraseId) ? 'after-prayer' : (phraseId ?? `own:${phrase}`);
+
+/** It gets its id and its start from its first tap. */
+export const freshSession = ({
+  phrase,
+  phraseId,
+  target,
+}: DhikrChoice): DhikrSession => ({
+  id: '',
   phrase,
   phraseId,
   target,
   count: 0,
-  startedAt: toIso(now),
+  startedAt: toIso(0),
+  tappedAt: toIso(0),
   completedAt: null,
   completedOn: null,
 });
@@ -23,32 +35,56 @@ export const beginSession = (
 export const isUntouched = ({count, completedAt}: DhikrSession): boolean =>
   count === 0 && completedAt === null;
 
-export const isMidCount = ({count, target}: DhikrSession): boolean =>
-  count > 0 && count < target;
+export const isUnfinished = ({count, completedAt}: DhikrSession): boolean =>
+  count > 0 && completedAt === null;
 
 export function countTap(
   session: DhikrSession,
-  now: Instant,
-  today: DateKey,
+  {now, today}: Moment,
+  newId: string,
 ): DhikrSession {
   const count = session.count + 1;
+  const tappedAt = toIso(now);
   const completes = count >= session.target && session.completedAt === null;
   return {
     ...session,
     count,
-    ...(isUntouched(session) && {startedAt: toIso(now)}),
-    ...(completes && {completedAt: toIso(now), completedOn: today}),
+    tappedAt,
+    ...(isUntouched(session) && {id: newId, startedAt: tappedAt}),
+    ...(completes && {completedAt: tappedAt, completedOn: today}),
   };
 }
 
 export const undoTap = (session: DhikrSession): DhikrSession =>
   session.count === 0 ? session : {...session, count: session.count - 1};
 
-export const hasHadItsDay = (
-  {completedOn}: DhikrSession,
-  today: DateKey,
-): boolean => completedOn !== null && completedOn < today;
+/** The same session, on its way to a target above its count. */
+export const carriedOn = (
+  session: DhikrSession,
+  target: number,
+): DhikrSession => ({
+  ...session,
+  target,
+  completedAt: null,
+  completedOn: null,
+});
 
-/** The date that a session is kept under once another takes its place. */
-export const filingDate = (session: DhikrSession, today: DateKey): DateKey =>
-  session.completedOn ?? today;
+/** A finished session gives way on another date, and "After prayer" for the next prayer. Neither does under a finger. */
+export function isSpent(
+  {phraseId, completedOn, tappedAt}: DhikrSession,
+  {now, today}: Moment,
+): boolean {
+  if (completedOn === null) {
+    return false;
+  }
+  const rest = Math.abs(now - Date.parse(tappedAt));
+  return completedOn === today
+    ? isAfterPrayer(phraseId) && rest >= REST_BETWEEN_PRAYERS
+    : completedOn > today || rest >= REST_AT_MIDNIGHT;
+}
+
+/** A date's list with this session. One that was carried on to a higher target is listed once. */
+export const withSession = (
+  list: DhikrSession[],
+  session: DhikrSession,
+): DhikrSession[] => [...list.filter(({id}) => id !== session.id), session];

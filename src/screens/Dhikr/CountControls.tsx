@@ -5,21 +5,43 @@ import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Stack from '../../components/Stack';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {isMidCount, isUntouched} from '../../model/dhikr';
-import {newSession} from '../../store/actions/dhikr';
+import {formatNumber} from '../../i18n/format';
+import {isUntouched} from '../../model/dhikr';
+import {resetSession} from '../../store/actions/dhikr';
 import {tapUndone} from '../../store/slices/dhikr';
+
+function ResetDialog(answers: {
+  onConfirm(): void;
+  onClose(): void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {count, completedAt} = useAppSelector(state => state.dhikr);
+  return (
+    <Dialog
+      title={t('dhikr.resetTitle')}
+      message={t(completedAt ? 'dhikr.resetFinished' : 'dhikr.resetText', {
+        counted: formatNumber(count),
+      })}
+      confirm={t('dhikr.reset')}
+      cancel={t('dhikr.keepCounting')}
+      {...answers}
+    />
+  );
+}
 
 export default function CountControls(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const atZero = useAppSelector(state => state.dhikr.count === 0);
   const untouched = useAppSelector(state => isUntouched(state.dhikr));
-  const midCount = useAppSelector(state => isMidCount(state.dhikr));
+  const dropsCount = useAppSelector(
+    ({dhikr: {count, target}}) => count > 0 && count !== target,
+  );
   const [asking, setAsking] = useState(false);
 
   function reset(): void {
     setAsking(false);
-    dispatch(newSession({}));
+    dispatch(resetSession());
   }
 
   return (
@@ -38,19 +60,12 @@ export default function CountControls(): ReactElement {
         icon="reset"
         label={t('dhikr.reset')}
         disabled={untouched}
-        onPress={midCount ? () => setAsking(true) : reset}
+        onPress={dropsCount ? () => setAsking(true) : reset}
         testID="dhikr-reset"
         style={styles.half}
       />
       {asking && (
-        <Dialog
-          title={t('dhikr.resetTitle')}
-          message={t('dhikr.resetText')}
-          confirm={t('dhikr.reset')}
-          cancel={t('dhikr.keepCounting')}
-          onConfirm={reset}
-          onClose={() => setAsking(false)}
-        />
+        <ResetDialog onConfirm={reset} onClose={() => setAsking(false)} />
       )}
     </Stack>
   );

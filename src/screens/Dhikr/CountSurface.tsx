@@ -1,14 +1,12 @@
-import {
-  useDeferredValue,
-  useMemo,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useDeferredValue, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
 import AppText from '../../components/AppText';
 import TapArea from '../../components/TapArea';
+import {getItem} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {formatNumber} from '../../i18n/format';
+import {phraseInHand} from '../../model/afterPrayer';
 import {countDhikr} from '../../store/actions/dhikr';
 import {radius, themedStyles} from '../../theme';
 import Ring from './Ring';
@@ -26,43 +24,29 @@ export default function CountSurface({ring, children}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const counted = useAppSelector(state => state.dhikr.count);
-  const target = useAppSelector(state => state.dhikr.target);
-  const share = useDeferredValue(Math.min(1, counted / target));
-  const reached = counted >= target;
-  const fontSize =
-    Math.max(ring, 100) * Math.min(0.28, 0.95 / String(counted).length);
-  const numeral = useMemo(
-    () => ({fontSize, lineHeight: fontSize * 1.25}),
-    [fontSize],
-  );
+  const {count, target} = phraseInHand(useAppSelector(state => state.dhikr));
+  const counted = formatNumber(count);
+  const share = useDeferredValue(Math.min(1, count / target));
+  const reached = count >= target;
+  const fontSize = Math.max(ring, 100) * Math.min(0.28, 0.95 / counted.length);
+  const tone = reached ? 'doneText' : 'muted';
 
-  const captions = useMemo(() => {
-    const tone = reached ? 'doneText' : 'muted';
-    return (
-      <>
-        <AppText variant="smallStrong" tone={tone} allowFontScaling={false}>
-          {t('dhikr.of', {target})}
-        </AppText>
-        {ring >= ROOM_FOR_HINT && (
-          <AppText variant="caption" tone={tone} allowFontScaling={false}>
-            {reached ? t('dhikr.reached') : t('dhikr.tapAnywhere')}
-          </AppText>
-        )}
-      </>
-    );
-  }, [reached, ring, t, target]);
+  const progressOf = (hand: {count: number; target: number}): string =>
+    t('dhikr.progress', {
+      counted: formatNumber(hand.count),
+      target: formatNumber(hand.target),
+    });
 
   function countAloud(): void {
-    dispatch(countDhikr());
+    const hand = dispatch(countDhikr());
     AccessibilityInfo.announceForAccessibility(
-      t('dhikr.progress', {counted: counted + 1, target}),
+      hand.count === 0 ? getItem(hand.phraseId ?? '').title : progressOf(hand),
     );
   }
 
   return (
     <TapArea
-      label={t('dhikr.progress', {counted, target})}
+      label={progressOf({count, target})}
       hint={t('dhikr.tapHint')}
       onTap={() => dispatch(countDhikr())}
       onActivate={countAloud}
@@ -77,10 +61,17 @@ export default function CountSurface({ring, children}: Props): ReactElement {
           tabular
           allowFontScaling={false}
           testID="dhikr-count"
-          style={numeral}>
+          style={{fontSize, lineHeight: fontSize * 1.25}}>
           {counted}
         </AppText>
-        {captions}
+        <AppText variant="smallStrong" tone={tone} allowFontScaling={false}>
+          {t('dhikr.of', {target: formatNumber(target)})}
+        </AppText>
+        {ring >= ROOM_FOR_HINT && (
+          <AppText variant="caption" tone={tone} allowFontScaling={false}>
+            {t(reached ? 'dhikr.reached' : 'dhikr.tapAnywhere')}
+          </AppText>
+        )}
       </View>
     </TapArea>
   );

@@ -1,36 +1,33 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {findItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
+import {phraseInHand} from '../../model/afterPrayer';
+import {phraseKey} from '../../model/dhikr';
 import {space, useTheme} from '../../theme';
 import CountSurface from './CountSurface';
-import Words from './Words';
+import Words, {type WordsForm} from './Words';
 
 const LARGEST_RING = 280;
 const ROOM_FOR_SMALLEST_RING = 170 + 2 * space.lg;
 
-/** Measures the tap area. Where the phrase's words would crowd out the ring, its Arabic gives way, and then the rest. */
+/** Measures the tap area. Where the phrase's words would crowd out the ring, they give way by steps. */
 export default function Counter(): ReactElement {
   const {room} = useTheme();
-  const item = findItem(useAppSelector(state => state.dhikr.phraseId ?? ''));
+  const subject = useAppSelector(
+    ({dhikr}) => `${phraseKey(dhikr)} ${phraseInHand(dhikr).step} ${room}`,
+  );
   const [area, setArea] = useState({width: 0, height: 0});
   const [heights, setHeights] = useState<Partial<Record<string, number>>>({});
 
   // A form of the words counts as fitting until it has been measured.
-  const forms = item
-    ? ['whole', 'brief'].map(form => `${form} ${item.id} ${room}`)
-    : [];
-  const leftBy = (words: string): number => area.height - (heights[words] ?? 0);
+  const leftBy = (each: WordsForm): number =>
+    area.height - (heights[`${each} ${subject}`] ?? 0);
   const form =
-    forms.find(
+    (['whole', 'brief'] as const).find(
       each => area.height === 0 || leftBy(each) >= ROOM_FOR_SMALLEST_RING,
-    ) ?? 'none';
+    ) ?? 'least';
+  const shown = `${form} ${subject}`;
   const side = Math.min(area.width, leftBy(form)) - 2 * space.lg;
-
-  const keepHeight = useCallback(
-    (height: number) => setHeights(known => ({...known, [form]: height})),
-    [form],
-  );
 
   return (
     <View
@@ -39,14 +36,14 @@ export default function Counter(): ReactElement {
         layout.height > 0 && setArea(layout)
       }>
       <CountSurface ring={Math.max(0, Math.min(side, LARGEST_RING))}>
-        {item && form !== 'none' && (
-          <Words
-            key={form}
-            item={item}
-            withArabic={form === forms[0]}
-            onMeasured={keepHeight}
-          />
-        )}
+        <View
+          key={shown}
+          onLayout={({nativeEvent: {layout}}) =>
+            layout.height > 0 &&
+            setHeights(known => ({...known, [shown]: layout.height}))
+          }>
+          <Words form={form} />
+        </View>
       </CountSurface>
     </View>
   );

@@ -5,12 +5,14 @@ import {shallowEqual} from 'react-redux';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
+import {isAfterPrayer} from '../../model/afterPrayer';
 import {selectDhikrKeys} from '../../store/selectors/dhikr';
 import {GUTTER, space} from '../../theme';
 import TabTitle from '../../widgets/header/TabTitle';
 import StorageGate from '../../widgets/storage/StorageGate';
 import CountControls from './CountControls';
 import Counter from './Counter';
+import Forms from './Forms';
 import PhraseBar from './PhraseBar';
 import Rounds from './Rounds';
 import Targets from './Targets';
@@ -19,6 +21,7 @@ import Targets from './Targets';
 export default function DhikrScreen(): ReactElement {
   const {t} = useTranslation();
   const keys = useAppSelector(selectDhikrKeys, shallowEqual);
+  const sequence = useAppSelector(state => isAfterPrayer(state.dhikr.phraseId));
   return (
     <Screen>
       <TabTitle title={t('tabs.Dhikr')}>
@@ -27,7 +30,7 @@ export default function DhikrScreen(): ReactElement {
       <Stack fill gap="sm" style={styles.body}>
         <StorageGate keys={keys}>
           <PhraseBar />
-          <Targets />
+          {sequence ? <Forms /> : <Targets />}
           <Counter />
           <CountControls />
         </StorageGate>

@@ -1,4 +1,4 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
@@ -8,7 +8,9 @@ import Touch from '../../components/Touch';
 import {findItem} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useOpenItem} from '../../hooks/useOpenItem';
-import {chooseDhikr} from '../../store/actions/dhikr';
+import {phraseInHand} from '../../model/afterPrayer';
+import type {Phrase} from '../../model/dhikr';
+import {choosePhrase} from '../../store/actions/dhikr';
 import {radius, size, space, themedStyles} from '../../theme';
 import PhraseSheet from './PhraseSheet';
 
@@ -20,16 +22,17 @@ export default function PhraseBar(): ReactElement {
   const dispatch = useAppDispatch();
   const open = useOpenItem();
   const phrase = useAppSelector(state => state.dhikr.phrase);
-  const item = findItem(useAppSelector(state => state.dhikr.phraseId ?? ''));
+  const item = findItem(
+    useAppSelector(state => phraseInHand(state.dhikr).phraseId ?? ''),
+  );
   const [choosing, setChoosing] = useState(false);
   const [typed, setTyped] = useState('');
-  const choose = useCallback(
-    (chosen: string, phraseId: string | null): void => {
-      dispatch(chooseDhikr({phrase: chosen, phraseId}));
-      setChoosing(false);
-    },
-    [dispatch],
-  );
+
+  function choose(chosen: Phrase): void {
+    dispatch(choosePhrase(chosen));
+    setChoosing(false);
+  }
+
   return (
     <Stack row gap="sm">
       <Touch

@@ -1,17 +1,22 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../components/Button';
-import Field from '../../components/Field';
 import Sheet from '../../components/Sheet';
-import {LIMITS} from '../../model/records';
-import {readPhrase} from '../../model/text';
-import PhraseList from './PhraseList';
+import Stack from '../../components/Stack';
+import {PHRASE_IDS, getItem} from '../../content';
+import {useAppSelector} from '../../hooks/store';
+import {AFTER_PRAYER} from '../../model/afterPrayer';
+import type {Phrase} from '../../model/dhikr';
+import {AFTER_PRAYER_FORMS, LIMITS} from '../../model/records';
+import StorageGate from '../../widgets/storage/StorageGate';
+import OwnPhrase from './OwnPhrase';
+import PhraseField from './PhraseField';
+import PhraseRow from './PhraseRow';
 
 interface Props {
   /** Held by the caller, so that closing the sheet loses nothing. */
   typed: string;
   onType(text: string): void;
-  onChoose(phrase: string, phraseId: string | null): void;
+  onChoose(phrase: Phrase): void;
   onClose(): void;
 }
 
@@ -22,39 +27,55 @@ export default function PhraseSheet({
   onClose,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const [fault, setFault] = useState<'blank' | 'long' | null>(null);
-
-  function submit(): void {
-    const parsed = readPhrase(typed, LIMITS.phrase);
-    if ('fault' in parsed) {
-      setFault(parsed.fault);
-    } else {
-      onType('');
-      onChoose(parsed.phrase, null);
-    }
-  }
-
+  const own = useAppSelector(state => state.phrases);
+  const usual = useAppSelector(state => state.profile.afterPrayer);
   return (
     <Sheet title={t('dhikr.phrases')} onClose={onClose}>
-      <Field
-        label={t('dhikr.own')}
-        value={typed}
-        error={fault && t(`dhikr.fault.${fault}`, {limit: LIMITS.phrase})}
-        onChangeText={text => {
-          onType(text);
-          setFault(null);
-        }}
-        onSubmitEditing={submit}
-        enterKeyHint="done"
-        testID="dhikr-own-phrase"
-      />
-      <Button
-        kind="quiet"
-        label={t('dhikr.useOwn')}
-        onPress={submit}
-        testID="dhikr-use-phrase"
-      />
-      <PhraseList onChoose={onChoose} />
+      <Stack gap="sm">
+        {[...new Set([usual, ...AFTER_PRAYER_FORMS])].map(phraseId => (
+          <PhraseRow
+            key={phraseId}
+            phrase={{phrase: t('dhikr.afterPrayer'), phraseId}}
+            detail={t(`dhikr.forms.${phraseId}.detail`)}
+            source={AFTER_PRAYER[phraseId].source}
+            onChoose={onChoose}
+            testID={
+              phraseId === usual ? 'dhikr-after-prayer' : 'dhikr-other-form'
+            }
+          />
+        ))}
+        {own.map(phrase => (
+          <OwnPhrase key={phrase} phrase={phrase} onChoose={onChoose} />
+        ))}
+      </Stack>
+      <StorageGate keys={['phrases']}>
+        <PhraseField
+          label={t('dhikr.own')}
+          action={t('dhikr.useOwn')}
+          value={typed}
+          objection={phrase =>
+            own.length >= LIMITS.ownPhrases && !own.includes(phrase) && 'many'
+          }
+          onType={onType}
+          onDone={phrase => {
+            onType('');
+            onChoose({phrase, phraseId: null});
+          }}
+          testIDs={['dhikr-own-phrase', 'dhikr-use-phrase']}
+        />
+      </StorageGate>
+      <Stack gap="sm">
+        {PHRASE_IDS.map(getItem).map(({id, title, meaning, source}) => (
+          <PhraseRow
+            key={id}
+            phrase={{phrase: title, phraseId: id}}
+            detail={meaning}
+            source={source}
+            onChoose={onChoose}
+            testID={id}
+          />
+        ))}
+      </Stack>
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import {useAppSelector} from '../../hooks/store';
-import {selectCompletions, selectUnfinished} from '../../store/selectors/dhikr';
+import {selectCompletions} from '../../store/selectors/dhikr';
 import {radius, useTheme} from '../../theme';
 import RoundsSheet from './RoundsSheet';
 
@@ -14,7 +14,7 @@ export default function Rounds(): ReactElement {
   const {t} = useTranslation();
   const {room} = useTheme();
   const rounds = useAppSelector(state => selectCompletions(state).length);
-  const paused = useAppSelector(state => selectUnfinished(state).length);
+  const paused = useAppSelector(state => state.paused.length);
   const [open, setOpen] = useState(false);
   const label = [
     rounds > 0 && t('dhikr.rounds', {rounds}),
@@ -23,6 +23,9 @@ export default function Rounds(): ReactElement {
     .filter(Boolean)
     .slice(room < ROOM_FOR_BOTH ? -1 : 0)
     .join(' · ');
+  if (open && label === '') {
+    setOpen(false);
+  }
   return (
     <>
       {label !== '' && (

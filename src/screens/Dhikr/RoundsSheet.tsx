@@ -1,17 +1,63 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
-import AppText from '../../components/AppText';
+import Eyebrow from '../../components/Eyebrow';
+import IconButton from '../../components/IconButton';
+import Question from '../../components/Question';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import Stack from '../../components/Stack';
-import Tick from '../../components/Tick';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {formatNumber, formatTime} from '../../i18n/format';
-import {wallClock} from '../../model/zone';
+import {formatNumber} from '../../i18n/format';
+import type {DhikrSession} from '../../model/records';
 import {resumeSession} from '../../store/actions/dhikr';
-import {selectCompletions, selectUnfinished} from '../../store/selectors/dhikr';
-import {radius, space, themedStyles} from '../../theme';
+import {selectCompletions} from '../../store/selectors/dhikr';
+import {pausedDiscarded} from '../../store/slices/dhikr';
+import RoundRow from '../../widgets/dhikr/RoundRow';
+
+function PausedRow({
+  session,
+  onResume,
+}: {
+  session: DhikrSession;
+  onResume(): void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const [asking, setAsking] = useState(false);
+  const numbers = {
+    counted: formatNumber(session.count),
+    target: formatNumber(session.target),
+  };
+  return (
+    <>
+      <Stack row gap="sm">
+        <Stack fill>
+          <Row
+            title={session.phrase}
+            detail={t('dhikr.resume', numbers)}
+            onPress={onResume}
+            testID="dhikr-unfinished"
+          />
+        </Stack>
+        <IconButton
+          icon="close"
+          label={t('dhikr.discardThis', numbers)}
+          onPress={() => setAsking(true)}
+          testID="dhikr-discard"
+        />
+      </Stack>
+      {asking && (
+        <Question
+          text={t('dhikr.discardText', numbers)}
+          confirm={t('dhikr.discard')}
+          onConfirm={() => dispatch(pausedDiscarded(session.id))}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
 
 export default function RoundsSheet({
   onClose,
@@ -19,61 +65,26 @@ export default function RoundsSheet({
   onClose(): void;
 }): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const completions = useAppSelector(selectCompletions, shallowEqual);
-  const unfinished = useAppSelector(selectUnfinished, shallowEqual);
-  const {zone, uses24Hours} = useAppSelector(state => state.clock);
+  const waiting = useAppSelector(state => state.paused);
   return (
-    <Sheet title={t('dhikr.today')} onClose={onClose}>
-      {completions.map(({id, phrase, target, completedAt}) => (
-        <Stack
-          key={id}
-          row
-          gap="md"
-          testID="dhikr-completion"
-          style={styles.done}>
-          <Stack fill>
-            <AppText variant="label" tone="doneText">
-              {phrase}
-            </AppText>
-            <AppText variant="caption" tone="doneText">
-              {t('dhikr.completion', {
-                target: formatNumber(target),
-                time: formatTime(
-                  wallClock(Date.parse(completedAt ?? ''), zone).minutes,
-                  uses24Hours,
-                ),
-              })}
-            </AppText>
-          </Stack>
-          <Tick checked />
-        </Stack>
-      ))}
-      {unfinished.map(({id, phrase, count, target}) => (
-        <Row
-          key={id}
-          title={phrase}
-          detail={t('dhikr.resume', {
-            counted: formatNumber(count),
-            target: formatNumber(target),
-          })}
-          onPress={() => {
-            dispatch(resumeSession(id));
+    <Sheet title={t('dhikr.yours')} onClose={onClose}>
+      {waiting.length > 0 && <Eyebrow label={t('dhikr.waiting')} />}
+      {waiting.map(session => (
+        <PausedRow
+          key={session.id}
+          session={session}
+          onResume={() => {
+            dispatch(resumeSession(session.id));
             onClose();
           }}
-          testID="dhikr-unfinished"
         />
+      ))}
+      {completions.length > 0 && <Eyebrow label={t('dhikr.doneToday')} />}
+      {completions.map(round => (
+        <RoundRow key={round.id} round={round} />
       ))}
     </Sheet>
   );
 }
-
-const useStyles = themedStyles(({colors}) => ({
-  done: {
-    paddingVertical: space.md,
-    paddingHorizontal: space.lg,
-    borderRadius: radius.row,
-    backgroundColor: colors.done,
-  },
-}));

@@ -7,7 +7,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatNumber} from '../../i18n/format';
 import {TARGET_PRESETS} from '../../model/dhikr';
 import {LIMITS} from '../../model/records';
-import {chooseDhikr} from '../../store/actions/dhikr';
+import {chooseTarget} from '../../store/actions/dhikr';
 
 export default function Targets(): ReactElement {
   const {t} = useTranslation();
@@ -15,7 +15,7 @@ export default function Targets(): ReactElement {
   const current = useAppSelector(state => state.dhikr.target);
   const [typing, setTyping] = useState(false);
   const custom = !TARGET_PRESETS.some(preset => preset === current);
-  const choose = (target: number): void => dispatch(chooseDhikr({target}));
+  const choose = (target: number): void => dispatch(chooseTarget(target));
   return (
     <>
       <PillGroup label={t('dhikr.target')}>

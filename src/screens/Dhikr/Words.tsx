@@ -1,39 +1,70 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import ArabicText from '../../components/ArabicText';
-import SourceLine from '../../components/SourceLine';
-import type {ContentItem} from '../../model/content';
+import {findItem} from '../../content';
+import {useAppSelector} from '../../hooks/store';
+import {formatSource} from '../../i18n/format';
+import {
+  AFTER_PRAYER,
+  isAfterPrayer,
+  phraseInHand,
+} from '../../model/afterPrayer';
 import {space} from '../../theme';
 
-interface Props {
-  item: ContentItem;
-  withArabic: boolean;
-  onMeasured(height: number): void;
-}
+/** All of them; all but the Arabic; or only what the bar above does not say. */
+export type WordsForm = 'whole' | 'brief' | 'least';
 
 const LONGEST_TITLE = 40;
+const ARABIC_LETTER = /[\u0621-\u064A]/;
 
-export default function Words({
-  item,
-  withArabic,
-  onMeasured,
-}: Props): ReactElement {
+/** The phrase in hand, above the ring. */
+export default function Words({form}: {form: WordsForm}): ReactElement | null {
+  const {t} = useTranslation();
+  const phrase = useAppSelector(state => state.dhikr.phrase);
+  const phraseId = useAppSelector(state => state.dhikr.phraseId);
+  const step = useAppSelector(state => phraseInHand(state.dhikr).step);
+  const sequence = isAfterPrayer(phraseId) ? AFTER_PRAYER[phraseId] : undefined;
+  const item = findItem(sequence?.steps[step].phraseId ?? phraseId ?? '');
+  if (!item) {
+    return form !== 'least' && ARABIC_LETTER.test(phrase) ? (
+      <View style={styles.words}>
+        <ArabicText text={phrase} tone="heading" small={form === 'brief'} />
+      </View>
+    ) : null;
+  }
+  if (form === 'least' && !sequence) {
+    return null;
+  }
   // The bar above names a long phrase by its first words only, so here it is spelled out.
-  const long = (item.transliteration ?? '').length > LONGEST_TITLE;
+  const long =
+    form !== 'least' && (item.transliteration ?? '').length > LONGEST_TITLE;
   return (
-    <View
-      style={styles.words}
-      onLayout={({nativeEvent: {layout}}) =>
-        layout.height > 0 && onMeasured(layout.height)
-      }>
-      {withArabic && (
+    <View style={styles.words} testID="dhikr-words">
+      {form === 'whole' && (
         <ArabicText text={item.arabic ?? ''} tone="heading" small={long} />
       )}
-      <AppText variant="small" centred>
-        {long ? item.transliteration : item.meaning}
-      </AppText>
-      <SourceLine item={item} tone="muted" />
+      {sequence && !long ? (
+        <AppText variant="strong" tone="heading" centred>
+          {item.title}
+        </AppText>
+      ) : (
+        <AppText variant="small" centred>
+          {long ? item.transliteration : item.meaning}
+        </AppText>
+      )}
+      {form !== 'least' && (
+        <AppText variant="caption" tone="muted" centred>
+          {sequence
+            ? t('dhikr.step', {
+                step: step + 1,
+                steps: sequence.steps.length,
+                source: sequence.source,
+              })
+            : formatSource(item)}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,73 +1,148 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {beginSession, type DhikrChoice} from '../../model/dhikr';
+import {
+  AFTER_PRAYER_TARGET,
+  isAfterPrayer,
+  phraseInHand,
+  type PhraseInHand,
+} from '../../model/afterPrayer';
+import type {DateKey, Moment} from '../../model/dates';
+import {
+  TARGET_PRESETS,
+  carriedOn,
+  freshSession,
+  isSpent,
+  isUnfinished,
+  phraseKey,
+  type Phrase,
+} from '../../model/dhikr';
 import {dhikrSessionSchema, type DhikrSession} from '../../model/records';
-import {sessionReplaced} from '../events';
-import {selectDhikrKeys, selectUnfinished} from '../selectors/dhikr';
+import {leftoversPaused, phraseChanged, sessionReplaced} from '../events';
+import {selectDhikrKeys} from '../selectors/dhikr';
 import {areLoaded} from '../selectors/records';
-import {tapCounted} from '../slices/dhikr';
-import type {AppThunk} from '../types';
+import {FIRST_PHRASE, tapCounted} from '../slices/dhikr';
+import type {AppThunk, RootState} from '../types';
+import {thisMoment} from './moment';
 
-export const countDhikr =
-  (): AppThunk =>
-  (dispatch, getState, {clock, haptics}) => {
-    const before = getState();
-    dispatch(tapCounted({now: clock.now(), today: before.clock.today}));
-    if (getState().dhikr.completedAt === before.dhikr.completedAt) {
-      haptics.light();
-    } else {
-      haptics.strong();
-    }
-  };
-
+/** `keep` is false where an unfinished count is dropped. A completion is always kept. */
 const replaceSession =
-  (next: DhikrSession): AppThunk =>
+  (next: DhikrSession, keep: boolean = true): AppThunk =>
   (dispatch, getState) => {
     const state = getState();
     if (
       areLoaded(state, ...selectDhikrKeys(state)) &&
       dhikrSessionSchema.safeParse(next).success
     ) {
-      dispatch(
-        sessionReplaced({
-          previous: state.dhikr,
-          next,
-          today: state.clock.today,
-        }),
-      );
+      const previous =
+        keep || state.dhikr.completedOn ? state.dhikr : undefined;
+      dispatch(sessionReplaced({previous, next}));
     }
   };
 
-/** Keeps the running session and starts another, like it except for `choice`. */
-export const newSession =
-  (choice: Partial<DhikrChoice>): AppThunk =>
-  (dispatch, getState, {clock}) =>
-    dispatch(
-      replaceSession(
-        beginSession({...getState().dhikr, ...choice}, nanoid(), clock.now()),
-      ),
-    );
+export const resetSession = (): AppThunk => (dispatch, getState) =>
+  dispatch(replaceSession(freshSession(getState().dhikr), false));
 
-/** Choosing what is already chosen leaves the count alone. */
-export const chooseDhikr =
-  (choice: Partial<DhikrChoice>): AppThunk =>
+export const renewSpentSession =
+  (moment: Moment): AppThunk =>
+  (dispatch, getState) => {
+    if (isSpent(getState().dhikr, moment)) {
+      dispatch(resetSession());
+    }
+  };
+
+export const countDhikr =
+  (): AppThunk<PhraseInHand> =>
+  (dispatch, getState, {haptics}) => {
+    const moment = dispatch(thisMoment());
+    dispatch(renewSpentSession(moment));
+    const before = getState().dhikr;
+    dispatch(tapCounted({...moment, newId: nanoid()}));
+    const after = getState().dhikr;
+    if (after.completedAt !== before.completedAt) {
+      haptics.strong();
+    } else if (phraseInHand(after).step !== phraseInHand(before).step) {
+      haptics.change();
+    } else {
+      haptics.light();
+    }
+    return phraseInHand(after);
+  };
+
+/** Where a phrase was left, or a new round of it with the target that it last had. */
+function sessionFor(
+  {paused, targets}: RootState,
+  phrase: Phrase,
+): DhikrSession {
+  const key = phraseKey(phrase);
+  const waiting = paused.find(each => phraseKey(each) === key);
+  const target = isAfterPrayer(phrase.phraseId)
+    ? AFTER_PRAYER_TARGET
+    : (targets[key] ?? TARGET_PRESETS[0]);
+  return waiting ? {...waiting, ...phrase} : freshSession({...phrase, target});
+}
+
+export const choosePhrase =
+  (phrase: Phrase): AppThunk =>
   (dispatch, getState) => {
     const {dhikr} = getState();
-    const chosen = {...dhikr, ...choice};
-    if (
-      chosen.phrase !== dhikr.phrase ||
-      chosen.phraseId !== dhikr.phraseId ||
-      chosen.target !== dhikr.target
-    ) {
-      dispatch(newSession(choice));
+    const goesOn = phraseKey(dhikr) === phraseKey(phrase);
+    if (goesOn && dhikr.completedOn) {
+      dispatch(resetSession());
     }
+    dispatch(
+      replaceSession(
+        goesOn && !dhikr.completedOn
+          ? {...dhikr, ...phrase}
+          : sessionFor(getState(), phrase),
+      ),
+    );
   };
 
-/** Takes up a session that was left unfinished today, and keeps the running one in its turn. */
+/** A target above the count carries the count on. Any other pauses it, so nothing counted is lost. */
+export const chooseTarget =
+  (target: number): AppThunk =>
+  (dispatch, getState) => {
+    const {dhikr, paused} = getState();
+    if (target === dhikr.target || isAfterPrayer(dhikr.phraseId)) {
+      return;
+    }
+    const waiting = paused.find(
+      each => phraseKey(each) === phraseKey(dhikr) && each.target === target,
+    );
+    const carries = dhikr.count > 0 && target > dhikr.count;
+    dispatch(
+      replaceSession(
+        waiting ??
+          (carries
+            ? carriedOn(dhikr, target)
+            : freshSession({...dhikr, target})),
+      ),
+    );
+  };
+
 export const resumeSession =
   (id: string): AppThunk =>
   (dispatch, getState) => {
-    const next = selectUnfinished(getState()).find(each => each.id === id);
+    const next = getState().paused.find(each => each.id === id);
     if (next) {
       dispatch(replaceSession(next));
+    }
+  };
+
+/** Its unfinished counts go with it. What was finished stays in the days' lists. */
+export const removePhrase =
+  (phrase: string): AppThunk =>
+  (dispatch, getState) => {
+    if (phraseKey(getState().dhikr) === phraseKey({phrase, phraseId: null})) {
+      dispatch(choosePhrase(FIRST_PHRASE));
+    }
+    dispatch(phraseChanged({from: phrase, to: null}));
+  };
+
+export const pauseLeftovers =
+  (date: DateKey): AppThunk =>
+  (dispatch, getState) => {
+    const left = getState().sessions[date]?.filter(isUnfinished) ?? [];
+    if (left.length > 0 && areLoaded(getState(), 'paused')) {
+      dispatch(leftoversPaused({date, left: left.reverse()}));
     }
   };

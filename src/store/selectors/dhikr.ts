@@ -1,4 +1,5 @@
-import {filingDate} from '../../model/dhikr';
+import type {DateKey} from '../../model/dates';
+import {withSession} from '../../model/dhikr';
 import type {DhikrSession} from '../../model/records';
 import type {RecordKey} from '../persistence/keys';
 import type {RootState} from '../types';
@@ -6,21 +7,20 @@ import type {RootState} from '../types';
 /** What must be readable for the running session to be counted and then kept. */
 export const selectDhikrKeys = ({dhikr, clock}: RootState): RecordKey[] => [
   'dhikr',
-  `sessions/${filingDate(dhikr, clock.today)}`,
+  'paused',
+  `sessions/${dhikr.completedOn ?? clock.today}`,
 ];
 
-export const selectCompletions = ({
-  dhikr,
-  sessions,
-  clock: {today},
-}: RootState): DhikrSession[] =>
-  [...(sessions[today] ?? []), dhikr].filter(
-    ({completedOn}) => completedOn === today,
-  );
+/** The sessions kept under a date, and the running one if it was finished then. */
+export const selectSessionsOn = (
+  {dhikr, sessions}: RootState,
+  date: DateKey,
+): DhikrSession[] =>
+  dhikr.completedOn === date
+    ? withSession(sessions[date] ?? [], dhikr)
+    : (sessions[date] ?? []);
 
-/** Today's sessions that gave way to another before their target. */
-export const selectUnfinished = ({
-  sessions,
-  clock,
-}: RootState): DhikrSession[] =>
-  (sessions[clock.today] ?? []).filter(({completedAt}) => completedAt === null);
+export const selectCompletions = (state: RootState): DhikrSession[] =>
+  selectSessionsOn(state, state.clock.today).filter(
+    ({completedOn}) => completedOn,
+  );
