@@ -1,13 +1,86 @@
 import {PATH_LENGTH, type Intention, type Path} from './content';
-import {addDays, daysBetween, type DateKey} from './dates';
+import {ZONE_SPREAD, addDays, daysBetween, type DateKey} from './dates';
 import type {PathProgress} from './records';
 
-export const beginPath = (pathId: string, today: DateKey): PathProgress => ({
+const DAYS = Array.from({length: PATH_LENGTH}, (_, i) => i + 1);
+const MOST_EARLIER_STARTS = 20;
+
+/** Every start from which one of the path's questions may have been asked, oldest first. */
+export const startsOf = ({earlierStarts, startDate}: PathProgress): DateKey[] =>
+  [...new Set([...earlierStarts, startDate])].slice(-MOST_EARLIER_STARTS);
+
+export const beginPath = (
+  pathId: string,
+  today: DateKey,
+  before?: PathProgress,
+): PathProgress => ({
   pathId,
   startDate: today,
   completedDays: [],
   lastActiveDate: today,
+  openDays: 1,
+  earlierStarts: before ? startsOf(before) : [],
+  futureStart: null,
 });
+
+export const firstUndoneDay = ({
+  completedDays,
+}: PathProgress): number | undefined =>
+  DAYS.find(day => !completedDays.includes(day));
+
+/** Moves the start, so that this day is today's. */
+const movedTo = (
+  progress: PathProgress,
+  day: number,
+  today: DateKey,
+): PathProgress => ({
+  ...progress,
+  startDate: addDays(today, 1 - day),
+  earlierStarts: startsOf(progress),
+  futureStart: null,
+});
+
+export const pickUp = (
+  progress: PathProgress,
+  today: DateKey,
+): PathProgress => ({
+  ...movedTo(progress, firstUndoneDay(progress) ?? PATH_LENGTH, today),
+  lastActiveDate: today,
+  openDays: Math.max(firstUndoneDay(progress) ?? 1, ...progress.completedDays),
+});
+
+/**
+ * A start that lies in the future means that the clock was wrong then, or is now. The path goes
+ * on from today, and takes that start back if the date leaps to it again.
+ */
+function withSoundStart(progress: PathProgress, today: DateKey): PathProgress {
+  const {startDate, futureStart, openDays} = progress;
+  if (daysBetween(today, startDate) > ZONE_SPREAD) {
+    return {
+      ...movedTo(progress, openDays, today),
+      futureStart: {startDate, seenOn: today},
+    };
+  }
+  if (!futureStart || futureStart.seenOn === today) {
+    return progress;
+  }
+  if (today < futureStart.startDate) {
+    return {...progress, futureStart: {...futureStart, seenOn: today}};
+  }
+  const leapt = daysBetween(futureStart.seenOn, today) > ZONE_SPREAD;
+  return {
+    ...progress,
+    startDate: leapt ? futureStart.startDate : startDate,
+    futureStart: null,
+  };
+}
+
+/** The progress as it stands on a date. It is the same object where nothing changes. */
+export function followDate(before: PathProgress, today: DateKey): PathProgress {
+  const progress = withSoundStart(before, today);
+  const openDays = pathDayNumber(progress, today);
+  return openDays > progress.openDays ? {...progress, openDays} : progress;
+}
 
 export const pathDayNumber = (
   {startDate}: PathProgress,
@@ -20,7 +93,11 @@ export const isDayOpen = (
   day: number,
   today: DateKey,
 ): boolean =>
-  day <= pathDayNumber(progress, today) || progress.completedDays.includes(day);
+  day <= Math.max(progress.openDays, pathDayNumber(progress, today));
+
+/** Starting again would clear a tick or lock a day. */
+export const hasBegun = (progress: PathProgress, today: DateKey): boolean =>
+  progress.completedDays.length > 0 || isDayOpen(progress, 2, today);
 
 export const openingDate = ({startDate}: PathProgress, day: number): DateKey =>
   addDays(startDate, day - 1);
@@ -39,6 +116,21 @@ export function isStepDone(progress: PathProgress, date: DateKey): boolean {
 export const isPathOver = (progress: PathProgress, today: DateKey): boolean =>
   stepOn(progress, today) === null ||
   progress.completedDays.includes(PATH_LENGTH);
+
+/** For a path that is over: when its last day was ticked, or else when its week ended. */
+export const closingDate = (progress: PathProgress): DateKey =>
+  progress.completedDays.includes(PATH_LENGTH)
+    ? progress.lastActiveDate
+    : addDays(progress.startDate, PATH_LENGTH);
+
+/** The day to pick the path up at, where that would change what today holds. */
+export function dayToPickUp(
+  progress: PathProgress,
+  today: DateKey,
+): number | undefined {
+  const day = firstUndoneDay(progress);
+  return day && day < (stepOn(progress, today) ?? Infinity) ? day : undefined;
+}
 
 export function markDay(
   progress: PathProgress,

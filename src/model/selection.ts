@@ -9,6 +9,7 @@ interface Draw {
   pools: Pools;
   /** The supplications shown in the current round, oldest first. */
   shown: string[];
+  exists(id: string): boolean;
 }
 
 function duaPool({pools, intentions}: Draw): string[] {
@@ -37,16 +38,16 @@ function nextDua(draw: Draw): {duaId: string; shown: string[]} {
   };
 }
 
-/** The date's log. What was already picked stays, unless an update has removed that item. */
+/** The date's log. What was already picked stays for as long as it exists, in a pool or not. */
 export function selectForDay(
   draw: Draw,
   logged: DailyLog | undefined,
 ): {log: DailyLog; shown: string[]} {
-  const {date, seed, pools} = draw;
+  const {date, seed, pools, exists} = draw;
   const keepOrPick = (id: string | undefined, pool: string[]): string =>
-    id && pool.includes(id) ? id : pool[(dayOfYear(date) + seed) % pool.length];
+    id && exists(id) ? id : pool[(dayOfYear(date) + seed) % pool.length];
   const {duaId, shown} =
-    logged && pools.duas.some(({id}) => id === logged.duaId)
+    logged && exists(logged.duaId)
       ? {duaId: logged.duaId, shown: draw.shown}
       : nextDua(draw);
   return {
@@ -54,6 +55,7 @@ export function selectForDay(
     log: {
       pathTaskDone: false,
       dhikrDone: false,
+      openedEarly: false,
       eveningQuestion: null,
       eveningAnswer: null,
       gratitude: null,

@@ -3,14 +3,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Paragraphs from '../../components/Paragraphs';
-import QuotationCard from '../../components/QuotationCard';
 import Section from '../../components/Section';
+import SoundKey from '../../components/SoundKey';
 import SubPage from '../../components/SubPage';
-import SupplicationCard from '../../components/SupplicationCard';
 import {getItem} from '../../content';
 import {useAccess} from '../../hooks/useAccess';
 import type {StackRoutes} from '../../types/routes';
 import LockedState from '../../widgets/premium/LockedState';
+import ScriptureCard from '../../widgets/scripture/ScriptureCard';
 import Article from './Article';
 
 export default function ItemScreen({
@@ -20,7 +20,7 @@ export default function ItemScreen({
   const {locked} = useAccess();
   const item = getItem(route.params.id);
   const kind = t(`item.kinds.${item.kind}`);
-  if (!item.arabic) {
+  if (!item.arabic || locked(item)) {
     return (
       <SubPage title={kind}>
         {locked(item) ? <LockedState /> : <Article item={item} />}
@@ -30,17 +30,21 @@ export default function ItemScreen({
   const recited = item.kind === 'dua';
   return (
     <SubPage title={kind}>
-      {recited ? (
-        <SupplicationCard item={item} label={t('item.toRecite')} />
-      ) : (
-        <QuotationCard item={item} label={item.title} />
-      )}
+      <ScriptureCard
+        item={item}
+        label={recited ? t('item.toRecite') : item.title}
+      />
       {item.body ? (
         <Section
           title={t(recited ? 'item.background' : 'item.kinds.reflection')}>
           <Paragraphs text={item.body} />
         </Section>
       ) : null}
+      {recited && (
+        <Section title={t('sounds.title')}>
+          <SoundKey />
+        </Section>
+      )}
       <AppText variant="caption" tone="muted">
         {t('item.ourMeaning')}
       </AppText>

@@ -1,35 +1,53 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Row from '../../components/Row';
 import {findItem} from '../../content';
+import {pastSearch} from '../../content/pastSearch';
 import {useAppSelector} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
 import type {DateKey} from '../../model/dates';
-import {openingOf} from '../../model/text';
+import type {DailyLog} from '../../model/records';
+import {hasWords} from '../../model/text';
 import {selectUnreadable} from '../../store/selectors/records';
+import NotePreview from './NotePreview';
 
-const PREVIEW_LENGTH = 70;
+interface Props {
+  date: DateKey;
+  /** Its log and the query, where a search found it. */
+  found?: DailyLog;
+  query?: string;
+}
 
-function PastDayRow({date}: {date: DateKey}): ReactElement {
+export default function PastDayRow({
+  date,
+  found,
+  query = '',
+}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const log = useAppSelector(state => state.logs[date]);
+  const log = useAppSelector(state => state.logs[date]) ?? found;
   const unreadable = useAppSelector(
     state => selectUnreadable(state, [`logs/${date}`]).length > 0,
   );
-  const note = log?.gratitude ?? log?.eveningAnswer;
-  const summary = note
-    ? t('past.quoted', {note: openingOf(note, PREVIEW_LENGTH)})
-    : findItem(log?.verseId ?? '')?.title;
+  const notes = [log?.gratitude, log?.eveningAnswer].filter(hasWords);
+  const note = notes.find(each => pastSearch(query)?.text(each)) ?? notes[0];
+  const titles = [log?.verseId, log?.duaId].flatMap(
+    id => findItem(id ?? '')?.title ?? [],
+  );
   return (
     <Row
-      title={formatDate(date)}
-      detail={unreadable ? t('past.unreadable') : (summary ?? '…')}
+      title={formatDate(date, found ? 'full' : 'day')}
+      detail={
+        unreadable
+          ? t('past.unreadable')
+          : log
+            ? titles.join(' · ')
+            : t('past.writeIn')
+      }
       onPress={() => navigation.navigate('PastDay', {date})}
-      testID="past-day"
-    />
+      testID="past-day">
+      {note ? <NotePreview text={note} /> : null}
+    </Row>
   );
 }
-
-export default memo(PastDayRow);

@@ -1,16 +1,18 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Eyebrow from '../../components/Eyebrow';
-import QuotationCard from '../../components/QuotationCard';
+import {shallowEqual} from 'react-redux';
+import Section from '../../components/Section';
 import SubPage from '../../components/SubPage';
-import SupplicationCard from '../../components/SupplicationCard';
-import {findItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
+import {selectSessionsOn} from '../../store/selectors/dhikr';
+import {selectQuestionOn} from '../../store/selectors/today';
 import type {StackRoutes} from '../../types/routes';
+import RoundRow from '../../widgets/dhikr/RoundRow';
+import EveningNote from '../../widgets/notes/EveningNote';
+import NoteCard from '../../widgets/notes/NoteCard';
+import DailyCard from '../../widgets/scripture/DailyCard';
 import StorageGate from '../../widgets/storage/StorageGate';
 
 export default function PastDayScreen({
@@ -18,43 +20,50 @@ export default function PastDayScreen({
 }: NativeStackScreenProps<StackRoutes, 'PastDay'>): ReactElement {
   const {t} = useTranslation();
   const {date} = route.params;
-  const log = useAppSelector(state => state.logs[date]);
-  const verse = findItem(log?.verseId ?? '');
-  const dua = findItem(log?.duaId ?? '');
-  const notes = [
-    {
-      question: log?.eveningQuestion,
-      text: log?.eveningAnswer,
-      testID: 'past-answer',
-    },
-    {
-      question: t('evening.gratitude'),
-      text: log?.gratitude,
-      testID: 'past-gratitude',
-    },
-  ].filter(({text}) => text);
+  const question = useAppSelector(state => selectQuestionOn(state, date));
+  const rounds = useAppSelector(
+    state => selectSessionsOn(state, date),
+    shallowEqual,
+  );
   return (
     <SubPage title={formatDate(date, 'full')}>
       <StorageGate keys={[`logs/${date}`]}>
-        {notes.map(({question, text, testID}) => (
-          <Card key={testID} fill="night">
-            <Eyebrow label={t('past.youWrote')} tone="onDeepSoft" />
-            <AppText variant="label" tone="onDeepSoft">
-              {question}
-            </AppText>
-            <AppText tone="onDeep" selectable testID={testID}>
-              {text}
-            </AppText>
-          </Card>
-        ))}
-        {verse && (
-          <QuotationCard
-            item={verse}
-            label={t('item.kinds.verse')}
-            withReflection
+        <NoteCard title={t('past.notes')} icon="pencil">
+          {question ? (
+            <EveningNote
+              date={date}
+              question={question}
+              label={question}
+              testID="past-answer"
+            />
+          ) : null}
+          <EveningNote
+            date={date}
+            label={t('past.gratitude')}
+            testID="past-gratitude"
           />
+        </NoteCard>
+        <DailyCard
+          date={date}
+          slot="verseId"
+          label={t('item.kinds.verse')}
+          testID="past-verse"
+        />
+        <DailyCard
+          date={date}
+          slot="duaId"
+          label={t('item.kinds.dua')}
+          testID="past-dua"
+        />
+      </StorageGate>
+      <StorageGate keys={[`sessions/${date}`]}>
+        {rounds.length > 0 && (
+          <Section title={t('tabs.Dhikr')}>
+            {rounds.map(round => (
+              <RoundRow key={round.id} round={round} />
+            ))}
+          </Section>
         )}
-        {dua && <SupplicationCard item={dua} label={t('item.kinds.dua')} />}
       </StorageGate>
     </SubPage>
   );

@@ -1,27 +1,54 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
-import Pending from '../../components/Pending';
-import SubPage from '../../components/SubPage';
-import MonthList from './MonthList';
-import {usePastDates} from './usePastDates';
+import {StyleSheet} from 'react-native';
+import Field from '../../components/Field';
+import PageBar from '../../components/PageBar';
+import Pill from '../../components/Pill';
+import PillGroup from '../../components/PillGroup';
+import Screen from '../../components/Screen';
+import Stack from '../../components/Stack';
+import {GUTTER, space} from '../../theme';
+import DayList from './DayList';
+import KeptList from './KeptList';
+import WordsList from './WordsList';
+
+const SHELVES = ['days', 'kept', 'paths'] as const;
 
 export default function PastDaysScreen(): ReactElement {
   const {t} = useTranslation();
-  const {value: dates, failed, retry} = usePastDates();
+  const [shelf, setShelf] = useState<(typeof SHELVES)[number]>('days');
+  const [query, setQuery] = useState('');
   return (
-    <SubPage title={t('past.title')}>
-      {(!dates || failed) && (
-        <Pending failed={failed} message={t('past.failed')} retry={retry} />
-      )}
-      {dates?.length === 0 && (
-        <EmptyState
-          icon="calendar"
-          title={t('past.emptyTitle')}
-          text={t('past.emptyText')}
+    <Screen>
+      <PageBar title={t('past.title')} />
+      <Stack gap="md" style={styles.controls}>
+        <PillGroup label={t('past.show')}>
+          {SHELVES.map(each => (
+            <Pill
+              key={each}
+              stretch
+              label={t(`past.shelves.${each}`)}
+              chosen={each === shelf}
+              onPress={() => setShelf(each)}
+              testID={`past-show-${each}`}
+            />
+          ))}
+        </PillGroup>
+        <Field
+          search
+          label={t('past.search')}
+          value={query}
+          onChangeText={setQuery}
+          testID="past-search"
         />
-      )}
-      {!!dates?.length && <MonthList dates={dates} />}
-    </SubPage>
+      </Stack>
+      {shelf === 'days' && <DayList query={query} />}
+      {shelf === 'kept' && <KeptList query={query} />}
+      {shelf === 'paths' && <WordsList query={query} />}
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: {paddingHorizontal: GUTTER, paddingBottom: space.sm},
+});

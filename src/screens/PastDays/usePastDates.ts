@@ -1,25 +1,25 @@
 import {useCallback} from 'react';
-import {shallowEqual} from 'react-redux';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useLoaded, type Loaded} from '../../hooks/useLoaded';
-import type {DateKey} from '../../model/dates';
+import {addDays, datesFrom, type DateKey} from '../../model/dates';
 import {listLoggedDates} from '../../store/actions/history';
-import {selectReadDates, selectToday} from '../../store/selectors/records';
+import {selectToday} from '../../store/selectors/records';
 
-/** The dates to reread, latest first. Those already read come at once, since listing every key grows with the years. */
+const LAST_WEEK = 7;
+
+/** The dates to reread, latest first. Those of the last week can be written in even if the app was not opened on them. */
 export function usePastDates(): Loaded<DateKey[]> {
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const past = useCallback(
-    (dates: DateKey[]) => dates.filter(date => date !== today),
-    [today],
-  );
-  const all = useLoaded(
-    useCallback(() => dispatch(listLoggedDates()).then(past), [dispatch, past]),
-  );
-  const dates = useAppSelector(
-    state => all.value ?? past(selectReadDates(state)),
-    shallowEqual,
-  );
-  return {...all, value: all.value || dates.length > 0 ? dates : undefined};
+  const load = useCallback(async () => {
+    const logged = await dispatch(listLoggedDates());
+    const recent = datesFrom(addDays(today, -LAST_WEEK), LAST_WEEK).filter(
+      date => date > (logged.at(-1) ?? today),
+    );
+    return [...new Set([...logged, ...recent])]
+      .filter(date => date !== today)
+      .sort()
+      .reverse();
+  }, [dispatch, today]);
+  return useLoaded(load);
 }

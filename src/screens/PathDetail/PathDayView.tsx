@@ -1,33 +1,39 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
-import QuotationCard from '../../components/QuotationCard';
+import Paragraphs from '../../components/Paragraphs';
 import {getItem} from '../../content';
 import type {PathDay} from '../../model/content';
-import PathDayBody from './PathDayBody';
+import PathWords from '../../widgets/paths/PathWords';
+import ScriptureCard from '../../widgets/scripture/ScriptureCard';
+import PathQuestion from './PathQuestion';
+import PathTask from './PathTask';
 
 interface Props {
   pathId: string;
   day: PathDay;
 }
 
-function PathDayView({pathId, day}: Props): ReactElement {
+export default function PathDayView({pathId, day}: Props): ReactElement {
   const {t} = useTranslation();
   const text = getItem(day.textId);
+  const reading = getItem(day.readingId);
   return (
     <>
       <AppText variant="panelTitle" tone="heading" heading={2}>
         {t('path.dayTitle', {day: day.dayIndex, title: day.title})}
       </AppText>
-      <QuotationCard
-        item={text}
-        label={t(
-          text.kind === 'verse' ? 'item.kinds.verse' : 'item.kinds.hadith',
-        )}
-      />
-      <PathDayBody pathId={pathId} day={day} />
+      <ScriptureCard item={text} label={t(`item.kinds.${text.kind}`)} />
+      <Paragraphs text={reading.body} />
+      {reading.source ? (
+        <AppText variant="caption" tone="muted">
+          {t('path.alsoFrom', {source: reading.source})}
+        </AppText>
+      ) : null}
+      <ScriptureCard item={getItem(day.duaId)} label={t('item.kinds.dua')} />
+      <PathTask pathId={pathId} day={day} />
+      <PathWords pathId={pathId} day={day.dayIndex} testID="path-words" />
+      <PathQuestion pathId={pathId} day={day} />
     </>
   );
 }
-
-export default memo(PathDayView);

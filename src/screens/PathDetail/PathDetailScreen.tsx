@@ -1,5 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
@@ -8,29 +9,31 @@ import SubPage from '../../components/SubPage';
 import {findPath} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
-import {isPathOver} from '../../model/paths';
 import type {StackRoutes} from '../../types/routes';
-import LockedState from '../../widgets/premium/LockedState';
-import PathMeter from '../../widgets/paths/PathMeter';
 import {lookOf} from '../../widgets/paths/pathLook';
+import PathMeter from '../../widgets/paths/PathMeter';
+import PickUp from '../../widgets/paths/PickUp';
+import StartButton from '../../widgets/paths/StartButton';
 import StorageGate from '../../widgets/storage/StorageGate';
+import LockedPath from './LockedPath';
 import PathWeek from './PathWeek';
-import StartButton from './StartButton';
 
-const PathPage = memo(function Page({id}: {id: string}): ReactElement | null {
+export default function PathDetailScreen({
+  route,
+}: NativeStackScreenProps<StackRoutes, 'PathDetail'>): ReactElement | null {
+  const {t} = useTranslation();
   const {locked} = useAccess();
+  const {id, day} = route.params;
+  const startDate = useAppSelector(state => state.paths[id]?.startDate);
+  const visit = useAppSelector(state => state.ui.visit);
   const path = findPath(id);
-  // The day to open on is chosen afresh when a week starts, and when it ends.
-  const stage = useAppSelector(
-    ({paths: {[id]: progress}, clock}) =>
-      progress && `${progress.startDate} ${isPathOver(progress, clock.today)}`,
-  );
   if (!path) {
     return null;
   }
-  const {icon, fill} = lookOf(path.id);
+  const {icon, fill} = lookOf(id);
   return (
-    <SubPage title={path.title}>
+    // The page opens afresh, on its day for today, when a week starts and after a long absence.
+    <SubPage key={`${id} ${startDate} ${visit}`} steady title={path.title}>
       <StorageGate keys={['paths']}>
         <Card fill={fill}>
           <Stack row gap="md">
@@ -39,18 +42,25 @@ const PathPage = memo(function Page({id}: {id: string}): ReactElement | null {
               {path.theme}
             </AppText>
           </Stack>
-          <PathMeter pathId={path.id} />
-          {!locked(path) && <StartButton path={path} />}
+          <PathMeter pathId={id} />
+          {!locked(path) &&
+            (startDate ? (
+              <PickUp path={path} />
+            ) : (
+              <StartButton
+                path={path}
+                kind="main"
+                label={t('path.start')}
+                testID="path-start"
+              />
+            ))}
         </Card>
-        {locked(path) ? <LockedState /> : <PathWeek key={stage} path={path} />}
+        {locked(path) ? (
+          <LockedPath pathId={id} />
+        ) : (
+          <PathWeek path={path} firstShown={day} />
+        )}
       </StorageGate>
     </SubPage>
   );
-});
-
-/** A page that was mounted ahead gets a new route as it opens, which need not redraw it. */
-export default function PathDetailScreen({
-  route,
-}: NativeStackScreenProps<StackRoutes, 'PathDetail'>): ReactElement {
-  return <PathPage key={route.params.id} id={route.params.id} />;
 }

@@ -8,29 +8,42 @@ import {useAppSelector} from '../../hooks/store';
 import {formatDate, formatWeekday} from '../../i18n/format';
 import type {Path} from '../../model/content';
 import {addDays} from '../../model/dates';
-import {isDayOpen, isPathOver, openingDate, stepOn} from '../../model/paths';
+import {
+  firstUndoneDay,
+  hasBegun,
+  isDayOpen,
+  isPathOver,
+  openingDate,
+  stepOn,
+} from '../../model/paths';
 import {selectToday} from '../../store/selectors/records';
 import PathClosing from '../../widgets/paths/PathClosing';
+import StartButton from '../../widgets/paths/StartButton';
 import PathDayView from './PathDayView';
 
-export default function PathWeek({path}: {path: Path}): ReactElement {
+interface Props {
+  path: Path;
+  firstShown?: number;
+}
+
+export default function PathWeek({path, firstShown}: Props): ReactElement {
   const {t} = useTranslation();
   const today = useAppSelector(selectToday);
   const progress = useAppSelector(state => state.paths[path.id]);
-  const [picked, setPicked] = useState<string | null>(null);
+  const active = useAppSelector(
+    state => state.profile.activePathId === path.id,
+  );
+  // Only the user turns the page, so midnight cannot put another day under a finger.
+  const [shown, setShown] = useState(
+    firstShown ??
+      ((progress &&
+        ((active && stepOn(progress, today)) || firstUndoneDay(progress))) ||
+        1),
+  );
 
   // Before a path is started, its first day can be read.
   const isOpen = (day: number): boolean =>
     progress ? isDayOpen(progress, day, today) : day === 1;
-  // After its week, a path opens on the first day that was left. Ticking that day does not move it on.
-  const [resumeAt] = useState(
-    () =>
-      path.days.find(
-        ({dayIndex}) => !progress?.completedDays.includes(dayIndex),
-      )?.dayIndex ?? 1,
-  );
-  const current = (progress && stepOn(progress, today)) ?? resumeAt;
-  const shown = picked && isOpen(Number(picked)) ? Number(picked) : current;
 
   function opening(day: number): string {
     if (!progress) {
@@ -72,16 +85,20 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
   return (
     <>
       <Stack gap="sm">
-        <DayStrip label={t('path.days')} days={days} onChoose={setPicked} />
+        <DayStrip
+          label={t('path.days')}
+          days={days}
+          onChoose={id => setShown(Number(id))}
+        />
         {ahead.length > 0 && (
           <AppText variant="caption" tone="muted" centred>
             {progress ? ahead[0].label : t('path.preview')}
           </AppText>
         )}
       </Stack>
-      <PathDayView pathId={path.id} day={path.days[shown - 1]} />
+      <PathDayView key={shown} pathId={path.id} day={path.days[shown - 1]} />
       {progress && isPathOver(progress, today) && (
-        <PathClosing progress={progress} />
+        <PathClosing path={path} progress={progress} />
       )}
       {ahead.length > 0 && (
         <Section title={t('path.ahead')}>
@@ -97,6 +114,16 @@ export default function PathWeek({path}: {path: Path}): ReactElement {
           ))}
         </Section>
       )}
+      {progress &&
+        firstUndoneDay(progress) &&
+        (!active || hasBegun(progress, today)) && (
+          <StartButton
+            path={path}
+            kind="link"
+            label={t('path.restart')}
+            testID="path-start"
+          />
+        )}
     </>
   );
 }

@@ -1,80 +1,58 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import Eyebrow from '../../components/Eyebrow';
-import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useServices} from '../../hooks/useServices';
+import Notice from '../../components/Notice';
+import {useAppSelector} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
-import type {DateKey} from '../../model/dates';
-import {eveningDate, type Writing} from '../../model/dayParts';
-import {LIMITS} from '../../model/records';
 import {areLoaded, selectToday} from '../../store/selectors/records';
 import {selectQuestionOn} from '../../store/selectors/today';
-import {answerWritten, gratitudeWritten} from '../../store/slices/logs';
-import NoteField from './NoteField';
+import EveningNote from '../../widgets/notes/EveningNote';
+import NoteCard from '../../widgets/notes/NoteCard';
+import type {EveningState} from './useEvening';
 
-/** Appears at 18:00, and stays past midnight for as long as someone is writing in it. */
-export default function Evening(): ReactElement | null {
-  const {clock} = useServices();
-  const [writing, setWriting] = useState<Writing | null>(null);
-  const date = useAppSelector(state => eveningDate(state.clock, writing));
-  const writable = useAppSelector(
-    state => date !== null && areLoaded(state, `logs/${date}`),
-  );
-  return date && writable ? (
-    <EveningCard
-      date={date}
-      onWrite={() => setWriting({date, at: clock.now()})}
-    />
-  ) : null;
-}
-
-function EveningCard({
+/** The evening's notes, or by day a word that they are to come. */
+export default function Evening({
   date,
   onWrite,
-}: {
-  date: DateKey;
-  onWrite(): void;
-}): ReactElement {
+}: EveningState): ReactElement | null {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const answer = useAppSelector(state => state.logs[date]?.eveningAnswer);
-  const gratitude = useAppSelector(state => state.logs[date]?.gratitude);
-  const question = useAppSelector(state => selectQuestionOn(state, date));
-  const isToday = useAppSelector(selectToday) === date;
-  return (
-    <Card fill="night" testID="evening-card">
-      <Eyebrow
-        label={
-          isToday
-            ? t('evening.title')
-            : t('evening.titleOn', {date: formatDate(date)})
-        }
-        tone="onDeepSoft"
+  const today = useAppSelector(selectToday);
+  const question = useAppSelector(state =>
+    selectQuestionOn(state, date ?? today),
+  );
+  const writable = useAppSelector(state => areLoaded(state, `logs/${date}`));
+  if (!date) {
+    return (
+      <Notice
         icon="isha"
+        text={t(question ? 'evening.laterWithQuestion' : 'evening.later')}
+        testID="evening-later"
       />
-      {question && (
-        <NoteField
+    );
+  }
+  return writable ? (
+    <NoteCard
+      title={
+        date === today
+          ? t('evening.title')
+          : t('evening.titleOn', {date: formatDate(date)})
+      }
+      icon="isha"
+      testID="evening-card">
+      {question ? (
+        <EveningNote
+          date={date}
+          question={question}
           label={question}
-          value={answer ?? ''}
-          limit={LIMITS.answer}
-          onTouch={onWrite}
-          onChange={text => dispatch(answerWritten({date, text, question}))}
+          onWrite={onWrite}
           testID="evening-answer"
         />
-      )}
-      <NoteField
+      ) : null}
+      <EveningNote
+        date={date}
         label={t('evening.gratitude')}
-        value={gratitude ?? ''}
-        limit={LIMITS.gratitude}
-        onTouch={onWrite}
-        onChange={text => dispatch(gratitudeWritten({date, text}))}
+        onWrite={onWrite}
         testID="evening-gratitude"
       />
-      <AppText variant="caption" tone="onDeepSoft">
-        {t('evening.kept')}
-      </AppText>
-    </Card>
-  );
+    </NoteCard>
+  ) : null;
 }

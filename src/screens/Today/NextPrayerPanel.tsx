@@ -1,51 +1,85 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {shallowEqual} from 'react-redux';
+import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
-import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import Stack from '../../components/Stack';
+import Touch from '../../components/Touch';
 import {useAppSelector} from '../../hooks/store';
 import {
   selectClocksDiffer,
-  selectNextPrayer,
+  selectHijriDay,
+  selectPrayerNow,
+  selectTimesOn,
 } from '../../store/selectors/prayer';
-import {size} from '../../theme';
+import {selectToday} from '../../store/selectors/records';
+import {size, space} from '../../theme';
+import FastLine from '../../widgets/prayer/FastLine';
 import {useNextPrayerWords} from '../../widgets/prayer/useNextPrayerWords';
+import MarkChip from './MarkChip';
 
 export default function NextPrayerPanel(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const next = useAppSelector(selectNextPrayer, shallowEqual);
+  const today = useAppSelector(selectToday);
+  const now = useAppSelector(selectPrayerNow);
+  const fast = useAppSelector(state =>
+    selectTimesOn(state, selectHijriDay(state)),
+  );
   const farCity = useAppSelector(
     state => selectClocksDiffer(state) && state.profile.place?.name,
   );
-  const words = useNextPrayerWords(next);
+  const words = useNextPrayerWords(today);
+  const atHand = now?.begun ? [now.begun, ...now.due] : [];
   return (
-    <Card
-      fill="panel"
-      snug
-      lifted
-      onPress={() =>
-        navigation.navigate('Tabs', {screen: 'Prayer', params: {show: 'times'}})
-      }
-      testID="today-prayer">
-      <Stack row gap="md">
-        <Badge icon={next?.prayer ?? 'prayer'} />
-        <Stack fill>
-          <AppText variant="eyebrow" tone="brand">
-            {next
-              ? t(farCity ? 'prayer.nextIn' : 'prayer.next', {city: farCity})
-              : t('today.prayerTimes')}
-          </AppText>
-          <AppText variant={next ? 'section' : 'label'} tone="heading">
-            {words ?? t('today.noCity')}
-          </AppText>
-        </Stack>
-        <Icon name="forward" size={size.iconSmall} tone="brand" />
+    <Card fill="panel" snug lifted>
+      <Stack row wrap gap="sm">
+        <Touch
+          onPress={() =>
+            navigation.navigate('Tabs', {
+              screen: 'Prayer',
+              params: {show: 'times'},
+            })
+          }
+          testID="today-prayer"
+          style={styles.next}>
+          <Stack fill>
+            <AppText variant="eyebrow" tone="brand">
+              {words && farCity
+                ? t('prayer.inCity', {label: words.label, city: farCity})
+                : (words?.label ?? t('today.prayerTimes'))}
+            </AppText>
+            <AppText variant={words ? 'section' : 'label'} tone="heading">
+              {words?.headline ?? t('today.noCity')}
+            </AppText>
+            {words?.then ? (
+              <AppText variant="caption">{words.then}</AppText>
+            ) : null}
+          </Stack>
+          {!words && <Icon name="forward" size={size.iconSmall} tone="brand" />}
+        </Touch>
+        {atHand.map((each, i) => (
+          <MarkChip
+            key={`${each.date} ${each.prayer}`}
+            {...each}
+            testID={i === 0 ? 'today-mark' : `today-mark-${each.prayer}`}
+          />
+        ))}
       </Stack>
+      {fast && <FastLine day={fast} tomorrow={fast.date > today} centred />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  next: {
+    flexGrow: 99,
+    flexShrink: 1,
+    flexBasis: 190,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+  },
+});

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import CheckRow from '../../components/CheckRow';
 import LockMark from '../../components/LockMark';
@@ -8,7 +8,7 @@ import {PATHS} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
 import type {Path} from '../../model/content';
-import {bestFitFirst, isPathOver} from '../../model/paths';
+import {bestFitFirst, closingDate, isPathOver} from '../../model/paths';
 import {markPathDay} from '../../store/actions/paths';
 import {
   selectActivePath,
@@ -18,8 +18,10 @@ import {
 import {selectStepOn} from '../../store/selectors/today';
 import PathClosing from '../../widgets/paths/PathClosing';
 import {lookOf} from '../../widgets/paths/pathLook';
+import PickUp from '../../widgets/paths/PickUp';
+import StepWords from './StepWords';
 
-function PathStep(): ReactElement {
+export default function PathStep(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -51,7 +53,7 @@ function PathStep(): ReactElement {
   if (!active || !progress) {
     const ranked = bestFitFirst(PATHS, intentions);
     const [best] = ranked;
-    const open = locked(best) && ranked.find(path => !locked(path));
+    const free = locked(best) && ranked.find(path => !locked(path));
     return (
       <>
         {rowFor(
@@ -60,8 +62,8 @@ function PathStep(): ReactElement {
           best.theme,
           'today-path',
         )}
-        {open &&
-          rowFor(open, t('today.tryFreePath', {path: open.title}), open.theme)}
+        {free &&
+          rowFor(free, t('today.tryFreePath', {path: free.title}), free.theme)}
       </>
     );
   }
@@ -69,6 +71,7 @@ function PathStep(): ReactElement {
   const done = !!step && progress.completedDays.includes(step.dayIndex);
   return (
     <>
+      {!locked(active) && <PickUp path={active} />}
       {step
         ? rowFor(
             active,
@@ -91,11 +94,20 @@ function PathStep(): ReactElement {
           testID="today-path-done"
         />
       )}
+      {step && (
+        <StepWords
+          key={`${active.id} ${progress.startDate}`}
+          pathId={active.id}
+          day={step.dayIndex}
+        />
+      )}
       {isPathOver(progress, today) && (
-        <PathClosing progress={progress} locked={locked(active)} />
+        <PathClosing
+          path={active}
+          progress={progress}
+          brief={today > closingDate(progress)}
+        />
       )}
     </>
   );
 }
-
-export default memo(PathStep);

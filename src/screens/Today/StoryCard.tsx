@@ -5,40 +5,57 @@ import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import LockMark from '../../components/LockMark';
+import Row from '../../components/Row';
 import Stack from '../../components/Stack';
+import {findItem, freeStoryOn} from '../../content';
+import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
 import {useOpenItem} from '../../hooks/useOpenItem';
-import type {ContentItem} from '../../model/content';
+import {selectToday} from '../../store/selectors/records';
 import {size} from '../../theme';
 
-interface Props {
-  story: ContentItem;
-  testID?: string;
-}
-
-export default function StoryCard({story, testID}: Props): ReactElement {
+/** The story of the day. A locked one also points to a free one. */
+export default function StoryCard(): ReactElement | null {
   const {t} = useTranslation();
   const open = useOpenItem();
   const {locked} = useAccess();
+  const today = useAppSelector(selectToday);
+  const story = findItem(
+    useAppSelector(state => state.logs[today]?.storyId ?? ''),
+  );
+  if (!story) {
+    return null;
+  }
+  const free = locked(story) && freeStoryOn(today);
   return (
-    <Card fill="tilePeach" onPress={() => open(story)} testID={testID}>
-      <Stack row gap="md">
-        <Badge icon="library" />
-        <Stack fill>
-          <AppText variant="eyebrow" tone="brand">
-            {t('today.story')}
-          </AppText>
-          <AppText variant="section" tone="heading">
-            {story.title}
-          </AppText>
+    <Stack gap="sm">
+      <Card fill="tilePeach" onPress={() => open(story)} testID="today-story">
+        <Stack row gap="md">
+          <Badge icon="library" />
+          <Stack fill>
+            <AppText variant="eyebrow" tone="brand">
+              {t('today.story')}
+            </AppText>
+            <AppText variant="section" tone="heading">
+              {story.title}
+            </AppText>
+          </Stack>
+          {locked(story) ? (
+            <LockMark />
+          ) : (
+            <Icon name="forward" size={size.iconSmall} tone="brand" />
+          )}
         </Stack>
-        {locked(story) ? (
-          <LockMark />
-        ) : (
-          <Icon name="forward" size={size.iconSmall} tone="brand" />
-        )}
-      </Stack>
-      <AppText variant="small">{story.meaning}</AppText>
-    </Card>
+        <AppText variant="small">{story.meaning}</AppText>
+      </Card>
+      {free && (
+        <Row
+          title={free.title}
+          detail={t('today.freeStory')}
+          onPress={() => open(free)}
+          testID="today-free-story"
+        />
+      )}
+    </Stack>
   );
 }

@@ -1,38 +1,84 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useRef, type ComponentRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import Scroll from '../../components/Scroll';
+import Scroll, {type Scroller} from '../../components/Scroll';
 import {useAppSelector} from '../../hooks/store';
 import {keysFor} from '../../store/persistence/keys';
 import {selectToday} from '../../store/selectors/records';
+import {space} from '../../theme';
 import DayHero, {useSky} from '../../widgets/header/DayHero';
+import TimesMoved from '../../widgets/prayer/TimesMoved';
+import DailyCard from '../../widgets/scripture/DailyCard';
 import StorageGate from '../../widgets/storage/StorageGate';
-import DailyCard from './DailyCard';
 import Evening from './Evening';
+import Glance, {type Part} from './Glance';
 import NextPrayerPanel from './NextPrayerPanel';
+import PremiumEnded from './PremiumEnded';
 import ReminderOffer from './ReminderOffer';
 import Steps from './Steps';
+import StoryCard from './StoryCard';
+import {useEvening} from './useEvening';
 
 export default function TodayScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
-  const eveningFirst = useAppSelector(
-    state => state.profile.preferredTime === 'evening',
+  const evening = useEvening();
+  const page = useRef<Scroller>(null);
+  const parts = useRef<Partial<Record<Part, ComponentRef<typeof View> | null>>>(
+    {},
   );
+
+  const part = (name: Part, child: ReactElement): ReactElement => (
+    <View
+      ref={view => {
+        parts.current[name] = view;
+      }}>
+      {child}
+    </View>
+  );
+  const jumpTo = (name: Part): void =>
+    parts.current[name]?.measure((_, y) =>
+      page.current?.scrollTo({y: y - space.md}),
+    );
+  const eveningPart = part('evening', <Evening {...evening} />);
+
   return (
     <Screen sky={useSky()}>
-      <Scroll hero={<DayHero title={t('today.greeting')} date={today} />}>
+      <Scroll
+        ref={page}
+        steady
+        hero={<DayHero title={t('today.greeting')} date={today} />}>
         <NextPrayerPanel />
+        <Glance onJump={jumpTo} />
         <StorageGate keys={keysFor(today)} />
-        {eveningFirst && <Evening />}
-        <DailyCard slot="verseId" />
-        <DailyCard slot="duaId" />
-        <Steps />
-        <DailyCard slot="storyId" />
-        {!eveningFirst && <Evening />}
+        <TimesMoved />
+        <PremiumEnded />
+        {evening.leads && eveningPart}
+        {part(
+          'verse',
+          <DailyCard
+            date={today}
+            slot="verseId"
+            label={t('today.verse')}
+            testID="today-verse"
+          />,
+        )}
+        {part(
+          'dua',
+          <DailyCard
+            date={today}
+            slot="duaId"
+            label={t('today.supplication')}
+            testID="today-dua"
+          />,
+        )}
+        {part('steps', <Steps />)}
+        {part('story', <StoryCard />)}
+        {!evening.leads && eveningPart}
         <ReminderOffer />
         <Row
           icon="calendar"

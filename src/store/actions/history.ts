@@ -1,40 +1,30 @@
-import {
-  addDays,
-  datesFrom,
-  monthOf,
-  type DateKey,
-  type MonthKey,
-} from '../../model/dates';
+import type {DateKey} from '../../model/dates';
+import type {DailyLog} from '../../model/records';
+import {readRows} from '../persistence/batches';
+import {decode} from '../persistence/format';
 import type {RecordKey} from '../persistence/keys';
 import {selectReadDates} from '../selectors/records';
 import type {AppThunk} from '../types';
-import {readMissing} from './records';
 
-export const loadLogs =
-  (dates: DateKey[]): AppThunk<Promise<void>> =>
-  (dispatch, _, {storageTurn}) =>
-    storageTurn(() =>
-      dispatch(readMissing(dates.map((date): RecordKey => `logs/${date}`))),
-    );
+const isLogKey = (key: string): key is RecordKey => key.startsWith('logs/');
 
-export const loadMonth = (month: MonthKey): AppThunk<Promise<void>> =>
-  loadLogs(
-    datesFrom(`${month}-01`, 31).filter(date => monthOf(date) === month),
-  );
-
-/** Yesterday's month, which Past days opens on. */
-export const loadRecentMonth =
-  (): AppThunk<Promise<void>> => (dispatch, getState) =>
-    dispatch(loadMonth(monthOf(addDays(getState().clock.today, -1))));
-
-/** Every date with a log, latest first. */
+/** Every date with a log. */
 export const listLoggedDates =
   (): AppThunk<Promise<DateKey[]>> =>
   async (_, getState, {storage}) => {
     const stored = (await storage.getAllKeys())
-      .filter(key => key.startsWith('logs/'))
+      .filter(isLogKey)
       .map(key => key.slice('logs/'.length));
     return [...new Set([...stored, ...selectReadDates(getState())])]
       .sort()
       .reverse();
   };
+
+/** For searching. They stay out of the state, whose size would otherwise slow each later change. */
+export const readAllLogs =
+  (): AppThunk<Promise<DailyLog[]>> =>
+  async (_, __, {storage}) =>
+    [...(await readRows(storage, isLogKey))].flatMap(([key, text]) => {
+      const result = decode(key as RecordKey, text);
+      return result.status === 'loaded' ? (result.value as DailyLog) : [];
+    });

@@ -1,10 +1,11 @@
 import {findPath} from '../../content';
 import {isLocked} from '../../model/access';
-import {beginPath, markDay} from '../../model/paths';
+import {beginPath, firstUndoneDay, markDay, pickUp} from '../../model/paths';
 import {pathActivated} from '../events';
 import {areLoaded, selectPremium} from '../selectors/records';
 import {progressChanged} from '../slices/paths';
 import type {AppThunk, RootState} from '../types';
+import {thisMoment} from './moment';
 
 function mayChange(state: RootState, pathId: string): boolean {
   const path = findPath(pathId);
@@ -20,17 +21,20 @@ export const startPath =
   (pathId: string): AppThunk =>
   (dispatch, getState) => {
     if (mayChange(getState(), pathId)) {
-      dispatch(pathActivated(beginPath(pathId, getState().clock.today)));
+      const {today} = dispatch(thisMoment());
+      dispatch(
+        pathActivated(beginPath(pathId, today, getState().paths[pathId])),
+      );
     }
   };
 
-/** Makes a path that was started earlier the active one again, as it stands. */
+/** Makes a path that was left the active one, with its first undone day as today's. */
 export const resumePath =
   (pathId: string): AppThunk =>
   (dispatch, getState) => {
     const progress = getState().paths[pathId];
-    if (progress && mayChange(getState(), pathId)) {
-      dispatch(pathActivated(progress));
+    if (progress && firstUndoneDay(progress) && mayChange(getState(), pathId)) {
+      dispatch(pathActivated(pickUp(progress, dispatch(thisMoment()).today)));
     }
   };
 
@@ -41,7 +45,9 @@ export const markPathDay =
     const progress = state.paths[pathId];
     if (progress && mayChange(state, pathId)) {
       dispatch(
-        progressChanged(markDay(progress, day, done, state.clock.today)),
+        progressChanged(
+          markDay(progress, day, done, dispatch(thisMoment()).today),
+        ),
       );
     }
   };

@@ -1,8 +1,9 @@
 import {isLocked} from '../../model/access';
 import type {PathDay} from '../../model/content';
 import type {DateKey} from '../../model/dates';
-import {stepOn} from '../../model/paths';
+import {hasBegun, isPathOver, stepOn} from '../../model/paths';
 import type {RootState} from '../types';
+import {selectCompletions} from './dhikr';
 import {selectActivePath, selectActiveProgress, selectPremium} from './records';
 
 /** The active path's day for a date. There is none while the path is locked, or after its week. */
@@ -12,7 +13,9 @@ export function selectStepOn(
 ): PathDay | undefined {
   const path = selectActivePath(state);
   const progress = selectActiveProgress(state);
-  const day = progress && stepOn(progress, date);
+  const begun =
+    progress && (date >= progress.startDate || date === state.clock.today);
+  const day = begun && stepOn(progress, date);
   return path && day && !isLocked(path, selectPremium(state))
     ? path.days[day - 1]
     : undefined;
@@ -27,7 +30,26 @@ export const selectQuestionOn = (
   selectStepOn(state, date)?.eveningQuestion;
 
 export function selectDayIsDone(state: RootState): boolean {
-  const {today} = state.clock;
-  const log = state.logs[today];
-  return !!log?.dhikrDone && (log.pathTaskDone || !selectStepOn(state, today));
+  const step = selectStepOn(state, state.clock.today);
+  return (
+    selectCompletions(state).length > 0 &&
+    (!step ||
+      !!selectActiveProgress(state)?.completedDays.includes(step.dayIndex))
+  );
+}
+
+export function selectHasBegun(
+  {paths, clock}: RootState,
+  pathId: string,
+): boolean {
+  const progress = paths[pathId];
+  return !!progress && hasBegun(progress, clock.today);
+}
+
+/** The id of the active path, unless it is over. */
+export function selectPathUnderWay(state: RootState): string | undefined {
+  const progress = selectActiveProgress(state);
+  return progress && !isPathOver(progress, state.clock.today)
+    ? progress.pathId
+    : undefined;
 }

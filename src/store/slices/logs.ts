@@ -2,7 +2,7 @@ import {createReducer, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {DateKey} from '../../model/dates';
 import {LIMITS, type DailyLog} from '../../model/records';
 import {fitEdit} from '../../model/text';
-import {dayPrepared} from '../events';
+import {dayPrepared, pathActivated} from '../events';
 
 interface Note {
   date: DateKey;
@@ -18,7 +18,7 @@ export const logs = createSlice({
       if (log) {
         log.eveningAnswer =
           fitEdit(log.eveningAnswer ?? '', payload.text, LIMITS.answer) || null;
-        log.eveningQuestion = log.eveningAnswer && payload.question;
+        log.eveningQuestion ??= payload.question;
       }
     },
     gratitudeWritten(state, {payload}: PayloadAction<Note>) {
@@ -30,9 +30,17 @@ export const logs = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(dayPrepared, (state, {payload: {log}}) => {
-      state[log.date] = Object.assign(state[log.date] ?? {}, log);
-    }),
+    builder
+      .addCase(dayPrepared, (state, {payload: {log}}) => {
+        state[log.date] = Object.assign(state[log.date] ?? {}, log);
+      })
+      .addCase(pathActivated, (state, {payload}) => {
+        // A question with no answer gives way to the new path's.
+        const log = state[payload.lastActiveDate];
+        if (log && !log.eveningAnswer) {
+          log.eveningQuestion = null;
+        }
+      }),
 });
 
 /** The supplications shown in the current round. */

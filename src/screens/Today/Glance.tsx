@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import AppText from '../../components/AppText';
+import Icon, {type IconName} from '../../components/Icon';
+import Stack from '../../components/Stack';
+import Touch from '../../components/Touch';
+import {radius, size, space, themedStyles} from '../../theme';
+
+const ICONS = {
+  verse: 'star',
+  dua: 'heart',
+  steps: 'paths',
+  story: 'library',
+  evening: 'isha',
+} satisfies Record<string, IconName>;
+
+export type Part = keyof typeof ICONS;
+
+// Five labels share the width, which leaves them little room to grow.
+const MOST_FONT_SCALE = 1.15;
+
+/** What today holds, each part a tap away. */
+export default function Glance({
+  onJump,
+}: {
+  onJump(part: Part): void;
+}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <Stack
+      row
+      role="navigation"
+      aria-label={t('today.glance')}
+      style={styles.glance}>
+      {(Object.keys(ICONS) as Part[]).map(part => (
+        <Touch
+          key={part}
+          onPress={() => onJump(part)}
+          testID={`glance-${part}`}
+          style={styles.part}>
+          <Icon name={ICONS[part]} size={size.iconSmall} />
+          <AppText
+            variant="tab"
+            tone="heading"
+            maxFontSizeMultiplier={MOST_FONT_SCALE}>
+            {t(`today.parts.${part}`)}
+          </AppText>
+        </Touch>
+      ))}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  glance: {gap: space.xs + 2},
+  part: {
+    flexGrow: 1,
+    flexBasis: 'auto',
+    minWidth: size.badge,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.row,
+    backgroundColor: colors.chip,
+  },
+}));

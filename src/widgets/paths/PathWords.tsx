@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {LIMITS} from '../../model/records';
+import {wordsWritten} from '../../store/slices/paths';
+import NoteCard from '../notes/NoteCard';
+import NoteField from '../notes/NoteField';
+import StorageGate from '../storage/StorageGate';
+
+interface Props {
+  pathId: string;
+  day: number;
+  testID: string;
+}
+
+/** The user's own words for a path's day, at any hour. */
+export default function PathWords({pathId, day, testID}: Props): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const value = useAppSelector(state => state.words[pathId]?.[day - 1]);
+  return (
+    <StorageGate keys={[`words/${pathId}`]}>
+      <NoteCard title={t('path.ownWords')} icon="pencil">
+        <NoteField
+          label={t('path.wordsFor', {day})}
+          value={value ?? ''}
+          limit={LIMITS.pathWords}
+          onChange={text => dispatch(wordsWritten({pathId, day, text}))}
+          testID={testID}
+        />
+      </NoteCard>
+    </StorageGate>
+  );
+}
