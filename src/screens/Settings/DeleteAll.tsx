@@ -15,7 +15,7 @@ export default function DeleteAll(): ReactElement {
 
   function erase(): void {
     setStep('erasing');
-    dispatch(eraseEverything()).catch(() => setStep('failed'));
+    dispatch(eraseEverything()).then(erased => erased || setStep('failed'));
   }
 
   return (

@@ -6,7 +6,7 @@ import Section from '../../components/Section';
 import SwitchRow from '../../components/SwitchRow';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
-import {preferencesChanged} from '../../store/slices/profile';
+import {switchUsage} from '../../store/actions/usage';
 
 export default function Privacy(): ReactElement {
   const {t} = useTranslation();
@@ -15,14 +15,14 @@ export default function Privacy(): ReactElement {
   const {analytics} = useServices();
   const shareUsage = useAppSelector(state => state.profile.shareUsage);
   return (
-    <Section title={t('settings.privacy')} note={t('settings.onDevice')}>
+    <Section title={t('settings.privacy')}>
       <SwitchRow
         title={t('settings.usage')}
         detail={t(
           analytics.sends ? 'settings.usageSent' : 'settings.usageKept',
         )}
         on={shareUsage}
-        onSwitch={share => dispatch(preferencesChanged({shareUsage: share}))}
+        onSwitch={share => dispatch(switchUsage(share))}
         testID="settings-usage"
       />
       <Row

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import SubPage from '../../components/SubPage';
 import FatwaNotice from '../../widgets/legal/FatwaNotice';
 import Appearance from './Appearance';
+import Copies from './Copies';
 import DeleteAll from './DeleteAll';
 import Privacy from './Privacy';
 import Subscription from './Subscription';
@@ -14,6 +15,7 @@ export default function SettingsScreen(): ReactElement {
     <SubPage title={t('settings.title')}>
       <Appearance />
       <YourDay />
+      <Copies />
       <Subscription />
       <Privacy />
       <FatwaNotice />

@@ -1,12 +1,19 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
-import {restorePurchase, showPaywall} from '../../store/actions/billing';
+import {formatDate} from '../../i18n/format';
+import {wallClock} from '../../model/zone';
+import {
+  manageSubscription,
+  restorePurchase,
+  showPaywall,
+} from '../../store/actions/billing';
 import {selectPremium} from '../../store/selectors/records';
 import {useBillingCall} from '../../widgets/premium/useBillingCall';
 
@@ -14,34 +21,48 @@ export default function Subscription(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {billing} = useServices();
-  const plan = useAppSelector(state =>
-    selectPremium(state) ? state.entitlement.plan : null,
-  );
+  const premium = useAppSelector(selectPremium);
+  const zone = useAppSelector(state => state.clock.zone);
+  const {plan, term, held} = useAppSelector(state => state.entitlement);
   const {busy, message, run} = useBillingCall();
+  const manage = (): void => run('manage', dispatch(manageSubscription()));
   return (
     <Section title={t('premium.subscription')}>
-      <Row
-        icon="star"
-        title={
-          plan
-            ? t('premium.active', {plan: t(`premium.plans.${plan}`)})
-            : t('premium.seePlans')
-        }
-        detail={t(
-          !plan
-            ? 'premium.free'
-            : billing.isSample
-              ? 'premium.sampleManage'
-              : 'premium.manage',
-        )}
-        onPress={() =>
-          plan ? run('manage', billing.manage()) : dispatch(showPaywall())
-        }
-        testID="settings-subscription"
-      />
+      {premium && plan ? (
+        <Row
+          icon="star"
+          title={t('premium.active', {plan: t(`premium.plans.${plan}`)})}
+          detail={
+            term &&
+            t(term.renews ? 'premium.renewsOn' : 'premium.endsOn', {
+              date: formatDate(
+                wallClock(Date.parse(term.on), zone).date,
+                'dayMonthYear',
+              ),
+            })
+          }
+          onPress={manage}
+          testID="settings-subscription">
+          <AppText variant="caption" tone="muted">
+            {t(billing.isSample ? 'premium.sampleManage' : 'premium.manage')}
+          </AppText>
+        </Row>
+      ) : (
+        <Row
+          icon="star"
+          title={t(
+            held === 'suspended' ? 'premium.manageHeld' : 'premium.seePlans',
+          )}
+          detail={t('premium.free')}
+          onPress={
+            held === 'suspended' ? manage : () => dispatch(showPaywall())
+          }
+          testID="settings-subscription"
+        />
+      )}
       <Button
         kind="quiet"
-        label={t('premium.restore')}
+        label={t('premium.restorePurchase')}
         busy={busy === 'restore'}
         onPress={() => run('restore', dispatch(restorePurchase()))}
         testID="settings-restore"

@@ -5,6 +5,7 @@ import Row from '../../components/Row';
 import Section from '../../components/Section';
 import {useAppSelector} from '../../hooks/store';
 import {useMethodSummary} from '../../widgets/prayer/useMethodSummary';
+import ReminderNotices from '../../widgets/reminders/ReminderNotices';
 
 export default function YourDay(): ReactElement {
   const {t} = useTranslation();
@@ -24,11 +25,12 @@ export default function YourDay(): ReactElement {
         onPress={() => navigation.navigate('Reminders')}
         testID="settings-reminders"
       />
+      <ReminderNotices />
       <Row
         icon="pin"
         title={t('settings.city')}
         detail={city ?? t('settings.noCity')}
-        onPress={() => navigation.navigate('CityPicker')}
+        onPress={() => navigation.navigate('CityPicker', {showTimes: true})}
         testID="settings-city"
       />
       <Row
