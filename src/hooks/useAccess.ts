@@ -1,25 +1,44 @@
-import {useCallback} from 'react';
+import {useStore} from 'react-redux';
 import {isLocked} from '../model/access';
 import {showPaywall} from '../store/actions/billing';
 import {selectPremium} from '../store/selectors/records';
+import type {RootState} from '../store/types';
 import {useAppDispatch, useAppSelector} from './store';
 
+interface Content {
+  title: string;
+  premium: boolean;
+}
+
 interface Access {
-  locked(content: {premium: boolean}): boolean;
-  /** Runs `open`, or shows the Paywall for locked content. */
-  enter(content: {premium: boolean}, open: () => void): void;
+  locked(content: Content): boolean;
+  /** Runs `show`: at once, or for locked content when the Paywall ends in a purchase. */
+  enter(content: Content, show: () => void): void;
 }
 
 export function useAccess(): Access {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const premium = useAppSelector(selectPremium);
-  const locked = useCallback<Access['locked']>(
-    content => isLocked(content, premium),
-    [premium],
-  );
-  const enter = useCallback<Access['enter']>(
-    (content, open) => (locked(content) ? dispatch(showPaywall()) : open()),
-    [dispatch, locked],
-  );
+  const locked = (content: Content): boolean => isLocked(content, premium);
+
+  function enter(content: Content, show: () => void): void {
+    if (!locked(content)) {
+      return show();
+    }
+    if (store.getState().ui.paywall) {
+      return;
+    }
+    dispatch(showPaywall(content.title));
+    const stop = store.subscribe(() => {
+      if (!store.getState().ui.paywall) {
+        stop();
+        if (selectPremium(store.getState())) {
+          show();
+        }
+      }
+    });
+  }
+
   return {locked, enter};
 }

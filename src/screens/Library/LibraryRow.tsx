@@ -1,7 +1,7 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
+import LockMark from '../../components/LockMark';
 import Row from '../../components/Row';
 import type {ContentItem} from '../../model/content';
-import LockMark from '../../components/LockMark';
 
 interface Props {
   item: ContentItem;
@@ -9,7 +9,11 @@ interface Props {
   onOpen(item: ContentItem): void;
 }
 
-function LibraryRow({item, locked, onOpen}: Props): ReactElement {
+export default function LibraryRow({
+  item,
+  locked,
+  onOpen,
+}: Props): ReactElement {
   return (
     <Row
       title={item.title}
@@ -20,5 +24,3 @@ function LibraryRow({item, locked, onOpen}: Props): ReactElement {
     />
   );
 }
-
-export default memo(LibraryRow);

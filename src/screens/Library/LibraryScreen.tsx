@@ -1,8 +1,10 @@
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Field from '../../components/Field';
+import List from '../../components/List';
 import Pill from '../../components/Pill';
 import PillGroup from '../../components/PillGroup';
 import Screen from '../../components/Screen';
@@ -10,24 +12,24 @@ import Stack from '../../components/Stack';
 import {searchShelf, type Shelf} from '../../content/library';
 import {useAccess} from '../../hooks/useAccess';
 import {useOpenItem} from '../../hooks/useOpenItem';
+import {hasWords} from '../../model/text';
 import {GUTTER, space} from '../../theme';
 import TabTitle from '../../widgets/header/TabTitle';
 import LibraryRow from './LibraryRow';
 
 const SHELVES: Shelf[] = ['story', 'concept'];
-const SCREENFUL = 7;
 
 export default function LibraryScreen(): ReactElement {
   const {t} = useTranslation();
   const {locked} = useAccess();
   const open = useOpenItem();
-  const [picked, setPicked] = useState<Shelf | null>(null);
-  const shelf = picked ?? SHELVES[0];
+  const [shelf, setShelf] = useState<Shelf>('story');
   const [query, setQuery] = useState('');
-  const items = useMemo(
-    () => searchShelf(shelf, query, locked),
-    [shelf, query, locked],
-  );
+  const items = searchShelf(shelf, query, locked);
+  const other = shelf === 'story' ? 'concept' : 'story';
+  const elsewhere = hasWords(query)
+    ? searchShelf(other, query, locked).length
+    : 0;
   return (
     <Screen>
       <TabTitle title={t('tabs.Library')} />
@@ -39,7 +41,7 @@ export default function LibraryScreen(): ReactElement {
               stretch
               label={t(`library.${each}`)}
               chosen={each === shelf}
-              onPress={() => setPicked(each)}
+              onPress={() => setShelf(each)}
               testID={`library-${each}`}
             />
           ))}
@@ -52,24 +54,29 @@ export default function LibraryScreen(): ReactElement {
           testID="library-search"
         />
       </Stack>
-      <FlatList
-        key={shelf}
+      <List
+        showing={`${shelf} ${query}`}
         data={items}
+        // Keyed by place, so that a keystroke rewrites rows instead of mounting them.
+        keyExtractor={(_, place) => String(place)}
         renderItem={({item}) => (
           <LibraryRow item={item} locked={locked(item)} onOpen={open} />
         )}
-        // The first shelf mounts in the background, so its whole window is ready when the tab opens.
-        initialNumToRender={picked ? SCREENFUL : 2 * SCREENFUL}
-        maxToRenderPerBatch={SCREENFUL}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
-        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          elsewhere > 0 ? (
+            <Button
+              kind="quiet"
+              label={t(`library.elsewhere.${other}`, {count: elsewhere})}
+              onPress={() => setShelf(other)}
+              testID="library-elsewhere"
+            />
+          ) : undefined
+        }
         ListEmptyComponent={
           <EmptyState
             icon="search"
-            title={t('library.noMatch')}
-            text={t(`library.noMatchIn.${shelf}`)}
+            title={t(`library.noMatchIn.${shelf}`)}
+            text={t('library.noMatch')}
           />
         }
       />
@@ -79,5 +86,4 @@ export default function LibraryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   controls: {paddingHorizontal: GUTTER, paddingVertical: space.sm},
-  list: {gap: space.sm, padding: GUTTER, paddingTop: space.sm},
 });

@@ -1,25 +1,24 @@
-import {useCallback, useEffect, type ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {useLoaded} from '../../hooks/useLoaded';
-import {useServices} from '../../hooks/useServices';
 import {selectPremium} from '../../store/selectors/records';
 import {uiChanged} from '../../store/slices/ui';
 import PlansSheet from './PlansSheet';
 
-export default function Paywall(): ReactElement {
+/** Lies over whichever screen asked for it, and closes as soon as there is a subscription. */
+export default function Paywall({wanted}: {wanted?: string}): ReactElement {
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {billing} = useServices();
   const premium = useAppSelector(selectPremium);
-  const offered = useLoaded(useCallback(() => billing.getPlans(), [billing]));
-  const close = useCallback(() => {
-    dispatch(uiChanged({paywallOpen: false}));
-  }, [dispatch]);
-
   useEffect(() => {
     if (premium) {
-      close();
+      dispatch(uiChanged({paywall: null, toast: t('premium.confirmed')}));
     }
-  }, [close, premium]);
-
-  return <PlansSheet offered={offered} onClose={close} />;
+  }, [dispatch, premium, t]);
+  return (
+    <PlansSheet
+      wanted={wanted}
+      onClose={() => dispatch(uiChanged({paywall: null}))}
+    />
+  );
 }

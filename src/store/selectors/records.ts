@@ -8,8 +8,17 @@ import type {RootState} from '../types';
 
 export const selectToday = (state: RootState): DateKey => state.clock.today;
 
+/** The subscription has run out, and the store has not yet been asked whether it renewed. */
+export const selectAwaitsBilling = ({
+  entitlement,
+  clock,
+  ui,
+}: RootState): boolean =>
+  !hasPremium(entitlement, clock.now) &&
+  hasPremium(entitlement, ui.billingCheckedAt);
+
 export const selectPremium = (state: RootState): boolean =>
-  hasPremium(state.entitlement, state.clock.now);
+  hasPremium(state.entitlement, state.clock.now) || selectAwaitsBilling(state);
 
 export const selectActivePath = (state: RootState): Path | undefined =>
   findPath(state.profile.activePathId);

@@ -6,8 +6,14 @@ export const entitlement = createSlice({
   name: 'entitlement',
   initialState: noEntitlement(0),
   reducers: {
-    entitlementChecked: (_, {payload}: PayloadAction<Entitlement>) => payload,
+    entitlementChecked: (state, {payload}: PayloadAction<Entitlement>) =>
+      !payload.premium && (state.premium || state.ended)
+        ? {...payload, ended: true}
+        : payload,
+    endTold(state) {
+      delete state.ended;
+    },
   },
 });
 
-export const {entitlementChecked} = entitlement.actions;
+export const {entitlementChecked, endTold} = entitlement.actions;
