@@ -1,15 +1,32 @@
 import {fileURLToPath} from 'node:url';
+import {transformAsync} from '@babel/core';
 import {defineConfig} from 'vite';
 import svgr from 'vite-plugin-svgr';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 
+// As babel.config.js does for the phones, so that the preview redraws what they redraw.
+const reactCompiler = {
+  name: 'react-compiler',
+  enforce: 'pre',
+  transform: {
+    filter: {id: [here('../src/**/*.tsx'), here('../src/**/use*.ts')]},
+    handler: (code, filename) =>
+      transformAsync(code, {
+        filename,
+        configFile: false,
+        parserOpts: {plugins: ['typescript', 'jsx']},
+        plugins: ['babel-plugin-react-compiler'],
+      }),
+  },
+};
+
 export default defineConfig({
   root: here('.'),
   base: './',
   logLevel: 'warn',
-  plugins: [svgr({include: '**/src/assets/**/*.svg'})],
+  plugins: [reactCompiler, svgr({include: '**/src/assets/**/*.svg'})],
   define: {__DEV__: 'false', global: 'globalThis'},
   oxc: {jsx: {runtime: 'automatic'}},
   resolve: {
@@ -23,7 +40,7 @@ export default defineConfig({
     rolldownOptions: {
       moduleTypes: {'.js': 'jsx'},
       output: {comments: {legal: true}},
-      checks: {moduleLevelDirective: false},
+      checks: {moduleLevelDirective: false, bundlerTimings: false},
     },
   },
 });

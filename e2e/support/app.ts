@@ -54,11 +54,25 @@ export async function launch(
   await page.goto('/');
 }
 
-/** Presses each test id in turn. */
+/** Presses each test id in turn. The clock is put on between them, so that no two are a double tap. */
 export async function press(page, ...ids) {
   for (const id of ids) {
-    await page.getByTestId(id).first().click();
+    await page.getByTestId(id).filter({visible: true}).first().click();
+    await page.clock.runFor(400);
   }
+}
+
+/** Two taps at one place, as quick as a hasty thumb's. */
+export async function doubleTap(page, id, apart = 160) {
+  const control = page.getByTestId(id).filter({visible: true}).first();
+  await control.click({trial: true});
+  const {x, y, width, height} = await control.boundingBox();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  for (const wait of [apart, 400]) {
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await page.clock.runFor(wait);
+  }
+  await page.clock.resume();
 }
 
 /** Moves the device's clock while the app stays open. The app notices within a second. */

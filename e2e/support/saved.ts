@@ -1,3 +1,5 @@
+import {beginPath} from '../../src/model/paths';
+
 /** A path under way, as options for `launch`. */
 export const walking = (
   startDate,
@@ -7,7 +9,7 @@ export const walking = (
   profile: {activePathId: pathId, pathStartDate: startDate},
   records: {
     paths: {
-      [pathId]: {pathId, startDate, completedDays, lastActiveDate: startDate},
+      [pathId]: {...beginPath(pathId, startDate), completedDays},
     },
   },
 });
@@ -23,6 +25,7 @@ export const session = (count, fields = {}) => ({
     target: 33,
     count,
     startedAt: '2027-01-15T08:00:00.000Z',
+    tappedAt: '2027-01-15T08:02:00.000Z',
     completedAt: count >= 33 ? '2027-01-15T08:02:00.000Z' : null,
     completedOn: count >= 33 ? '2027-01-15' : null,
     ...fields,

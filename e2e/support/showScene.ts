@@ -1,7 +1,7 @@
 import {launch, press} from './app';
 import {SCENES} from './scenes';
 
-/** What lies below a screenful mounts later, so this waits until the page has stopped changing. */
+/** A long list mounts in batches, so this waits until the page has stopped changing. */
 async function settle(page) {
   const drawn = () =>
     page.evaluate(() => document.querySelectorAll('*').length);
