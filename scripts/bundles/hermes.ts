@@ -18,10 +18,19 @@ const HERMESC = join(
   COMPILERS[process.platform] ?? 'linux64-bin/hermesc',
 );
 
-/** Compiles a bundle as a release build does, and gives the bytecode's size in bytes. */
-export async function compile(file: string): Promise<number> {
+const changedAt = (file: string): number =>
+  statSync(file, {throwIfNoEntry: false})?.mtimeMs ?? 0;
+
+/** The path of a bundle's bytecode, compiled as a release build does it. */
+export async function bytecodeFile(file: string): Promise<string> {
   const out = file.replace(/\.js$/, '.hbc');
-  const flags = ['-O', '-w', '-output-source-map', '-emit-binary'];
-  await promisify(execFile)(HERMESC, [...flags, '-out', out, file]);
-  return statSync(out).size;
+  if (changedAt(out) <= changedAt(file)) {
+    const flags = ['-O', '-w', '-output-source-map', '-emit-binary'];
+    await promisify(execFile)(HERMESC, [...flags, '-out', out, file]);
+  }
+  return out;
 }
+
+/** Compiles a bundle, and gives the bytecode's size in bytes. */
+export const compile = async (file: string): Promise<number> =>
+  statSync(await bytecodeFile(file)).size;
