@@ -11,6 +11,34 @@ const CHAPTERS = readdirSync(join(__dirname, 'chapters')).map(file =>
   basename(file, '.ts'),
 );
 
+// Each launch is new code to V8, so optimising it does not pay. Most of its objects die young.
+const V8_FLAGS = ['--no-opt', '--min-semi-space-size=64'];
+
+const total = {passed: 0, failed: 0};
+
+async function inProcess(args: string[]): Promise<void> {
+  const run = fork(join(__dirname, 'run.ts'), args, {
+    execArgv: [...process.execArgv, ...V8_FLAGS],
+  });
+  run.on('message', ({passed, failed}: typeof total) => {
+    total.passed += passed;
+    total.failed += failed;
+  });
+  const [status] = await once(run, 'close');
+  total.failed += status === 0 ? 0 : 1;
+}
+
+/** Two processes share a system's chapters. */
+async function runOn(system: System, chapters: string[]): Promise<void> {
+  const bundle = await bundleFile(system, 'release');
+  const halves = [0, 1].map(half => chapters.filter((_, i) => i % 2 === half));
+  await Promise.all(
+    halves
+      .filter(half => half.length > 0)
+      .map(half => inProcess([system, bundle, ...half])),
+  );
+}
+
 async function tour(words: string[]): Promise<void> {
   const known = [...SYSTEMS, ...CHAPTERS];
   const unknown = words.find(word => !known.includes(word));
@@ -23,27 +51,11 @@ async function tour(words: string[]): Promise<void> {
     return named.length > 0 ? named : all;
   }
 
-  let [passed, failed] = [0, 0];
-  async function runOn(system: System): Promise<void> {
-    const bundle = await bundleFile(system, 'release');
-    // Each launch is new code to V8, and optimising it costs more than it saves.
-    const run = fork(
-      join(__dirname, 'run.ts'),
-      [system, bundle, ...chosen(CHAPTERS)],
-      {
-        execArgv: [...process.execArgv, '--no-opt'],
-      },
-    );
-    run.on('message', (steps: {passed: number; failed: number}) => {
-      passed += steps.passed;
-      failed += steps.failed;
-    });
-    const [status] = await once(run, 'close');
-    failed += status === 0 ? 0 : 1;
-  }
-  await Promise.all(chosen(SYSTEMS).map(runOn));
-  console.log(`${passed} passed, ${failed} failed`);
-  process.exitCode = failed > 0 ? 1 : 0;
+  await Promise.all(
+    chosen(SYSTEMS).map(system => runOn(system, chosen(CHAPTERS))),
+  );
+  console.log(`${total.passed} passed, ${total.failed} failed`);
+  process.exitCode = total.failed > 0 ? 1 : 0;
 }
 
 tour(process.argv.slice(2));

@@ -15,7 +15,12 @@ const LACKING = [
   'Atomics',
   'SharedArrayBuffer',
   'WebAssembly',
+  'Array.fromAsync',
   'Array.prototype.toSorted',
+  'ArrayBuffer.prototype.resize',
+  'Uint8Array.prototype.__proto__.toReversed',
+  'Uint8Array.prototype.__proto__.toSorted',
+  'Uint8Array.prototype.__proto__.with',
   'Intl.DateTimeFormat.prototype.formatRange',
   'Intl.DateTimeFormat.prototype.formatRangeToParts',
   'Intl.NumberFormat.prototype.formatRange',
@@ -24,6 +29,9 @@ const LACKING = [
   'Intl.DateTimeFormat.prototype.formatToParts',
   'Intl.NumberFormat.prototype.formatToParts',
 ];
+
+// Hermes has these, and a bare context does not.
+const ADDED = {TextDecoder, TextEncoder, atob, btoa};
 
 // Without this, React Native would put a polyfill in the place of the engine's promises.
 const HERMES_INTERNAL = new Script(`
@@ -40,7 +48,7 @@ function takeAway(global: any, path: string): void {
   delete names.reduce((owner, name) => owner?.[name], global)?.[last];
 }
 
-/** Gives each launch of a bundle a fresh context, with no more built-ins than Hermes has. */
+/** Gives each launch of a bundle a fresh context, with Hermes's built-ins. */
 export function nodeEngine(bundle: string): (zone: string) => Engine {
   const script = new Script(readFileSync(bundle, 'utf8'), {filename: bundle});
   return zone => {
@@ -55,6 +63,7 @@ export function nodeEngine(bundle: string): (zone: string) => Engine {
       .map(name => `Intl.${name}`)
       .concat(LACKING)
       .forEach(path => takeAway(global, path));
+    Object.assign(global, ADDED);
     HERMES_INTERNAL.runInContext(global);
     return {
       global,

@@ -42,28 +42,34 @@ export const withinLimits = (
     Math.min(points(style[NAMES[axis].max], whole) ?? Infinity, size),
   );
 
-const spacing = (style: Props, kind: string, axis: Axis) =>
-  SIDES[axis].map(
-    side =>
-      points(
-        style[kind + (LEFT_TO_RIGHT[side] ?? side)] ??
-          style[kind + side] ??
-          style[kind + NAMES[axis].both] ??
-          style[kind],
-      ) ?? 0,
+/** Reads a kind of spacing before and after, from the most particular style that is set. */
+function spacing(nameFor: (part: string) => string) {
+  const names = perAxis(axis =>
+    SIDES[axis].map(side =>
+      [LEFT_TO_RIGHT[side] ?? side, side, NAMES[axis].both, ''].map(nameFor),
+    ),
   );
+  const read = (style: Props, name: string[]): number =>
+    points(
+      style[name[0]] ?? style[name[1]] ?? style[name[2]] ?? style[name[3]],
+    ) ?? 0;
+  return (style: Props, axis: Axis): Pair => [
+    read(style, names[axis][0]),
+    read(style, names[axis][1]),
+  ];
+}
 
-/** Before and after, as are the next two. */
-export const margins = (style: Props, axis: Axis): number[] =>
-  spacing(style, 'margin', axis);
+const borders = spacing(part => `border${part}Width`);
+const barePaddings = spacing(part => `padding${part}`);
+
+export const margins = spacing(part => `margin${part}`);
 
 /** Padding and border together. */
-export const paddings = (style: Props, axis: Axis): number[] =>
-  spacing(style, 'padding', axis).map(
-    (padding, i) =>
-      padding +
-      (style[`border${SIDES[axis][i]}Width`] ?? style.borderWidth ?? 0),
-  );
+export function paddings(style: Props, axis: Axis): Pair {
+  const padding = barePaddings(style, axis);
+  const border = borders(style, axis);
+  return [padding[0] + border[0], padding[1] + border[1]];
+}
 
 /** How far an absolute view is from its parent's edges. */
 export const insets = (style: Props, axis: Axis, whole: number) =>
