@@ -7,13 +7,12 @@ import {
 import type {Services} from '../services/types';
 import {needsRescheduling, reschedule} from './actions/reminders';
 import {recordsRead, recordsReplaced} from './events';
-import {changedRecords, recordAt} from './persistence/changes';
-import type {RecordKey} from './persistence/keys';
+import {changedRecords, heldRecords, recordAt} from './persistence/changes';
+import {Staging} from './persistence/staging';
 import {timelyStorage} from './persistence/timely';
 import {Writer} from './persistence/writer';
 import {createQueue} from './queue';
 import {rootReducer} from './reducer';
-import {areLoaded} from './selectors/records';
 import {writeEnded} from './slices/storage';
 import type {AppDispatch, Context, RootState} from './types';
 
@@ -27,8 +26,12 @@ const saving =
   next =>
   action => {
     const before = api.getState();
+    const replaced = recordsReplaced.match(action);
+    if (replaced) {
+      writer.forget();
+    }
     const result = next(action);
-    if (!recordsRead.match(action) && !recordsReplaced.match(action)) {
+    if (!replaced && !recordsRead.match(action)) {
       const changed = changedRecords(before, api.getState());
       if (changed.length > 0) {
         writer.save(changed);
@@ -38,11 +41,10 @@ const saving =
   };
 
 export function createAppStore(services: Services): AppStore {
-  const storage = timelyStorage(services.storage, late => {
-    const state = store.getState();
-    const keys = (late ?? Object.keys(state.storage.keys)) as RecordKey[];
-    writer.save(keys.filter(key => areLoaded(state, key)));
-  });
+  // Delete all has by then been reported as failed, so what the screens still show must be stored.
+  const storage = timelyStorage(services, () =>
+    writer.save(heldRecords(store.getState()).map(([key]) => key)),
+  );
   const writer = new Writer(
     {...services, storage},
     key => recordAt(store.getState(), key),
@@ -56,6 +58,7 @@ export function createAppStore(services: Services): AppStore {
     ...services,
     storage,
     writer,
+    staging: new Staging({...services, storage}),
     reminderQueue: createQueue(),
   };
 

@@ -1,5 +1,6 @@
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import type {Services} from '../services/types';
+import type {Staging} from './persistence/staging';
 import type {Writer} from './persistence/writer';
 import type {Queue} from './queue';
 import type {RootState} from './reducer';
@@ -8,6 +9,7 @@ export type {RootState};
 
 export interface Context extends Services {
   writer: Writer;
+  staging: Staging;
   /** Rebuilds of the reminders run one after another. */
   reminderQueue: Queue;
 }

@@ -21,7 +21,7 @@ const catchUp = (): AppThunk => dispatch => {
 const retryFailedReads = (): AppThunk => (dispatch, getState) => {
   const {keys} = getState().storage;
   const failed = (Object.keys(keys) as RecordKey[]).filter(
-    key => keys[key] === 'failed',
+    key => keys[key] === 'failed' || keys[key] === 'restoring',
   );
   if (failed.length > 0) {
     dispatch(loadToday(failed));

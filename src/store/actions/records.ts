@@ -8,7 +8,7 @@ import {entitlementChecked} from '../slices/entitlement';
 import type {AppThunk} from '../types';
 import {prepareDay} from './prepareDay';
 import {cancelReminders} from './reminders';
-import {keepRefusal} from './usage';
+import {keepRefusal, selectRefusesUsage} from './usage';
 
 /** After this the user is told, though an answer that comes later is still taken. */
 const LONGEST_SILENCE = 4000;
@@ -40,17 +40,24 @@ export const readMissing =
       take(failedReads(missing));
       read.then(() => dispatch(prepareDay()));
     });
+    if (getState().storage.generation !== generation) {
+      await dispatch(readMissing(keys));
+    }
   };
 
 /** Keeps a copy of each damaged record under another key, and lets the record begin again. */
 export const setAside =
   (keys: RecordKey[]): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, {storage, clock, log}) => {
-    const damaged = keys.filter(
-      key => getState().storage.keys[key] === 'damaged',
-    );
+    const isDamaged = (key: RecordKey): boolean =>
+      getState().storage.keys[key] === 'damaged';
+    const asked = keys.filter(isDamaged);
     try {
-      const stored = await storage.getMany(damaged);
+      const stored = await storage.getMany(asked);
+      // An earlier press may have begun one again by now.
+      const damaged = asked.filter(
+        key => isDamaged(key) && stored[key] !== null,
+      );
       await storage.setMany(
         Object.fromEntries(
           damaged.map(key => [damagedKey(key, clock.now()), stored[key] ?? '']),
@@ -61,7 +68,7 @@ export const setAside =
       log.error('storage.setAside', error);
       return false;
     }
-    await dispatch(readMissing(damaged));
+    await dispatch(readMissing(asked));
     return true;
   };
 
@@ -70,13 +77,14 @@ export const saveNow =
   (_, __, {writer}) =>
     writer.flush();
 
-/** False where the storage could not be emptied, and then nothing has changed. */
+/** False where the storage could not be emptied in time, and then the app carries on as it was. */
 export const eraseEverything =
   (): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, {writer, storage, log}) => {
+    const refuses = selectRefusesUsage(getState());
     try {
       await dispatch(keepRefusal());
-      await writer.replace(async () => {
+      await writer.alone(async () => {
         await storage.clear();
         const keys = Object.keys(getState().storage.keys) as RecordKey[];
         dispatch(recordsReplaced(keys.map(key => [key, decode(key, null)])));
@@ -86,5 +94,7 @@ export const eraseEverything =
       return false;
     }
     dispatch(cancelReminders());
+    // On a full disk, there is only now room for it.
+    dispatch(keepRefusal(refuses));
     return true;
   };

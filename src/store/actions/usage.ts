@@ -2,7 +2,7 @@ import {withDeadline} from '../../services/deadline';
 import type {UsageEvent} from '../../services/types';
 import {selectStage} from '../selectors/records';
 import {preferencesChanged} from '../slices/profile';
-import type {AppThunk} from '../types';
+import type {AppThunk, RootState} from '../types';
 
 const REFUSAL = 'usage';
 const DEADLINE = 5000;
@@ -16,11 +16,14 @@ export const noteUsage =
     }
   };
 
+export const selectRefusesUsage = (state: RootState): boolean =>
+  selectStage(state) === 'ready' && !state.profile.shareUsage;
+
 /** Copies a refusal to where neither Delete all nor a damaged profile can take it. */
 export const keepRefusal =
-  (): AppThunk<Promise<void>> =>
+  (refuses?: boolean): AppThunk<Promise<void>> =>
   async (_, getState, {refusals, log}) => {
-    if (selectStage(getState()) === 'ready' && !getState().profile.shareUsage) {
+    if (refuses ?? selectRefusesUsage(getState())) {
       await withDeadline(
         refusals.setMany({[REFUSAL]: 'refused'}),
         DEADLINE,

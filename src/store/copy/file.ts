@@ -78,7 +78,11 @@ export async function readCopy(
   if (!data) {
     return 'damaged';
   }
-  const copy: Copy = {savedAt: data.savedAt, records: new Map(), damaged: []};
+  const copy: Copy = {
+    savedAt: data.savedAt,
+    records: new Map(),
+    damaged: [],
+  };
   const faults = new Set<string>();
   await inTurns(
     Object.entries(data.records),
@@ -99,9 +103,13 @@ export async function readCopy(
   if (faults.has('newer')) {
     return 'newer';
   }
-  return faults.size > 0 || !recordIn(copy.records, 'profile')?.onboardedAt
-    ? 'damaged'
-    : copy;
+  const profile = recordIn(copy.records, 'profile');
+  if (faults.size > 0 || !profile?.onboardedAt) {
+    return 'damaged';
+  }
+  // The profile was gathered before this copy could count as saved.
+  copy.records.set('profile', {...profile, copySavedAt: copy.savedAt});
+  return copy;
 }
 
 export const recordIn = <Kind extends CurrentKind>(

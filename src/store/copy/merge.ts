@@ -1,91 +1,46 @@
 // How a copy's records join the phone's. Merging the same copy again changes nothing.
 import {daysBetween} from '../../model/dates';
-import {isUnfinished} from '../../model/dhikr';
+import {isUntouched} from '../../model/dhikr';
 import {startsOf} from '../../model/paths';
-import type {DailyLog, DhikrSession, Profile, Qada} from '../../model/records';
-import {hasWords} from '../../model/text';
+import {withCity} from '../../model/profile';
+import type {Profile, Qada} from '../../model/records';
 import {
   splitKey,
   type CurrentKind,
   type KeyedKind,
-  type RecordKey,
   type RecordOf,
 } from '../persistence/keys';
 import {recordIn, type Records} from './file';
+import {bothSessions, settleDhikr} from './mergeDhikr';
+import {bothLogs, bothTexts} from './mergeNotes';
+import {union} from './union';
 
-function bothTexts(
-  mine: string | null,
-  theirs: string | null,
-  heading: string = '',
-): string | null {
-  if (!hasWords(theirs) || mine?.includes(theirs)) {
-    return mine;
-  }
-  return !hasWords(mine) || (!heading && theirs.includes(mine))
-    ? theirs
-    : `${mine}\n\n${heading}${theirs}`;
-}
+/** The copy was made from this phone's own records, or from those that it was restored from. */
+export const isOneHistory = (mine?: Profile, theirs?: Profile): boolean =>
+  mine?.seed === theirs?.seed && mine?.onboardedAt === theirs?.onboardedAt;
 
-/** Each item once, in the order met. Of two with one key, the first stays unless the second is `better`. */
-function union<T>(
-  all: T[],
-  keyOf: (item: T) => string,
-  better: (a: T, b: T) => boolean = () => false,
-): T[] {
-  const found = new Map<string, T>();
-  for (const item of all) {
-    const held = found.get(keyOf(item));
-    if (held === undefined || better(item, held)) {
-      found.set(keyOf(item), item);
-    }
-  }
-  return [...found.values()];
-}
+/** Of two dates or two instants. */
+const latest = <T extends string | null>(a: T, b: T): T =>
+  (b ?? '') > (a ?? '') ? b : a;
 
-const bothSessions = (
-  mine: DhikrSession[],
-  theirs: DhikrSession[],
-): DhikrSession[] =>
-  union(
-    [...mine, ...theirs],
-    ({id}) => id,
-    (a, b) => a.count > b.count,
-  );
-
-function bothLogs(mine: DailyLog, theirs: DailyLog): DailyLog {
-  const asked =
-    hasWords(theirs.eveningAnswer) && !hasWords(mine.eveningAnswer)
-      ? theirs
-      : mine;
-  const other =
-    theirs.eveningQuestion !== asked.eveningQuestion && theirs.eveningQuestion;
-  return {
-    ...mine,
-    pathTaskDone: mine.pathTaskDone || theirs.pathTaskDone,
-    dhikrDone: mine.dhikrDone || theirs.dhikrDone,
-    eveningQuestion: asked.eveningQuestion,
-    eveningAnswer: bothTexts(
-      mine.eveningAnswer,
-      theirs.eveningAnswer,
-      other ? `${other}\n` : '',
-    ),
-    gratitude: bothTexts(mine.gratitude, theirs.gratitude),
-  };
-}
-
-/** Of one history the later counts are right. Of two, the higher, so that a stray tap on a new phone loses no years. */
+/**
+ * Of one history the later counts are right, and the number made up tells which better than a
+ * clock. Of two, the higher, so that a stray tap on a new phone loses no years.
+ */
 function bothQada(mine: Qada, theirs: Qada, oneHistory: boolean): Qada {
   const later =
     (theirs.changed?.at ?? '') > (mine.changed?.at ?? '') ? theirs : mine;
-  return oneHistory
-    ? later
-    : {
-        counts: mine.counts.map((each, i) =>
-          each.count < theirs.counts[i].count ? theirs.counts[i] : each,
-        ),
-        madeUp: mine.madeUp + theirs.madeUp,
-        changed: later.changed,
-      };
+  const further = theirs.madeUp > mine.madeUp ? theirs : mine;
+  if (oneHistory) {
+    return mine.madeUp === theirs.madeUp ? later : further;
+  }
+  return {
+    counts: mine.counts.map((each, i) =>
+      each.count < theirs.counts[i].count ? theirs.counts[i] : each,
+    ),
+    madeUp: further.madeUp,
+    changed: later.changed,
+  };
 }
 
 function bothPaths(
@@ -106,6 +61,8 @@ function bothPaths(
     const starts = new Set([...kept.earlierStarts, ...startsOf(lost)]);
     merged[id] = {
       ...kept,
+      // Or the same copy would win by its date the second time.
+      lastActiveDate: latest(kept.lastActiveDate, b.lastActiveDate),
       earlierStarts: [...starts].filter(
         each => each !== kept.startDate || kept.earlierStarts.includes(each),
       ),
@@ -114,29 +71,38 @@ function bothPaths(
   return merged;
 }
 
-/** A new phone takes the copy's settings, but keeps the city and path chosen on it. */
-function bothProfiles(
+const movedTo = (
+  profile: Profile,
+  {cityId, lat, lng, place}: Profile,
+): Profile =>
+  place && cityId !== null && lat !== null && lng !== null
+    ? withCity(profile, {id: cityId, lat, lng, ...place})
+    : profile;
+
+/** A new phone takes the copy's settings, but keeps the city and the times chosen on it. */
+function onNewPhone(phone: Profile, copy: Profile): Profile {
+  const theirs = movedTo(copy, phone);
+  const mine = movedTo(phone, theirs);
+  return {
+    ...theirs,
+    methods: {...theirs.methods, ...mine.methods},
+    minutes: {...theirs.minutes, ...mine.minutes},
+    estimatedIn: [...new Set([...theirs.estimatedIn, ...mine.estimatedIn])],
+    asr: mine.asr ?? theirs.asr,
+    prayerPause: mine.prayerPause ?? theirs.prayerPause,
+    shareUsage: mine.shareUsage && theirs.shareUsage,
+  };
+}
+
+const bothProfiles = (
   mine: Profile,
   theirs: Profile,
   oneHistory: boolean,
-): Profile {
-  const {cityId, lat, lng, place} = mine.place ? mine : theirs;
-  const {activePathId, pathStartDate} = mine.activePathId ? mine : theirs;
-  return oneHistory
-    ? mine
-    : {
-        ...theirs,
-        cityId,
-        lat,
-        lng,
-        place,
-        activePathId,
-        pathStartDate,
-        methods: {...theirs.methods, ...mine.methods},
-        minutes: {...theirs.minutes, ...mine.minutes},
-        shareUsage: mine.shareUsage && theirs.shareUsage,
-      };
-}
+): Profile => ({
+  ...(oneHistory ? mine : onNewPhone(mine, theirs)),
+  activePathId: mine.activePathId ?? theirs.activePathId,
+  copySavedAt: latest(mine.copySavedAt, theirs.copySavedAt),
+});
 
 const MERGES: {
   [Kind in CurrentKind | KeyedKind]: (
@@ -151,7 +117,8 @@ const MERGES: {
     oneHistory ? mine : [...new Set([...theirs, ...mine])],
   kept: (mine, theirs) => union([...mine, ...theirs], ({id}) => id),
   qada: bothQada,
-  dhikr: mine => mine,
+  dhikr: (mine, theirs, oneHistory) =>
+    isUntouched(mine) && !oneHistory ? theirs : mine,
   paused: bothSessions,
   targets: (mine, theirs) => ({...theirs, ...mine}),
   phrases: (mine, theirs) => [...new Set([...mine, ...theirs])],
@@ -170,50 +137,22 @@ const MERGES: {
     mine.map((text, i) => bothTexts(text, theirs[i]) ?? ''),
 };
 
-/** The copy's running session is filed or paused, and no count is paused that the phone has gone on with. */
-function settleDhikr(all: Records, theirs: DhikrSession | undefined): void {
-  const running = recordIn(all, 'dhikr');
-  const finished = new Map<string, number>();
-  if (theirs?.completedOn && theirs.id !== running?.id) {
-    const key: RecordKey = `sessions/${theirs.completedOn}`;
-    all.set(
-      key,
-      bothSessions((all.get(key) ?? []) as DhikrSession[], [theirs]),
-    );
-  }
-  for (const [key, record] of all) {
-    if (splitKey(key)[0] === 'sessions') {
-      (record as DhikrSession[]).forEach(({id, target}) =>
-        finished.set(id, Math.max(target, finished.get(id) ?? 0)),
-      );
-    }
-  }
-  const waiting = bothSessions(
-    recordIn(all, 'paused') ?? [],
-    theirs && isUnfinished(theirs) ? [theirs] : [],
-  );
-  all.set(
-    'paused',
-    waiting.filter(
-      ({id, target}) => id !== running?.id && target > (finished.get(id) ?? 0),
-    ),
-  );
-}
-
 export function mergeRecords(mine: Records, theirs: Records): Records {
-  const [a, b] = [recordIn(mine, 'profile'), recordIn(theirs, 'profile')];
-  // The copy was made from this phone's own records, or from those that it was restored from.
-  const oneHistory = a?.seed === b?.seed && a?.onboardedAt === b?.onboardedAt;
+  const oneHistory = isOneHistory(
+    recordIn(mine, 'profile'),
+    recordIn(theirs, 'profile'),
+  );
   const all = new Map(mine);
   for (const [key, record] of theirs) {
     const merge = MERGES[splitKey(key)[0]] as (...given: unknown[]) => unknown;
-    all.set(
-      key,
-      mine.has(key) ? merge(mine.get(key), record, oneHistory) : record,
-    );
+    const held = mine.get(key) ?? record;
+    all.set(key, held === record ? record : merge(held, record, oneHistory));
   }
-  if (mine.has('dhikr')) {
-    settleDhikr(all, recordIn(theirs, 'dhikr'));
+  settleDhikr(all, recordIn(theirs, 'dhikr'));
+  const profile = recordIn(all, 'profile');
+  const path = recordIn(all, 'paths')?.[profile?.activePathId ?? ''];
+  if (path) {
+    all.set('profile', {...profile, pathStartDate: path.startDate});
   }
   return all;
 }

@@ -6,6 +6,11 @@ export const BATCH = 400;
 /** Told the share of a long job that is done, from 0 to 1. */
 export type Progress = (share: number) => void;
 
+export const partOf =
+  (onProgress: Progress, from: number, to: number): Progress =>
+  share =>
+    onProgress(from + share * (to - from));
+
 export async function inBatches<T>(
   all: T[],
   job: (batch: T[]) => Promise<unknown>,

@@ -7,6 +7,12 @@ export function recordAt(state: RootState, key: RecordKey): unknown {
   return place.length === 1 ? state[place[0]] : state[place[0]][place[1]];
 }
 
+/** Every record that has been read, with its changes since, whether or not they are saved. */
+export const heldRecords = (state: RootState): [RecordKey, unknown][] =>
+  (Object.keys(state.storage.keys) as RecordKey[])
+    .filter(key => state.storage.keys[key] === 'loaded' && recordAt(state, key))
+    .map(key => [key, recordAt(state, key)]);
+
 /** The records that an action changed, less any whose stored value has not been read. */
 export function changedRecords(
   before: RootState,

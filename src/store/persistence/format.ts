@@ -8,7 +8,8 @@ export type Migration = (key: RecordKey, data: unknown) => unknown;
 /** The first turns format 1 into 2, and so on. docs/storage.md has the steps for adding one. */
 const MIGRATIONS: Migration[] = [toFormat2];
 
-export type ReadFault = 'failed' | 'damaged' | 'newer';
+/** `restoring` is for a restore that has begun to land and could not be finished yet. */
+export type ReadFault = 'failed' | 'restoring' | 'damaged' | 'newer';
 
 /** `value` is undefined where nothing has been stored. */
 export type ReadResult =

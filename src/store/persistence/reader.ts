@@ -1,8 +1,8 @@
 import {TimeoutError} from '../../services/deadline';
-import type {Services} from '../../services/types';
+import type {Log} from '../../services/types';
 import {decode, type ReadResult} from './format';
 import {splitKey, type RecordKey} from './keys';
-import {COMMITTED, moveStaged} from './staging';
+import type {Staging} from './staging';
 
 export type ReadResults = [RecordKey, ReadResult][];
 
@@ -11,15 +11,14 @@ export const failedReads = (keys: RecordKey[]): ReadResults =>
 
 /** Never rejects. Where a batch fails, each key is tried alone, so that one bad row blocks no other. */
 export async function readKeys(
-  services: Pick<Services, 'storage' | 'log'>,
+  services: {staging: Staging; log: Log},
   keys: RecordKey[],
 ): Promise<ReadResults> {
-  const {storage, log} = services;
+  const {staging, log} = services;
   try {
-    let stored = await storage.getMany([...keys, COMMITTED]);
-    if (stored[COMMITTED]) {
-      await moveStaged(storage);
-      stored = await storage.getMany(keys);
+    const stored = await staging.read(keys);
+    if (!stored) {
+      return keys.map(key => [key, {status: 'restoring'}]);
     }
     return keys.map(key => {
       const result = decode(key, stored[key] ?? null);

@@ -3,8 +3,7 @@ import {createQueue} from '../queue';
 import {BATCH} from './batches';
 import {encode} from './format';
 import type {RecordKey} from './keys';
-
-const RETRY_DELAY = 3000;
+import {RETRY_DELAY} from './timely';
 
 /**
  * Writes one batch at a time. What changes meanwhile waits as its latest value, and whatever
@@ -28,8 +27,9 @@ export class Writer {
     this.flush();
   }
 
-  unsaved(): RecordKey[] {
-    return [...this.waiting].filter(key => this.latest(key) !== undefined);
+  /** For when the records have been replaced. */
+  forget(): void {
+    this.waiting.clear();
   }
 
   /** Resolves once nothing is waiting, or to false once a write has failed. */
@@ -41,13 +41,12 @@ export class Writer {
     return this.running ?? Promise.resolve(true);
   }
 
-  /** Runs a job that replaces the records, with no write beside it. If it fails, saving carries on. */
-  async replace(job: () => Promise<void>): Promise<void> {
+  /** Runs a job on all of the records, with no write and no other such job beside it. */
+  async alone<T>(job: () => Promise<T>): Promise<T> {
     this.holds++;
     try {
       await this.running;
-      await this.inTurn(job);
-      this.waiting.clear();
+      return await this.inTurn(job);
     } finally {
       this.holds--;
       this.flush();
@@ -73,18 +72,9 @@ export class Writer {
     return saved;
   }
 
-  private async write(keys: RecordKey[]): Promise<void> {
-    const {storage} = this.services;
-    const gone = keys.filter(key => this.latest(key) === undefined);
-    await storage.setMany(
-      Object.fromEntries(
-        keys
-          .filter(key => !gone.includes(key))
-          .map(key => [key, encode(this.latest(key))]),
-      ),
+  private write(keys: RecordKey[]): Promise<void> {
+    return this.services.storage.setMany(
+      Object.fromEntries(keys.map(key => [key, encode(this.latest(key))])),
     );
-    if (gone.length > 0) {
-      await storage.removeMany(gone);
-    }
   }
 }

@@ -12,11 +12,12 @@ import {wallClock} from '../../model/zone';
 import {pickCopy, restoreCopy} from '../../store/actions/copies';
 import {
   LARGEST_COPY_MB,
+  recordIn,
   summarise,
   type Copy,
   type CopyFault,
 } from '../../store/copy/file';
-import {selectStage} from '../../store/selectors/records';
+import {isOneHistory} from '../../store/copy/merge';
 
 interface Props {
   kind: 'quiet' | 'link';
@@ -29,10 +30,15 @@ export default function RestoreCopy(button: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const zone = useAppSelector(state => state.clock.zone);
-  const inUse = useAppSelector(selectStage) === 'ready';
+  const profile = useAppSelector(state => state.profile);
+  const refusal = useAppSelector(state =>
+    Object.values(state.storage.keys).includes('newer')
+      ? 'newerHere'
+      : 'notRestored',
+  );
   const [copy, setCopy] = useState<Copy | null>(null);
   const [fault, setFault] = useState<
-    CopyFault | 'unreadable' | 'notRestored' | null
+    CopyFault | 'unreadable' | typeof refusal | null
   >(null);
   const [progress, setProgress] = useState<number | null>(null);
 
@@ -46,7 +52,7 @@ export default function RestoreCopy(button: Props): ReactElement {
   async function restore(picked: Copy): Promise<void> {
     setProgress(0);
     setFault(
-      (await dispatch(restoreCopy(picked, setProgress))) ? null : 'notRestored',
+      (await dispatch(restoreCopy(picked, setProgress))) ? null : refusal,
     );
     setProgress(null);
     setCopy(null);
@@ -77,9 +83,13 @@ export default function RestoreCopy(button: Props): ReactElement {
           onConfirm={() => restore(copy)}
           onClose={() => setCopy(null)}>
           <Holdings copy={copy} />
-          {inUse && (
+          {profile.onboardedAt !== null && (
             <AppText variant="caption" tone="muted">
-              {t('copy.merging')}
+              {t(
+                isOneHistory(profile, recordIn(copy.records, 'profile'))
+                  ? 'copy.mergingOwn'
+                  : 'copy.merging',
+              )}
             </AppText>
           )}
           {busy && <Working label={t('copy.restoring')} share={progress} />}

@@ -42,9 +42,10 @@ function Unreadable({keys}: {keys: RecordKey[]}): ReactElement {
     [...new Set(list.map(key => t(`storage.names.${splitKey(key)[0]}`)))].join(
       ', ',
     );
-  const cause = keys.some(key => statuses[key] === 'newer')
-    ? 'newer'
-    : 'unreadable';
+  const cause =
+    (['newer', 'restoring'] as const).find(status =>
+      keys.some(key => statuses[key] === status),
+    ) ?? 'unreadable';
 
   async function beginAgain(): Promise<void> {
     setAsking(false);
