@@ -8,10 +8,19 @@ import {
   keysFor,
 } from '../../src/store/persistence/keys';
 import {selectPremium, selectStage} from '../../src/store/selectors/records';
-import {SAMPLE, SAMPLE_ROWS, TODAY, samplePhone} from './sample';
+import format1 from '../fixtures/format-1.json';
+import {
+  SAMPLE,
+  SAMPLE_ROWS,
+  TODAY,
+  offlinePhone,
+  recordsOf,
+  rowsOf,
+  samplePhone,
+} from './sample';
 import {disk, held, settle} from './support';
 
-describe('the saved sample of format 1', () => {
+describe('the saved sample of format 2', () => {
   const keys = Object.keys(SAMPLE);
 
   it('holds every kind of record', () => {
@@ -43,8 +52,82 @@ describe('the saved sample of format 1', () => {
     const phone = samplePhone();
     const read = jest.spyOn(phone.storage, 'getMany');
     await createAppStore(phone).dispatch(loadToday());
-    expect(read.mock.calls).toEqual([[keysFor(TODAY)]]);
-    expect(keysFor(TODAY)).toHaveLength(22);
+    expect(read.mock.calls).toEqual([[[...keysFor(TODAY), 'staged']]]);
+    expect(keysFor(TODAY)).toHaveLength(26);
+  });
+});
+
+describe('the saved sample of format 1', () => {
+  const old = recordsOf(format1);
+  const profileWith = fields =>
+    decode(
+      'profile',
+      JSON.stringify({format: 1, data: {...old.profile, ...fields}}),
+    ).value;
+  const NO_MINUTES = {fajr: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 0};
+
+  it.each([1, 2])('opens whole at launch %i', async launches => {
+    const phone = offlinePhone(rowsOf(format1));
+    let store;
+    for (let i = 0; i < launches; i++) {
+      store = createAppStore(phone);
+      await store.dispatch(loadToday(Object.keys(old)));
+      await settle();
+    }
+    const state = store.getState();
+    const {
+      profile,
+      qada,
+      [`sessions/${TODAY}`]: [left, finished],
+      ...others
+    } = old;
+    const moved = [
+      'method',
+      'methodChosen',
+      'europeCalendar',
+      'hanafiAsr',
+      'adjustments',
+    ];
+    expect(
+      Object.fromEntries(
+        Object.keys(others).map(key => [key, held(state, key)]),
+      ),
+    ).toMatchObject(others);
+    expect(state.profile).toMatchObject({
+      ...Object.fromEntries(
+        Object.entries(profile).filter(([name]) => !moved.includes(name)),
+      ),
+      methods: {DE: 'diyanetEurope'},
+      minutes: {[profile.cityId]: profile.adjustments},
+      asr: 'hanafi',
+      formerMethod: null,
+    });
+    expect(state.qada.counts).toEqual(qada);
+    expect(state.paused).toMatchObject([left]);
+    expect(state.sessions[TODAY]).toMatchObject([finished]);
+    expect(selectPremium(state)).toBe(true);
+  });
+
+  it.each([
+    ['chose mwl', {method: 'mwl', adjustments: NO_MINUTES}, {DE: 'mwl'}],
+    ['only set minutes', {method: 'mwl', methodChosen: false}, {DE: 'mwl'}],
+    ['refused the European calendar', {europeCalendar: false}, {DE: 'diyanet'}],
+    [
+      'chose Diyanet in Turkey',
+      {place: {name: 'Istanbul', country: 'TR', tz: 'Europe/Istanbul'}},
+      {TR: 'diyanet'},
+    ],
+  ])('An update: someone who %s keeps their method', (_, fields, methods) => {
+    expect(profileWith(fields)).toMatchObject({methods, formerMethod: null});
+  });
+
+  it('gives everyone else their local timetable, and remembers to tell them', () => {
+    const {methods, minutes, formerMethod} = profileWith({
+      method: 'mwl',
+      methodChosen: false,
+      adjustments: NO_MINUTES,
+    });
+    expect([methods, minutes, formerMethod]).toEqual([{}, {}, 'mwl']);
   });
 });
 
