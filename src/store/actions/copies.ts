@@ -82,7 +82,12 @@ export const restoreCopy =
       partOf(onProgress, from, to);
 
     async function land(): Promise<void> {
-      const mine = await readEverything(context, getState, part(0, 0.3));
+      const mine = await readEverything(
+        context,
+        getState,
+        part(0, 0.3),
+        copy.records,
+      );
       const all = mergeRecords(mine.records, copy.records);
       if (await dispatch(wasRefused())) {
         all.set('profile', {...recordIn(all, 'profile'), shareUsage: false});

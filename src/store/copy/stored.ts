@@ -2,7 +2,12 @@
 import type {Instant} from '../../model/dates';
 import {inTurns, partOf, readRows, type Progress} from '../persistence/batches';
 import {heldRecords} from '../persistence/changes';
-import {decode, encode, type ReadFault} from '../persistence/format';
+import {
+  decode,
+  encode,
+  type ReadFault,
+  type ReadResult,
+} from '../persistence/format';
 import {damagedKey, isDamagedKey, type RecordKey} from '../persistence/keys';
 import type {Context, RootState} from '../types';
 import {isCopied, type Records} from './file';
@@ -15,10 +20,12 @@ export interface Stored {
   faults: Map<string, ReadFault>;
 }
 
+/** Validating is most of the cost, so a row that equals its record in `checked` is spared it. */
 export async function readEverything(
   {storage, staging}: Context,
   getState: () => RootState,
   onProgress: Progress,
+  checked: Records = new Map(),
 ): Promise<Stored> {
   if (!(await staging.read([]))) {
     throw new Error('A restore is unfinished');
@@ -32,7 +39,11 @@ export async function readEverything(
   await inTurns(
     [...rows].filter(([key]) => !isDamagedKey(key)) as [RecordKey, string][],
     ([key, text]) => {
-      const result = decode(key, text);
+      const value = checked.get(key);
+      const result: ReadResult =
+        value && encode(value) === text
+          ? {status: 'loaded', value}
+          : decode(key, text);
       if (result.status === 'loaded') {
         stored.records.set(key, result.value);
       } else {
