@@ -42,7 +42,7 @@ test('the preview keeps a reminder’s time, and says that it delivers none', as
 });
 
 test('a prayer’s minutes and the Hijri date can be moved', async ({page}) => {
-  await launch(page, {profile: {city: CITIES.berlin}});
+  await launch(page, {profile: {city: CITIES.berlin, methods: {DE: 'mwl'}}});
   await expect(shown(page, '7 Sha‘ban 1448')).toBeVisible();
   await press(
     page,

@@ -1,8 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {t} from '../../src/i18n';
+import {SAMPLE_COPY} from '../store/copying';
 import {
   button,
   failNext,
+  holdNext,
   open,
   pass,
   phoneWith,
@@ -11,6 +13,11 @@ import {
   saved,
 } from './support/app';
 import {tapDhikr, write} from './support/input';
+
+// The wait for an earlier dialog's fade would outlast the test that began it.
+jest.mock('../../src/components/useModalTurn', () => ({
+  useModalTurn: () => true,
+}));
 
 const EVENING = {at: '2027-01-15T20:00+01:00'};
 const tryAgain = () => press(button(t('common.retry')));
@@ -121,7 +128,7 @@ test('past days that cannot be listed say so, and Try again lists them', async (
   expect(screen.getByTestId('past-day')).toHaveTextContent(/Friday 15 January/);
 });
 
-test('a Delete all that fails says that the data is still here, and can be repeated', async () => {
+test('a Delete all that fails says so, and can be repeated', async () => {
   const phone = await open();
   failNext(phone.storage, 'clear');
   await press('open-settings', 'settings-delete', 'dialog-confirm');
@@ -129,4 +136,36 @@ test('a Delete all that fails says that the data is still here, and can be repea
   expect(saved(phone, 'profile')).toBeDefined();
   await press('settings-delete', 'dialog-confirm');
   expect(screen.getByTestId('onboarding-skip')).toBeVisible();
+});
+
+test('a read that stalls at launch gets a message, and Try again opens Today', async () => {
+  const phone = phoneWith();
+  holdNext(phone.storage, 'getMany');
+  await open(phone);
+  await pass(4000);
+  expect(screen.getByText(t('storage.blockedTitle'))).toBeVisible();
+  await tryAgain();
+  expect(screen.getByTestId('today-verse')).toBeVisible();
+});
+
+test('a restore that stops half way says so, and finishes by itself', async () => {
+  const phone = await open(phoneWith({profile: null}));
+  phone.files.picked = SAMPLE_COPY;
+  const full = jest
+    .spyOn(phone.storage, 'removeMany')
+    .mockRejectedValue(new Error('Full'));
+  await press('onboarding-restore-copy', 'dialog-confirm');
+  expect(screen.getByRole('alert')).toHaveTextContent(t('storage.restoring'));
+  full.mockRestore();
+  await pass(5000);
+  expect(screen.getByTestId('today-verse')).toBeVisible();
+});
+
+test('a restore over a newer version’s record asks for an update', async () => {
+  const phone = await open(phoneWith({records: {kept: '{"format":99}'}}));
+  phone.files.picked = SAMPLE_COPY;
+  await press('open-settings', 'settings-restore-copy', 'dialog-confirm');
+  expect(screen.getByTestId('copy-fault')).toHaveTextContent(
+    t('copy.faults.newerHere'),
+  );
 });
