@@ -15,6 +15,14 @@ export type DhikrChoice = Phrase & Pick<DhikrSession, 'target'>;
 export const phraseKey = ({phrase, phraseId}: Phrase): string =>
   isAfterPrayer(phraseId) ? 'after-prayer' : (phraseId ?? `own:${phrase}`);
 
+const plainly = (text: string): string => text.normalize().toLowerCase();
+
+/** The user's phrase that reads the same, whatever its capitals and however its accents were typed. */
+export const findOwnPhrase = (
+  own: string[],
+  typed: string,
+): string | undefined => own.find(each => plainly(each) === plainly(typed));
+
 /** It gets its id and its start from its first tap. */
 export const freshSession = ({
   phrase,
@@ -58,16 +66,23 @@ export function countTap(
 export const undoTap = (session: DhikrSession): DhikrSession =>
   session.count === 0 ? session : {...session, count: session.count - 1};
 
-/** The same session, on its way to a target above its count. */
-export const carriedOn = (
+/**
+ * What takes the counter when another target is chosen. One above the count carries it on, but a
+ * round that is done gives way to a count that was paused on its way to that very target.
+ */
+export function withTarget(
   session: DhikrSession,
   target: number,
-): DhikrSession => ({
-  ...session,
-  target,
-  completedAt: null,
-  completedOn: null,
-});
+  paused: DhikrSession[],
+): DhikrSession {
+  const waiting = paused.find(
+    each => phraseKey(each) === phraseKey(session) && each.target === target,
+  );
+  const above = session.count > 0 && target > session.count;
+  return above && !(waiting && session.completedOn)
+    ? {...session, target, completedAt: null, completedOn: null}
+    : (waiting ?? freshSession({...session, target}));
+}
 
 /** A finished session gives way on another date, and "After prayer" for the next prayer. Neither does under a finger. */
 export function isSpent(

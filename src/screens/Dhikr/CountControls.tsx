@@ -8,6 +8,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatNumber} from '../../i18n/format';
 import {isUntouched} from '../../model/dhikr';
 import {resetSession} from '../../store/actions/dhikr';
+import {selectRoundKept} from '../../store/selectors/dhikr';
 import {tapUndone} from '../../store/slices/dhikr';
 
 function ResetDialog(answers: {
@@ -15,12 +16,13 @@ function ResetDialog(answers: {
   onClose(): void;
 }): ReactElement {
   const {t} = useTranslation();
-  const {count, completedAt} = useAppSelector(state => state.dhikr);
+  const count = useAppSelector(state => state.dhikr.count);
+  const kept = useAppSelector(selectRoundKept);
   return (
     <Dialog
       title={t('dhikr.resetTitle')}
-      message={t(completedAt ? 'dhikr.resetFinished' : 'dhikr.resetText', {
-        counted: formatNumber(count),
+      message={t(kept ? 'dhikr.resetFinished' : 'dhikr.resetText', {
+        counted: formatNumber(kept?.count ?? count),
       })}
       confirm={t('dhikr.reset')}
       cancel={t('dhikr.keepCounting')}

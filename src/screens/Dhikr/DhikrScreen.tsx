@@ -6,7 +6,7 @@ import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
 import {isAfterPrayer} from '../../model/afterPrayer';
-import {selectDhikrKeys} from '../../store/selectors/dhikr';
+import {selectUnreadableDhikr} from '../../store/selectors/dhikr';
 import {GUTTER, space} from '../../theme';
 import TabTitle from '../../widgets/header/TabTitle';
 import StorageGate from '../../widgets/storage/StorageGate';
@@ -20,7 +20,7 @@ import Targets from './Targets';
 /** Nothing here scrolls, so a finger that slides still counts. */
 export default function DhikrScreen(): ReactElement {
   const {t} = useTranslation();
-  const keys = useAppSelector(selectDhikrKeys, shallowEqual);
+  const unreadable = useAppSelector(selectUnreadableDhikr, shallowEqual);
   const sequence = useAppSelector(state => isAfterPrayer(state.dhikr.phraseId));
   return (
     <Screen>
@@ -28,7 +28,7 @@ export default function DhikrScreen(): ReactElement {
         <Rounds />
       </TabTitle>
       <Stack fill gap="sm" style={styles.body}>
-        <StorageGate keys={keys}>
+        <StorageGate keys={unreadable}>
           <PhraseBar />
           {sequence ? <Forms /> : <Targets />}
           <Counter />

@@ -6,7 +6,7 @@ import IconButton from '../../components/IconButton';
 import Question from '../../components/Question';
 import Stack from '../../components/Stack';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import type {Phrase} from '../../model/dhikr';
+import {findOwnPhrase, type Phrase} from '../../model/dhikr';
 import {removePhrase} from '../../store/actions/dhikr';
 import {phraseChanged} from '../../store/events';
 import PhraseField from './PhraseField';
@@ -22,6 +22,7 @@ export default function OwnPhrase({phrase, onChoose}: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const own = useAppSelector(state => state.phrases);
+  const others = own.filter(each => each !== phrase);
   const [draft, setDraft] = useState<string | null>(null);
   const [removing, setRemoving] = useState(false);
   return (
@@ -38,7 +39,10 @@ export default function OwnPhrase({phrase, onChoose}: Props): ReactElement {
           icon="pencil"
           label={t('dhikr.edit', {phrase})}
           aria-expanded={draft !== null}
-          onPress={() => setDraft(draft === null ? phrase : null)}
+          onPress={() => {
+            setDraft(draft === null ? phrase : null);
+            setRemoving(false);
+          }}
           testID="dhikr-edit"
         />
       </Stack>
@@ -48,7 +52,9 @@ export default function OwnPhrase({phrase, onChoose}: Props): ReactElement {
             label={t('dhikr.correct')}
             action={t('common.save')}
             value={draft}
-            objection={to => to !== phrase && own.includes(to) && 'twice'}
+            objection={to =>
+              to !== phrase && !!findOwnPhrase(others, to) && 'twice'
+            }
             onType={setDraft}
             onDone={to => {
               setDraft(null);

@@ -5,7 +5,7 @@ import Stack from '../../components/Stack';
 import {PHRASE_IDS, getItem} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {AFTER_PRAYER} from '../../model/afterPrayer';
-import type {Phrase} from '../../model/dhikr';
+import {findOwnPhrase, type Phrase} from '../../model/dhikr';
 import {AFTER_PRAYER_FORMS, LIMITS} from '../../model/records';
 import StorageGate from '../../widgets/storage/StorageGate';
 import OwnPhrase from './OwnPhrase';
@@ -44,22 +44,31 @@ export default function PhraseSheet({
             }
           />
         ))}
-        {own.map(phrase => (
-          <OwnPhrase key={phrase} phrase={phrase} onChoose={onChoose} />
-        ))}
       </Stack>
-      <StorageGate keys={['phrases']}>
+      <StorageGate keys={['phrases', 'targets']}>
+        {own.length > 0 && (
+          <Stack gap="sm">
+            {own.map(phrase => (
+              <OwnPhrase key={phrase} phrase={phrase} onChoose={onChoose} />
+            ))}
+          </Stack>
+        )}
         <PhraseField
           label={t('dhikr.own')}
           action={t('dhikr.useOwn')}
           value={typed}
           objection={phrase =>
-            own.length >= LIMITS.ownPhrases && !own.includes(phrase) && 'many'
+            own.length >= LIMITS.ownPhrases &&
+            !findOwnPhrase(own, phrase) &&
+            'many'
           }
           onType={onType}
           onDone={phrase => {
             onType('');
-            onChoose({phrase, phraseId: null});
+            onChoose({
+              phrase: findOwnPhrase(own, phrase) ?? phrase,
+              phraseId: null,
+            });
           }}
           testIDs={['dhikr-own-phrase', 'dhikr-use-phrase']}
         />

@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Circle} from 'react-native-progress';
 import {useTheme} from '../../theme';
@@ -9,7 +9,7 @@ interface Props {
 }
 
 /** Lies behind the count, centred in its parent. */
-function Ring({size, share}: Props): ReactElement {
+export default function Ring({size, share}: Props): ReactElement {
   const {colors, isDark} = useTheme();
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.centred]}>
@@ -26,8 +26,6 @@ function Ring({size, share}: Props): ReactElement {
     </View>
   );
 }
-
-export default memo(Ring);
 
 const styles = StyleSheet.create({
   centred: {alignItems: 'center', justifyContent: 'center'},

@@ -7,17 +7,21 @@ import Tick from '../../components/Tick';
 import {useAppSelector} from '../../hooks/store';
 import {useShowTab} from '../../hooks/useShowTab';
 import {formatNumber} from '../../i18n/format';
-import {selectCompletions} from '../../store/selectors/dhikr';
-import {areLoaded} from '../../store/selectors/records';
+import {
+  selectCompletions,
+  selectUnreadableDhikr,
+} from '../../store/selectors/dhikr';
 import {space} from '../../theme';
 
 export default function DhikrStep(): ReactElement {
   const {t} = useTranslation();
   const showTab = useShowTab();
-  const readable = useAppSelector(state => areLoaded(state, 'dhikr'));
+  const readable = useAppSelector(
+    state => selectUnreadableDhikr(state).length === 0,
+  );
   const done = useAppSelector(state => selectCompletions(state).length > 0);
   // Once the task is done, the row keeps to the round that did it.
-  const {phrase, count, target} = useAppSelector(
+  const {phrase, count, target, completedOn} = useAppSelector(
     state => selectCompletions(state).at(-1) ?? state.dhikr,
   );
   if (!readable && !done) {
@@ -31,8 +35,10 @@ export default function DhikrStep(): ReactElement {
       />
     );
   }
+  // A round that is counted on past midnight is still yesterday's.
+  const soFar = completedOn ? 0 : count;
   const numbers = {
-    counted: formatNumber(done ? Math.max(count, target) : count),
+    counted: formatNumber(done ? Math.max(count, target) : soFar),
     target: formatNumber(target),
   };
   return (
@@ -46,7 +52,7 @@ export default function DhikrStep(): ReactElement {
       testID="today-dhikr">
       {!done && (
         <View style={styles.bar}>
-          <ProgressBar share={count / target} />
+          <ProgressBar share={soFar / target} />
         </View>
       )}
     </Row>

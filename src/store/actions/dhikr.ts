@@ -8,11 +8,11 @@ import {
 import type {DateKey, Moment} from '../../model/dates';
 import {
   TARGET_PRESETS,
-  carriedOn,
   freshSession,
   isSpent,
   isUnfinished,
   phraseKey,
+  withTarget,
   type Phrase,
 } from '../../model/dhikr';
 import {dhikrSessionSchema, type DhikrSession} from '../../model/records';
@@ -80,43 +80,26 @@ function sessionFor(
   return waiting ? {...waiting, ...phrase} : freshSession({...phrase, target});
 }
 
+/** The phrase in hand goes on, or begins a new round if it is finished. */
 export const choosePhrase =
   (phrase: Phrase): AppThunk =>
   (dispatch, getState) => {
     const {dhikr} = getState();
-    const goesOn = phraseKey(dhikr) === phraseKey(phrase);
-    if (goesOn && dhikr.completedOn) {
-      dispatch(resetSession());
+    if (phraseKey(dhikr) === phraseKey(phrase)) {
+      const same = {...dhikr, ...phrase};
+      dispatch(replaceSession(same.completedOn ? freshSession(same) : same));
+    } else {
+      dispatch(replaceSession(sessionFor(getState(), phrase)));
     }
-    dispatch(
-      replaceSession(
-        goesOn && !dhikr.completedOn
-          ? {...dhikr, ...phrase}
-          : sessionFor(getState(), phrase),
-      ),
-    );
   };
 
-/** A target above the count carries the count on. Any other pauses it, so nothing counted is lost. */
 export const chooseTarget =
   (target: number): AppThunk =>
   (dispatch, getState) => {
     const {dhikr, paused} = getState();
-    if (target === dhikr.target || isAfterPrayer(dhikr.phraseId)) {
-      return;
+    if (target !== dhikr.target && !isAfterPrayer(dhikr.phraseId)) {
+      dispatch(replaceSession(withTarget(dhikr, target, paused)));
     }
-    const waiting = paused.find(
-      each => phraseKey(each) === phraseKey(dhikr) && each.target === target,
-    );
-    const carries = dhikr.count > 0 && target > dhikr.count;
-    dispatch(
-      replaceSession(
-        waiting ??
-          (carries
-            ? carriedOn(dhikr, target)
-            : freshSession({...dhikr, target})),
-      ),
-    );
   };
 
 export const resumeSession =

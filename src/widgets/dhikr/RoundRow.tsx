@@ -9,7 +9,7 @@ import {formatNumber} from '../../i18n/format';
 import type {DhikrSession} from '../../model/records';
 import {radius, space, themedStyles} from '../../theme';
 
-/** A session in a day's list, with its real count. */
+/** A session in a day's list, with its real count. Format 1 also kept unfinished ones there. */
 export default function RoundRow({
   round: {phrase, count, target, completedAt},
 }: {
@@ -18,17 +18,22 @@ export default function RoundRow({
   const {t} = useTranslation();
   const styles = useStyles();
   const timeAt = useClockTime(useAppSelector(state => state.clock.zone));
+  const tone = completedAt ? 'doneText' : 'body';
   const counts = t('dhikr.counts', {
     counted: formatNumber(count),
     target: formatNumber(target),
   });
   return (
-    <Stack row gap="md" testID="dhikr-completion" style={styles.round}>
+    <Stack
+      row
+      gap="md"
+      testID="dhikr-completion"
+      style={[styles.round, completedAt !== null && styles.done]}>
       <Stack fill>
-        <AppText variant="label" tone="doneText">
+        <AppText variant="label" tone={tone}>
           {phrase}
         </AppText>
-        <AppText variant="caption" tone="doneText">
+        <AppText variant="caption" tone={tone}>
           {completedAt
             ? `${counts} · ${timeAt(Date.parse(completedAt))}`
             : counts}
@@ -44,6 +49,7 @@ const useStyles = themedStyles(({colors}) => ({
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
     borderRadius: radius.row,
-    backgroundColor: colors.done,
+    backgroundColor: colors.chip,
   },
+  done: {backgroundColor: colors.done},
 }));
