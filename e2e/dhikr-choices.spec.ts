@@ -107,3 +107,29 @@ test('a target may be typed with spaces, a separator or Arabic digits', async ({
   await tapDhikr(page, 1);
   await expect(page.getByTestId('dhikr-tap')).toContainText(t('dhikr.reached'));
 });
+
+test('an own phrase in Arabic is shown in the Arabic face, and can be corrected and removed', async ({
+  page,
+}) => {
+  await press(page, 'dhikr-phrase');
+  await typePhrase(page, 'يا لطف');
+  await tapDhikr(page, 3);
+  await press(page, 'dhikr-phrase', 'dhikr-edit');
+  await page.getByTestId('dhikr-edit-phrase').fill('يا لطيف');
+  await press(page, 'dhikr-edit-save', 'sheet-close');
+  await expect(page.getByTestId('dhikr-words').getByText('يا لطيف')).toHaveCSS(
+    'font-family',
+    /Amiri/,
+  );
+  await expect(page.getByTestId('dhikr-count')).toHaveText('3');
+
+  await press(
+    page,
+    'dhikr-phrase',
+    'dhikr-edit',
+    'dhikr-remove',
+    'question-confirm',
+  );
+  await expect(page.getByTestId('dhikr-own')).toHaveCount(0);
+  await expect(page.getByTestId('dhikr-count')).toHaveText('12');
+});

@@ -16,11 +16,11 @@ test('1,000 rapid taps and a reload give 1,000', async ({page}) => {
   for (let hundred = 0; hundred < 10; hundred++) {
     await tapDhikr(page, 100);
   }
-  await expectCount(page, 1000);
+  await expectCount(page, '1,000');
 
   await reopen(page);
   await press(page, 'tab-dhikr');
-  await expectCount(page, 1000);
+  await expectCount(page, '1,000');
   await expect(page.getByTestId('dhikr-target-100')).toBeChecked();
 });
 

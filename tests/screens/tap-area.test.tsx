@@ -100,3 +100,13 @@ test('Past the target: undoing below it and tapping again completes nothing more
   await press('dhikr-completions');
   expect(screen.getAllByTestId('dhikr-completion')).toHaveLength(1);
 });
+
+test('after prayer, a screen reader speaks the next phrase at each change', async () => {
+  await press('dhikr-phrase', 'dhikr-after-prayer');
+  await tapDhikr(32);
+  fireEvent(area(), 'accessibilityTap');
+  await pass();
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Alhamdu lillāh'],
+  ]);
+});

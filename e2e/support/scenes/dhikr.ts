@@ -49,7 +49,7 @@ export default {
   'dhikr-arabic-phrase': [
     {
       records: session(7, {
-        phrase: 'يا حي يا قيوم برحمتك أستغيث',
+        phrase: 'يَا حَيُّ يَا قَيُّومُ',
         phraseId: null,
       }),
     },

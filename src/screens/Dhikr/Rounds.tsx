@@ -42,4 +42,7 @@ export default function Rounds(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({pill: {borderRadius: radius.round}});
+// It appears in mid-count, so even in large text it must not make the header taller.
+const styles = StyleSheet.create({
+  pill: {paddingVertical: 0, borderRadius: radius.round},
+});

@@ -11,12 +11,14 @@ import {
   isAfterPrayer,
   phraseInHand,
 } from '../../model/afterPrayer';
+import {exceeds} from '../../model/text';
 import {space} from '../../theme';
 
 /** All of them; all but the Arabic; or only what the bar above does not say. */
 export type WordsForm = 'whole' | 'brief' | 'least';
 
 const LONGEST_TITLE = 40;
+const ONE_LINE = 20;
 const ARABIC_LETTER = /[\u0621-\u064A]/;
 
 /** The phrase in hand, above the ring. */
@@ -28,9 +30,10 @@ export default function Words({form}: {form: WordsForm}): ReactElement | null {
   const sequence = isAfterPrayer(phraseId) ? AFTER_PRAYER[phraseId] : undefined;
   const item = findItem(sequence?.steps[step].phraseId ?? phraseId ?? '');
   if (!item) {
-    return form !== 'least' && ARABIC_LETTER.test(phrase) ? (
-      <View style={styles.words}>
-        <ArabicText text={phrase} tone="heading" small={form === 'brief'} />
+    const fits = form !== 'least' || !exceeds(phrase, ONE_LINE);
+    return fits && ARABIC_LETTER.test(phrase) ? (
+      <View style={styles.words} testID="dhikr-words">
+        <ArabicText text={phrase} tone="heading" small={form !== 'whole'} />
       </View>
     ) : null;
   }
