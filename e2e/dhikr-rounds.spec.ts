@@ -1,5 +1,6 @@
 import {expect, test} from '@playwright/test';
 import {launch, moveClock, press} from './support/app';
+import {history} from './support/scenes/parts';
 import {tapDhikr} from './support/user';
 
 test('“After prayer” leads the list, moves on by itself and stands ready for the next prayer', async ({
@@ -60,3 +61,11 @@ for (const [width, height, textScale] of [
     await expect(page.getByTestId('dhikr-completions')).toHaveText('1 done');
   });
 }
+
+test('a past day shows its dhikr with the real count', async ({page}) => {
+  await launch(page, history);
+  await press(page, 'open-past-days', 'past-day');
+  await expect(page.getByTestId('dhikr-completion')).toContainText(
+    '250, target 33',
+  );
+});

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {session} from '../../e2e/support/saved';
 import {t} from '../../src/i18n';
-import {open, pass, phoneWith, press, restart, saved} from './support/app';
-import {tapDhikr, write} from './support/input';
+import {open, phoneWith, press, restart, saved} from './support/app';
+import {letModalFade, tapDhikr, write} from './support/input';
 
 const shown = id => screen.getByTestId(id);
 const says = (key, values) =>
@@ -23,6 +23,7 @@ test('a count left by touching a lower target can be continued, and neither sess
   expect(shown('dhikr-completions')).toHaveTextContent('1 paused');
 
   await press('dhikr-completions', 'dhikr-unfinished');
+  await letModalFade();
   await restart(phone);
   await press('tab-dhikr');
   expect(shown('dhikr-count')).toHaveTextContent('400');
@@ -31,6 +32,7 @@ test('a count left by touching a lower target can be continued, and neither sess
 
   await press('dhikr-completions', 'dhikr-discard', 'question-confirm');
   expect(saved(phone, 'paused')).toEqual([]);
+  await letModalFade();
 });
 
 test.each([
@@ -44,12 +46,14 @@ test.each([
     await press(...presses, 'dhikr-reset');
     says('dhikr.resetFinished', {counted});
     await press('dialog-confirm');
-    await pass(1000);
+    await letModalFade();
     await press('dhikr-completions');
     expect(shown('dhikr-completion')).toHaveTextContent(
       `${counted}, target 33`,
       {exact: false},
     );
+    await press('sheet-close');
+    await letModalFade();
   },
 );
 

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {t} from '../../src/i18n';
 import {open, pass, press} from './support/app';
-import {HERE, land, tapDhikr} from './support/input';
+import {HERE, land, letModalFade, tapDhikr} from './support/input';
 
 const ELSEWHERE = {...HERE, target: HERE.target + 1};
 const area = () => screen.getByTestId('dhikr-tap');
@@ -99,6 +99,8 @@ test('Past the target: undoing below it and tapping again completes nothing more
   expect(haptics.strong).toHaveBeenCalledTimes(1);
   await press('dhikr-completions');
   expect(screen.getAllByTestId('dhikr-completion')).toHaveLength(1);
+  await press('sheet-close');
+  await letModalFade();
 });
 
 test('after prayer, a screen reader speaks the next phrase at each change', async () => {

@@ -33,3 +33,6 @@ export async function write(id, text) {
   fireEvent.changeText(screen.getByTestId(id), text);
   await pass();
 }
+
+/** The next modal waits for this fade, even in a later test or after a restart. */
+export const letModalFade = () => pass(1000);
