@@ -15,12 +15,16 @@ export function buildContent(): void {
     duas: content.duas.map(({id, tags}) => ({id, tags})),
     stories: shelf('story'),
   };
+  const freeStories = ids(
+    content.library.filter(({kind, premium}) => kind === 'story' && !premium),
+  );
   const json = JSON.stringify;
   writeFileSync(
     join(GENERATED, 'items.ts'),
     `/*!\n${readFileSync(join(ROOT, 'licences/tanzil.txt'), 'utf8')}*/
 import type {ContentItem, Path, Pools} from '../../model/content';
 export const POOLS: Pools = ${json(pools)};
+export const FREE_STORY_IDS: string[] = ${json(freeStories)};
 export const CONCEPT_IDS: string[] = ${json(shelf('concept'))};
 export const PHRASE_IDS: string[] = ${json(ids(content.phrases))};
 export const PATHS: Path[] = ${json(content.paths)};

@@ -1,6 +1,6 @@
 import type {ContentItem, Path} from '../model/content';
 import {dayOfYear, type DateKey} from '../model/dates';
-import {ITEMS, PATHS, POOLS} from './generated/items';
+import {FREE_STORY_IDS, ITEMS, PATHS} from './generated/items';
 
 export {CONCEPT_IDS, PATHS, PHRASE_IDS, POOLS} from './generated/items';
 
@@ -23,7 +23,5 @@ export const getItem = (id: string): ContentItem => findItem(id) as ContentItem;
 export const findPath = (id: string | null): Path | undefined =>
   PATHS.find(path => path.id === id);
 
-export function freeStoryOn(date: DateKey): ContentItem {
-  const free = POOLS.stories.map(getItem).filter(({premium}) => !premium);
-  return free[dayOfYear(date) % free.length];
-}
+export const freeStoryOn = (date: DateKey): ContentItem =>
+  getItem(FREE_STORY_IDS[dayOfYear(date) % FREE_STORY_IDS.length]);
