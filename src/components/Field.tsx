@@ -7,14 +7,20 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, type TextInputProps} from 'react-native';
+import {formatNumber} from '../i18n/format';
+import {fitEdit} from '../model/text';
 import {radius, size, space, themedStyles, useTheme} from '../theme';
 import AlertText from './AlertText';
 import AppText from './AppText';
 import Icon from './Icon';
 import Stack from './Stack';
+import {useCaret} from './useCaret';
 
 interface Props extends TextInputProps {
   label: string;
+  value: string;
+  /** In characters as people see them. An edit that passes it is cut short, with a message. */
+  limit?: number;
   /** A search field shows a lens, and its label as the placeholder. */
   search?: boolean;
   error?: string | null;
@@ -25,12 +31,14 @@ interface Props extends TextInputProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-// Far beyond any field's own limit. The input stops a longer paste there before laying it out.
+// Beyond any field's limit, even in the longest emoji. The input stops a longer paste there before laying it out.
 const LONGEST_LINE = 2000;
-const LONGEST_TEXT = 40_000;
+const LONGEST_TEXT = 16_000;
 
 export default function Field({
   label,
+  value,
+  limit = Infinity,
   search,
   error,
   onDeep,
@@ -44,9 +52,32 @@ export default function Field({
   const styles = useStyles();
   const {colors, isDark, maxFontScale} = useTheme();
   const [focused, setFocused] = useState(false);
-  const [refused, setRefused] = useState(false);
-  const longest = rest.multiline ? LONGEST_TEXT : LONGEST_LINE;
+  const [refusal, setRefusal] = useState<string>();
+  const [caret, holdCaret] = useCaret();
+  const longest = Math.max(
+    rest.multiline ? LONGEST_TEXT : LONGEST_LINE,
+    value.length + 1,
+  );
   const tone = onDeep ? 'onDeep' : 'danger';
+
+  function edit(typed: string): void {
+    const huge = typed.length >= longest;
+    const kept = huge ? value : fitEdit(value, typed, limit);
+    if (kept === typed) {
+      setRefusal(undefined);
+    } else {
+      holdCaret(value, typed, kept);
+      setRefusal(
+        huge
+          ? t('common.hugePaste')
+          : t('notes.full', {limit: formatNumber(limit)}),
+      );
+    }
+    if (!huge) {
+      onChangeText?.(kept);
+    }
+  }
+
   return (
     <Stack gap="sm">
       {!search && (
@@ -54,9 +85,9 @@ export default function Field({
           {label}
         </AppText>
       )}
-      {refused ? (
-        <AlertText variant="small" tone={tone}>
-          {t('common.hugePaste')}
+      {refusal ? (
+        <AlertText variant="caption" tone={tone}>
+          {refusal}
         </AlertText>
       ) : (
         status
@@ -87,13 +118,10 @@ export default function Field({
             enterKeyHint: 'search',
           })}
           {...rest}
+          {...caret}
+          value={value}
           maxLength={longest + 1}
-          onChangeText={text => {
-            setRefused(text.length >= longest);
-            if (text.length < longest) {
-              onChangeText?.(text);
-            }
-          }}
+          onChangeText={edit}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);

@@ -1,5 +1,13 @@
 import fc from 'fast-check';
-import {countCharacters, exceeds, fitEdit, openingOf, readPhrase} from './text';
+import {
+  countCharacters,
+  exceeds,
+  fitEdit,
+  hasWords,
+  lengthAfterCaret,
+  openingOf,
+  readPhrase,
+} from './text';
 
 const FAMILY = '👨‍👩‍👧';
 const CHARACTERS = [
@@ -180,6 +188,32 @@ describe('fitEdit', () => {
     expect(fitEdit('aaaaaa', 'aaaaa', 3)).toBe('aaaaa');
     expect(fitEdit('abcdef', 'abcdefg', 3)).toBe('abcdef');
   });
+});
+
+describe('the text after the caret', () => {
+  it('is what followed the selection, even among letters that are all alike', () => {
+    const text = fc.string({unit: fc.constantFrom('a', 'b')});
+    fc.assert(
+      fc.property(text, text, text, text, (left, chosen, typed, right) => {
+        expect(
+          lengthAfterCaret(left + chosen + right, left + typed + right, {
+            start: left.length,
+            end: left.length + chosen.length,
+          }),
+        ).toBe(right.length);
+      }),
+    );
+  });
+
+  it('is found from the two texts where the selection has already moved on', () => {
+    expect(lengthAfterCaret('Hot tea', 'Hot Xtea', {start: 5, end: 5})).toBe(3);
+  });
+});
+
+test('spaces and invisible marks are not words, and an emoji is', () => {
+  expect(
+    [null, '', ' \n\t', '\u200F\u00A0', '🤲', ' a'].filter(hasWords),
+  ).toEqual(['🤲', ' a']);
 });
 
 test('a phrase is tidied, and refused when blank, invisible or too long', () => {
