@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import type {Colour} from '../theme';
+import {arabicLines, lettersThatFit} from '../model/arabicLines';
+import {useTheme, type Colour} from '../theme';
 import AppText from './AppText';
 
 interface Props {
@@ -9,10 +10,8 @@ interface Props {
   small?: boolean;
 }
 
-// A pause mark or verse number follows a space, and must not wrap away from its word.
-const SPACE_BEFORE_MARK = / (?=[\u06D6-\u06DD\u06E9])/g;
-
 export default function ArabicText({text, tone, small}: Props): ReactElement {
+  const {room} = useTheme();
   return (
     <AppText
       variant={small ? 'arabicSmall' : 'arabic'}
@@ -21,7 +20,7 @@ export default function ArabicText({text, tone, small}: Props): ReactElement {
       accessibilityLanguage="ar"
       {...{lang: 'ar'}}
       style={styles.arabic}>
-      {text.replace(SPACE_BEFORE_MARK, '\u00A0')}
+      {arabicLines(text, lettersThatFit(room))}
     </AppText>
   );
 }

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {withLastNumber} from '../model/arabicLines';
 import type {ContentItem} from '../model/content';
 import {size, space, themedStyles} from '../theme';
 import AppText from './AppText';
@@ -14,12 +15,18 @@ interface Props {
   withNote?: boolean;
 }
 
+// A longer meaning would be a wall in the larger, heavier type.
+const LONGEST_LEAD = 200;
+
 export default function QuotationText({item, withNote}: Props): ReactElement {
   const styles = useStyles();
   return (
     <>
-      <ArabicText text={item.arabic ?? ''} tone="onDeep" />
-      <AppText variant="lead" tone="onDeep" centred>
+      <ArabicText text={withLastNumber(item)} tone="onDeep" />
+      <AppText
+        variant={item.meaning.length > LONGEST_LEAD ? 'body' : 'lead'}
+        tone="onDeep"
+        centred>
         {item.meaning}
       </AppText>
       <SourceLine item={item} tone="onDeepSoft" />

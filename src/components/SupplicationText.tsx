@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {withLastNumber} from '../model/arabicLines';
 import type {ContentItem} from '../model/content';
 import {space} from '../theme';
 import AppText from './AppText';
@@ -29,7 +30,7 @@ export default function SupplicationText({
           </AppText>
         )}
       </Stack>
-      <ArabicText text={item.arabic ?? ''} tone="heading" />
+      <ArabicText text={withLastNumber(item)} tone="heading" />
       <AppText variant="label" tone="brand" centred>
         {item.transliteration}
       </AppText>
