@@ -3,20 +3,26 @@ import {plainDigits} from '../model/numbers';
 import type {DailyLog} from '../model/records';
 import {findItem} from '.';
 
-const REFERENCE = /(\d+) *: *(\d+)(?:-(\d+))?/g;
+const REFERENCE = /(\d+) *: *(\d+)(?:[-–](\d+))?/g;
+const OTHER_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F\u09E6-\u09EF]+/g;
+/** Arabic joins "and" and "the" to a word, and Chinese has no spaces, so these match inside words. */
+const UNSPACED = /^[\u0590-\uFFFF]/;
+/** The Quran writes some alifs small, where a keyboard has only the full one. */
+const SMALL_ALIF = /\u0648?\u0670/g;
+const WORDS_BEFORE_MATCH = 4;
 
-/** Each verse of a reference becomes one word, so that 94:6 finds 94:5-6 and not Sahih Muslim 946. */
-const withReferences = (text: string): string =>
-  text.replace(REFERENCE, (_, surah, first, last = first) =>
-    Array.from(
-      {length: Math.min(Math.max(last - first + 1, 1), 20)},
-      (__, i) => ` ${surah}v${Number(first) + i}v `,
-    ).join(''),
-  );
-
-/** With a space in front, so that every word's beginning can be looked for. */
+/** With a space at each end, so that a word's beginning and end can be looked for. */
 const searchable = (...texts: (string | null | undefined)[]): string =>
-  ` ${fold(texts.join(' '))}`;
+  ` ${fold(texts.join(' ').replace(OTHER_DIGITS, plainDigits))} `;
+
+/** 94:5-6 as "94 5 | 94 6", which 94:6 is found in and 5:6 is not. */
+const versesOf = (source: string): string[] =>
+  [...source.matchAll(REFERENCE)].flatMap(([, surah, first, last = first]) =>
+    Array.from(
+      {length: Number(last) - Number(first) + 1},
+      (_, i) => ` ${surah} ${Number(first) + i} `,
+    ),
+  );
 
 const known = new WeakMap<object, string>();
 
@@ -31,18 +37,19 @@ function once<T extends object>(
 }
 
 const itemText = (id: string): string =>
-  once(
-    findItem(id),
-    ({title, meaning, transliteration, arabic, source, quran}) =>
+  once(findItem(id), item =>
+    [
       searchable(
-        title,
-        meaning,
-        transliteration,
-        arabic,
-        source,
-        withReferences(source),
-        quran?.surah,
+        item.title,
+        item.meaning,
+        item.transliteration,
+        item.arabic,
+        item.arabic?.replace(SMALL_ALIF, '\u0627'),
+        item.source.replace(REFERENCE, ''),
+        item.quran?.surah,
       ),
+      ...versesOf(item.source),
+    ].join('|'),
   );
 
 const noteText = (log: DailyLog): string =>
@@ -50,20 +57,44 @@ const noteText = (log: DailyLog): string =>
     searchable(eveningAnswer, gratitude),
   );
 
+function termsOf(query: string): string[] {
+  const plain = plainDigits(query);
+  const references = [...plain.matchAll(REFERENCE)].map(
+    ([, surah, verse]) => ` ${surah} ${verse} `,
+  );
+  const words = fold(plain.replace(REFERENCE, ' '))
+    .split(' ')
+    .filter(Boolean)
+    .map(word => (UNSPACED.test(word) ? word : ` ${word}`));
+  return [...new Set([...references, ...words])];
+}
+
 export interface PastSearch {
   day(log: DailyLog): boolean;
   item(id: string): boolean;
   text(text: string): boolean;
+  /** A note from just before the first of the query's words, if it has one. */
+  excerpt(note: string): string | undefined;
 }
 
 /** Matches where every word of the query begins a word, in any order. Null for a query with no words. */
 export function pastSearch(query: string): PastSearch | null {
-  const terms = fold(withReferences(plainDigits(query)))
-    .split(' ')
-    .filter(Boolean)
-    .map(word => ` ${word}`);
+  const terms = termsOf(query);
   const holdsAll = (...texts: string[]): boolean =>
     terms.every(term => texts.some(text => text.includes(term)));
+  const holdsAny = (text: string): boolean =>
+    terms.some(term => text.includes(term));
+
+  function excerpt(note: string): string | undefined {
+    if (!holdsAny(searchable(note))) {
+      return undefined;
+    }
+    const words = note.match(/\S+\s*/g) ?? [];
+    const from =
+      words.findIndex(word => holdsAny(searchable(word))) - WORDS_BEFORE_MATCH;
+    return from > 1 ? `…${words.slice(from).join('')}` : note;
+  }
+
   return terms.length === 0
     ? null
     : {
@@ -71,5 +102,6 @@ export function pastSearch(query: string): PastSearch | null {
           holdsAll(noteText(log), itemText(log.verseId), itemText(log.duaId)),
         item: id => holdsAll(itemText(id)),
         text: text => holdsAll(searchable(text)),
+        excerpt,
       };
 }

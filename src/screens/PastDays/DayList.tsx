@@ -26,15 +26,17 @@ function useFoundDays(query: string): Loaded<DailyLog[]> | null {
     ),
   );
   const latest = useAppSelector(state => state.logs);
-  return (
-    search && {
-      ...stored,
-      value: stored.value
-        ?.map(log => latest[log.date] ?? log)
-        .filter(search.day)
-        .reverse(),
-    }
-  );
+  if (!search) {
+    return null;
+  }
+  // What has been written since that read is in the state.
+  const logs = stored.value
+    ?.filter(({date}) => !latest[date])
+    .concat(Object.values(latest).flatMap(log => log ?? []));
+  return {
+    ...stored,
+    value: logs?.filter(search.day).sort((a, b) => (a.date < b.date ? 1 : -1)),
+  };
 }
 
 /** A month at a time, so that ten years cost no more than one, or the days that a search finds. */

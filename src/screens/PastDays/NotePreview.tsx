@@ -2,15 +2,23 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import {quote} from '../../i18n/format';
-import {openingOf} from '../../model/text';
+import {hasWords, openingOf} from '../../model/text';
 import {space} from '../../theme';
 
-const PREVIEW_LENGTH = 70;
+const PREVIEW_LENGTH = 80;
+// Closes one isolate and opens the next, so that each line of a note keeps its own direction.
+const BETWEEN_LINES = '\u2069 \u2068';
 
 export default function NotePreview({text}: {text: string}): ReactElement {
+  const lines = text.split('\n').filter(hasWords);
   return (
     <AppText variant="small" style={styles.note}>
-      {quote(openingOf(text, PREVIEW_LENGTH))}
+      {quote(
+        openingOf(
+          lines.map(line => line.trim()).join(BETWEEN_LINES),
+          PREVIEW_LENGTH,
+        ),
+      )}
     </AppText>
   );
 }

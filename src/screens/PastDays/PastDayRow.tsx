@@ -31,10 +31,16 @@ export default function PastDayRow({
     state => selectUnreadable(state, [`logs/${date}`]).length > 0,
   );
   const notes = [log?.gratitude, log?.eveningAnswer].filter(hasWords);
-  const note = notes.find(each => pastSearch(query)?.text(each)) ?? notes[0];
-  const titles = [log?.verseId, log?.duaId].flatMap(
-    id => findItem(id ?? '')?.title ?? [],
-  );
+  const search = pastSearch(query);
+  const note =
+    notes.flatMap(each => search?.excerpt(each) ?? [])[0] ?? notes[0];
+  const titles = [log?.verseId, log?.duaId]
+    .flatMap(id => findItem(id ?? '') ?? [])
+    .map(({title, source, quran}) =>
+      quran
+        ? t('past.passage', {title, reference: source.split(' ').at(-1)})
+        : title,
+    );
   return (
     <Row
       title={formatDate(date, found ? 'full' : 'day')}

@@ -36,7 +36,7 @@ export default function WordsList({query}: {query: string}): ReactElement {
           title={t('today.pathDay', {path: path.title, day})}
           onPress={() => navigation.navigate('PathDetail', {id: path.id, day})}
           testID="past-words">
-          <NotePreview text={text} />
+          <NotePreview text={search?.excerpt(text) ?? text} />
         </Row>
       )}
       ListEmptyComponent={
