@@ -58,20 +58,24 @@ function withSoundStart(progress: PathProgress, today: DateKey): PathProgress {
   if (daysBetween(today, startDate) > ZONE_SPREAD) {
     return {
       ...movedTo(progress, openDays, today),
-      futureStart: {startDate, seenOn: today},
+      futureStart: {startDate, ...futureStart, seenOn: today},
     };
   }
   if (!futureStart || futureStart.seenOn === today) {
     return progress;
   }
-  if (today < futureStart.startDate) {
-    return {...progress, futureStart: {...futureStart, seenOn: today}};
-  }
-  const leapt = daysBetween(futureStart.seenOn, today) > ZONE_SPREAD;
+  const leapt = Math.abs(daysBetween(futureStart.seenOn, today)) > ZONE_SPREAD;
+  const reached = [futureStart.startDate, ...progress.earlierStarts]
+    .filter(start => leapt && start > startDate && start <= today)
+    .sort()
+    .at(-1);
+  // Days lived past the week's end settle it, or an ended path would come back a year later.
+  const inDoubt =
+    today < futureStart.startDate &&
+    (leapt || stepOn(progress, today) !== null);
   return {
-    ...progress,
-    startDate: leapt ? futureStart.startDate : startDate,
-    futureStart: null,
+    ...(reached ? movedTo(progress, 1, reached) : progress),
+    futureStart: inDoubt ? {...futureStart, seenOn: today} : null,
   };
 }
 
@@ -113,9 +117,14 @@ export function isStepDone(progress: PathProgress, date: DateKey): boolean {
   return day !== null && progress.completedDays.includes(day);
 }
 
-export const isPathOver = (progress: PathProgress, today: DateKey): boolean =>
-  stepOn(progress, today) === null ||
-  progress.completedDays.includes(PATH_LENGTH);
+/** Day 7's tick ends it, unless it has been picked up at an earlier day since. */
+export function isPathOver(progress: PathProgress, today: DateKey): boolean {
+  const step = stepOn(progress, today);
+  return (
+    step === null ||
+    DAYS.slice(step - 1).every(day => progress.completedDays.includes(day))
+  );
+}
 
 /** For a path that is over: when its last day was ticked, or else when its week ended. */
 export const closingDate = (progress: PathProgress): DateKey =>
@@ -146,6 +155,7 @@ export function markDay(
     ...progress,
     completedDays: done ? [...others, day].sort((a, b) => a - b) : others,
     lastActiveDate: today,
+    openDays: Math.max(progress.openDays, day),
   };
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {anyDate} from '../../tests/store/arbitraries';
-import {POOLS} from '../content';
+import {POOLS, hasItem} from '../content';
 import {INTENTIONS} from './content';
 import {addDays, datesFrom} from './dates';
 import {selectForDay} from './selection';
@@ -11,6 +11,7 @@ const anyDraw = fc.record({
   intentions: fc.subarray([...INTENTIONS], {minLength: 1}),
   pools: fc.constant(POOLS),
   shown: fc.constant([]),
+  exists: fc.constant(hasItem),
 });
 const poolOf = intentions =>
   POOLS.duas
@@ -35,8 +36,8 @@ test('the verse and story are at (day of year + seed) mod the pool’s size', ()
           Date.UTC(Number(draw.date.slice(0, 4)), 0, 0)) /
         86_400_000;
       expect(selectForDay(draw, undefined).log).toMatchObject({
-        verseId: POOLS.verses[(day + draw.seed) % 366],
-        storyId: POOLS.stories[(day + draw.seed) % 60],
+        verseId: POOLS.verses[(day + draw.seed) % POOLS.verses.length],
+        storyId: POOLS.stories[(day + draw.seed) % POOLS.stories.length],
       });
     }),
   );
@@ -67,6 +68,23 @@ test('a logged day is unmoved by another seed, other intentions or reordered poo
       expect(
         selectForDay({...other, date: first.date, pools, shown}, logged),
       ).toEqual({log: logged, shown});
+    }),
+  );
+});
+
+test('a logged item stays when it leaves its pool, and is replaced only when it no longer exists', () => {
+  fc.assert(
+    fc.property(anyDraw, draw => {
+      const {log, shown} = selectForDay(draw, undefined);
+      const pools = {
+        verses: POOLS.verses.filter(id => id !== log.verseId),
+        duas: POOLS.duas.filter(({id}) => id !== log.duaId),
+        stories: POOLS.stories.filter(id => id !== log.storyId),
+      };
+      expect(selectForDay({...draw, pools, shown}, log)).toEqual({log, shown});
+      expect(
+        selectForDay({...draw, shown}, {...log, verseId: 'gone'}).log,
+      ).toEqual(log);
     }),
   );
 });
