@@ -44,6 +44,9 @@ test('one whole path is lived, morning and evening, and can be reread', async ({
       await goBack(page);
       await expect(page.getByTestId('today-path-done')).not.toBeChecked();
       await page.getByTestId('today-path-done').check();
+      await expect(shown(page, t('path.closingWhole'))).toBeVisible({
+        visible: number === 7,
+      });
     });
     await test.step(`the evening of day ${number}`, async () => {
       await moveClock(page, `${date}T20:00+01:00`);
@@ -61,7 +64,8 @@ test('one whole path is lived, morning and evening, and can be reread', async ({
     );
   }
 
-  await expect(shown(page, t('path.closingWhole'))).toBeVisible();
+  await expect(page.getByTestId('path-again')).toBeVisible();
+  await expect(shown(page, t('path.closingWhole'))).toBeHidden();
   await press(page, 'open-past-days');
   await expect(page.getByTestId('past-day')).toHaveCount(7);
   for (const {dayIndex, eveningQuestion} of PEACE.days) {
@@ -70,10 +74,10 @@ test('one whole path is lived, morning and evening, and can be reread', async ({
       .nth(7 - dayIndex)
       .click();
     await expect(shown(page, eveningQuestion)).toBeVisible();
-    await expect(page.getByTestId('past-answer')).toHaveText(
+    await expect(page.getByTestId('past-answer')).toHaveValue(
       `Answer ${dayIndex}`,
     );
-    await expect(page.getByTestId('past-gratitude')).toHaveText(
+    await expect(page.getByTestId('past-gratitude')).toHaveValue(
       `Thanks ${dayIndex}`,
     );
     await goBack(page);
@@ -129,8 +133,8 @@ test('Today and Path Detail agree on a tick, and an earlier day can be ticked la
   await expect(page.getByTestId('today-path-done')).not.toBeChecked();
 });
 
-test('a completed day stays open when the date moves back', async ({page}) => {
-  await launch(page, walking('2027-01-13', [1, 2, 3]));
+test('an open day stays open when the date moves back', async ({page}) => {
+  await launch(page, walking('2027-01-13', [1]));
   await press(page, 'today-path');
   await moveClock(page, '2027-01-13T12:00+01:00');
   await expect(page.getByTestId('path-day-1')).toBeChecked();
@@ -138,10 +142,10 @@ test('a completed day stays open when the date moves back', async ({page}) => {
   await expect(page.getByTestId('path-day-4')).toBeDisabled();
 });
 
-test('someone back after a month is welcomed, with every day open', async ({
+test('someone back as the week ends is welcomed, with every day open', async ({
   page,
 }) => {
-  await launch(page, walking('2026-12-10', [1]));
+  await launch(page, walking('2027-01-08', [1]));
   await expect(shown(page, t('path.closingOpen'))).toBeVisible();
   await expect(
     page.getByRole('button', {name: 'Choose a new path'}),

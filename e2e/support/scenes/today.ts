@@ -6,6 +6,7 @@ import {
   finished,
   fresh,
   history,
+  log,
   reach,
   saying,
   skips,
@@ -13,6 +14,12 @@ import {
   usual,
   walked,
 } from './parts';
+
+const withVerse = verseId => ({
+  records: {
+    'logs/2027-01-15': {...log('2027-01-15')['logs/2027-01-15'], verseId},
+  },
+});
 
 export default {
   'onboarding-intention': [fresh, 'intention-peace', 'intention-family'],
@@ -39,6 +46,8 @@ export default {
   ],
   'today-path-over': [{...usual, at: '2027-02-20T09:30+01:00'}],
   verse: [usual, 'today-verse'],
+  'verse-long': [withVerse('verse-2-255'), 'today-verse'],
+  'verse-numbered': [withVerse('verse-1-1'), 'today-verse'],
   supplication: [usual, 'today-dua'],
   story: [{premium: true}, 'today-story'],
   'past-days': [history, 'open-past-days', reach('past-day')],
@@ -59,6 +68,24 @@ export default {
   ],
   'onboarding-timetable': [fresh, ...skips(2), 'city-result'],
   'today-days-away': [{...usual, at: '2027-01-19T09:30+01:00'}],
+  'today-earlier-words': [
+    {
+      profile: WALKER,
+      records: {
+        ...walked([1, 3]),
+        'words/inner-peace': [
+          'The rent, and whether the letter will come.',
+          '',
+          'Mine to do: ring the office.',
+          '',
+          '',
+          '',
+          '',
+        ],
+      },
+    },
+    'earlier-words',
+  ],
   'today-path-finished': [
     {
       profile: WALKER,

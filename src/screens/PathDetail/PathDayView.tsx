@@ -12,9 +12,11 @@ import PathTask from './PathTask';
 interface Props {
   pathId: string;
   day: PathDay;
+  /** A day that a new start has locked again shows only what the user wrote for it. */
+  open: boolean;
 }
 
-export default function PathDayView({pathId, day}: Props): ReactElement {
+export default function PathDayView({pathId, day, open}: Props): ReactElement {
   const {t} = useTranslation();
   const text = getItem(day.textId);
   const reading = getItem(day.readingId);
@@ -23,17 +25,24 @@ export default function PathDayView({pathId, day}: Props): ReactElement {
       <AppText variant="panelTitle" tone="heading" heading={2}>
         {t('path.dayTitle', {day: day.dayIndex, title: day.title})}
       </AppText>
-      <ScriptureCard item={text} label={t(`item.kinds.${text.kind}`)} />
-      <Paragraphs text={reading.body} />
-      {reading.source ? (
-        <AppText variant="caption" tone="muted">
-          {t('path.alsoFrom', {source: reading.source})}
-        </AppText>
-      ) : null}
-      <ScriptureCard item={getItem(day.duaId)} label={t('item.kinds.dua')} />
-      <PathTask pathId={pathId} day={day} />
+      {open && (
+        <>
+          <ScriptureCard item={text} label={t(`item.kinds.${text.kind}`)} />
+          <Paragraphs text={reading.body} />
+          {reading.source ? (
+            <AppText variant="caption" tone="muted">
+              {t('path.alsoFrom', {source: reading.source})}
+            </AppText>
+          ) : null}
+          <ScriptureCard
+            item={getItem(day.duaId)}
+            label={t('item.kinds.dua')}
+          />
+          <PathTask pathId={pathId} day={day} />
+        </>
+      )}
       <PathWords pathId={pathId} day={day.dayIndex} testID="path-words" />
-      <PathQuestion pathId={pathId} day={day} />
+      {open && <PathQuestion pathId={pathId} day={day} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import SubPage from '../../components/SubPage';
 import {findPath} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
+import {PATH_LENGTH} from '../../model/content';
 import type {StackRoutes} from '../../types/routes';
 import {lookOf} from '../../widgets/paths/pathLook';
 import PathMeter from '../../widgets/paths/PathMeter';
@@ -26,6 +27,11 @@ export default function PathDetailScreen({
   const {id, day} = route.params;
   const startDate = useAppSelector(state => state.paths[id]?.startDate);
   const visit = useAppSelector(state => state.ui.visit);
+  const finishedBefore = useAppSelector(
+    ({paths, profile}) =>
+      profile.activePathId !== id &&
+      paths[id]?.completedDays.length === PATH_LENGTH,
+  );
   const path = findPath(id);
   if (!path) {
     return null;
@@ -44,13 +50,13 @@ export default function PathDetailScreen({
           </Stack>
           <PathMeter pathId={id} />
           {!locked(path) &&
-            (startDate ? (
+            (startDate && !finishedBefore ? (
               <PickUp path={path} />
             ) : (
               <StartButton
                 path={path}
                 kind="main"
-                label={t('path.start')}
+                label={t(finishedBefore ? 'path.again' : 'path.start')}
                 testID="path-start"
               />
             ))}

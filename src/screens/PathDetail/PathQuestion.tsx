@@ -8,11 +8,8 @@ import {useAppSelector} from '../../hooks/store';
 import {useRecords} from '../../hooks/useRecords';
 import {formatDate} from '../../i18n/format';
 import type {PathDay} from '../../model/content';
-import {addDays} from '../../model/dates';
-import {startsOf} from '../../model/paths';
 import type {RecordKey} from '../../store/persistence/keys';
-import {areLoaded} from '../../store/selectors/records';
-import {selectQuestionOn} from '../../store/selectors/today';
+import {selectAnswerDates, selectDatesOfDay} from '../../store/selectors/today';
 import EveningNote from '../../widgets/notes/EveningNote';
 
 interface Props {
@@ -21,24 +18,16 @@ interface Props {
 }
 
 /** The day's evening question, with its answer from each evening on which it was asked. */
-export default function PathQuestion({
-  pathId,
-  day: {dayIndex, eveningQuestion: question},
-}: Props): ReactElement {
+export default function PathQuestion({pathId, day}: Props): ReactElement {
   const {t} = useTranslation();
-  const progress = useAppSelector(state => state.paths[pathId]);
-  const dates = (progress ? startsOf(progress) : []).map(start =>
-    addDays(start, dayIndex - 1),
+  const question = day.eveningQuestion;
+  const dates = useAppSelector(
+    state => selectDatesOfDay(state, pathId, day),
+    shallowEqual,
   );
   useRecords(dates.map((date): RecordKey => `logs/${date}`));
   const asked = useAppSelector(
-    state =>
-      dates.filter(
-        date =>
-          areLoaded(state, `logs/${date}`) &&
-          (date <= state.clock.today || state.logs[date]) &&
-          selectQuestionOn(state, date) === question,
-      ),
+    state => selectAnswerDates(state, pathId, day),
     shallowEqual,
   );
   return (

@@ -96,7 +96,12 @@ export default function PathWeek({path, firstShown}: Props): ReactElement {
           </AppText>
         )}
       </Stack>
-      <PathDayView key={shown} pathId={path.id} day={path.days[shown - 1]} />
+      <PathDayView
+        key={shown}
+        pathId={path.id}
+        day={path.days[shown - 1]}
+        open={isOpen(shown)}
+      />
       {progress && isPathOver(progress, today) && (
         <PathClosing path={path} progress={progress} />
       )}

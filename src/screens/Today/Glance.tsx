@@ -19,14 +19,17 @@ export type Part = keyof typeof ICONS;
 // Five labels share the width, which leaves them little room to grow.
 const MOST_FONT_SCALE = 1.15;
 
-/** What today holds, each part a tap away. */
-export default function Glance({
-  onJump,
-}: {
+interface Props {
+  /** Its part then wears the evening card's colour. */
+  eveningOpen: boolean;
   onJump(part: Part): void;
-}): ReactElement {
+}
+
+/** What today holds, each part a tap away. */
+export default function Glance({eveningOpen, onJump}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const lit = eveningOpen && 'evening';
   return (
     <Stack
       row
@@ -38,11 +41,15 @@ export default function Glance({
           key={part}
           onPress={() => onJump(part)}
           testID={`glance-${part}`}
-          style={styles.part}>
-          <Icon name={ICONS[part]} size={size.iconSmall} />
+          style={[styles.part, part === lit && styles.night]}>
+          <Icon
+            name={ICONS[part]}
+            size={size.iconSmall}
+            tone={part === lit ? 'onDeepSoft' : undefined}
+          />
           <AppText
             variant="tab"
-            tone="heading"
+            tone={part === lit ? 'onDeep' : 'heading'}
             maxFontSizeMultiplier={MOST_FONT_SCALE}>
             {t(`today.parts.${part}`)}
           </AppText>
@@ -65,4 +72,5 @@ const useStyles = themedStyles(({colors}) => ({
     borderRadius: radius.row,
     backgroundColor: colors.chip,
   },
+  night: {backgroundColor: colors.night},
 }));

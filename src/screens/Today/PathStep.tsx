@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import AppText from '../../components/AppText';
 import CheckRow from '../../components/CheckRow';
 import LockMark from '../../components/LockMark';
 import Row from '../../components/Row';
@@ -8,7 +9,12 @@ import {PATHS} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
 import type {Path} from '../../model/content';
-import {bestFitFirst, closingDate, isPathOver} from '../../model/paths';
+import {
+  bestFitFirst,
+  closingDate,
+  dayToPickUp,
+  isPathOver,
+} from '../../model/paths';
 import {markPathDay} from '../../store/actions/paths';
 import {
   selectActivePath,
@@ -71,20 +77,26 @@ export default function PathStep(): ReactElement {
   const done = !!step && progress.completedDays.includes(step.dayIndex);
   return (
     <>
-      {!locked(active) && <PickUp path={active} />}
-      {step
-        ? rowFor(
-            active,
-            step.title,
-            t('today.pathDay', {path: active.title, day: step.dayIndex}),
-            'today-path',
-          )
-        : rowFor(
-            active,
-            active.title,
-            t('paths.daysDone', {done: progress.completedDays.length}),
-            'today-path',
-          )}
+      {!step &&
+        rowFor(
+          active,
+          active.title,
+          t('paths.daysDone', {done: progress.completedDays.length}),
+          'today-path',
+        )}
+      {!locked(active) && <PickUp path={active} quiet={done} />}
+      {step && dayToPickUp(progress, today) && (
+        <AppText variant="eyebrow" tone="brand" centred>
+          {t('today.orGoOn', {day: step.dayIndex})}
+        </AppText>
+      )}
+      {step &&
+        rowFor(
+          active,
+          step.title,
+          t('today.pathDay', {path: active.title, day: step.dayIndex}),
+          'today-path',
+        )}
       {step && (
         <CheckRow
           title={step.task}
@@ -94,18 +106,16 @@ export default function PathStep(): ReactElement {
           testID="today-path-done"
         />
       )}
-      {step && (
-        <StepWords
-          key={`${active.id} ${progress.startDate}`}
-          pathId={active.id}
-          day={step.dayIndex}
-        />
-      )}
+      <StepWords
+        key={`${active.id} ${progress.startDate}`}
+        pathId={active.id}
+        day={step?.dayIndex}
+      />
       {isPathOver(progress, today) && (
         <PathClosing
           path={active}
           progress={progress}
-          brief={today > closingDate(progress)}
+          brief={today !== closingDate(progress)}
         />
       )}
     </>

@@ -1,26 +1,44 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
+import {useAppSelector} from '../../hooks/store';
+import {useRecords} from '../../hooks/useRecords';
+import {hasWords} from '../../model/text';
 import PathWords from '../../widgets/paths/PathWords';
 
 interface Props {
   pathId: string;
-  day: number;
+  /** Today's, where it has one. */
+  day?: number;
 }
 
-/** Room to write for today's step. Once it is open it keeps to its day, so midnight cannot take it from under a finger. */
-export default function StepWords(step: Props): ReactElement {
+/** Room to write for today's step. Once it is touched it keeps to its day, so midnight cannot take it from under a finger. */
+export default function StepWords({pathId, day}: Props): ReactElement | null {
   const {t} = useTranslation();
-  const [writingFor, setWritingFor] = useState<Props>();
-  return writingFor ? (
-    <PathWords {...writingFor} testID="today-words" />
-  ) : (
+  const [held, setHeld] = useState<number>();
+  useRecords([`words/${pathId}`]);
+  const written = useAppSelector(
+    ({words}) => !!day && hasWords(words[pathId]?.[day - 1]),
+  );
+  const shown = held ?? (written ? day : undefined);
+  if (shown) {
+    return (
+      <PathWords
+        pathId={pathId}
+        day={shown}
+        autoFocus={held !== undefined}
+        onFocus={() => setHeld(shown)}
+        testID="today-words"
+      />
+    );
+  }
+  return day ? (
     <Button
       kind="link"
       icon="pencil"
       label={t('path.write')}
-      onPress={() => setWritingFor(step)}
+      onPress={() => setHeld(day)}
       testID="today-write"
     />
-  );
+  ) : null;
 }

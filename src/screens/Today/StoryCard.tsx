@@ -12,11 +12,14 @@ import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
 import {useOpenItem} from '../../hooks/useOpenItem';
 import {selectToday} from '../../store/selectors/records';
-import {size} from '../../theme';
+import {size, useTheme} from '../../theme';
+
+const ROOM_FOR_BADGE = 260;
 
 /** The story of the day. A locked one also points to a free one. */
 export default function StoryCard(): ReactElement | null {
   const {t} = useTranslation();
+  const {room} = useTheme();
   const open = useOpenItem();
   const {locked} = useAccess();
   const today = useAppSelector(selectToday);
@@ -31,7 +34,7 @@ export default function StoryCard(): ReactElement | null {
     <Stack gap="sm">
       <Card fill="tilePeach" onPress={() => open(story)} testID="today-story">
         <Stack row gap="md">
-          <Badge icon="library" />
+          {room >= ROOM_FOR_BADGE && <Badge icon="library" />}
           <Stack fill>
             <AppText variant="eyebrow" tone="brand">
               {t('today.story')}

@@ -9,6 +9,7 @@ import {useAppSelector} from '../../hooks/store';
 import {keysFor} from '../../store/persistence/keys';
 import {selectToday} from '../../store/selectors/records';
 import {space} from '../../theme';
+import {useReducedMotion} from '../../theme/useReducedMotion';
 import DayHero, {useSky} from '../../widgets/header/DayHero';
 import TimesMoved from '../../widgets/prayer/TimesMoved';
 import DailyCard from '../../widgets/scripture/DailyCard';
@@ -27,6 +28,7 @@ export default function TodayScreen(): ReactElement {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const evening = useEvening();
+  const animated = !useReducedMotion();
   const page = useRef<Scroller>(null);
   const parts = useRef<Partial<Record<Part, ComponentRef<typeof View> | null>>>(
     {},
@@ -42,7 +44,7 @@ export default function TodayScreen(): ReactElement {
   );
   const jumpTo = (name: Part): void =>
     parts.current[name]?.measure((_, y) =>
-      page.current?.scrollTo({y: y - space.md}),
+      page.current?.scrollTo({y: y - space.md, animated}),
     );
   const eveningPart = part('evening', <Evening {...evening} />);
 
@@ -53,7 +55,7 @@ export default function TodayScreen(): ReactElement {
         steady
         hero={<DayHero title={t('today.greeting')} date={today} />}>
         <NextPrayerPanel />
-        <Glance onJump={jumpTo} />
+        <Glance eveningOpen={evening.date !== null} onJump={jumpTo} />
         <StorageGate keys={keysFor(today)} />
         <TimesMoved />
         <PremiumEnded />

@@ -1,10 +1,16 @@
 import {isLocked} from '../../model/access';
 import type {PathDay} from '../../model/content';
-import type {DateKey} from '../../model/dates';
-import {hasBegun, isPathOver, stepOn} from '../../model/paths';
+import {addDays, type DateKey} from '../../model/dates';
+import {eveningDate} from '../../model/dayParts';
+import {hasBegun, isPathOver, startsOf, stepOn} from '../../model/paths';
 import type {RootState} from '../types';
 import {selectCompletions} from './dhikr';
-import {selectActivePath, selectActiveProgress, selectPremium} from './records';
+import {
+  areLoaded,
+  selectActivePath,
+  selectActiveProgress,
+  selectPremium,
+} from './records';
 
 /** The active path's day for a date. There is none while the path is locked, or after its week. */
 export function selectStepOn(
@@ -28,6 +34,38 @@ export const selectQuestionOn = (
 ): string | undefined =>
   state.logs[date]?.eveningQuestion ??
   selectStepOn(state, date)?.eveningQuestion;
+
+/** The dates on which a path's day may have asked its question. */
+export function selectDatesOfDay(
+  {paths}: RootState,
+  pathId: string,
+  {dayIndex}: PathDay,
+): DateKey[] {
+  const progress = paths[pathId];
+  return (progress ? startsOf(progress) : []).map(start =>
+    addDays(start, dayIndex - 1),
+  );
+}
+
+/** Those to show a field for. Picking a path up gives its done days new dates, which need none beside an answer. */
+export function selectAnswerDates(
+  state: RootState,
+  pathId: string,
+  day: PathDay,
+): DateKey[] {
+  const {logs, clock} = state;
+  const asked = selectDatesOfDay(state, pathId, day).filter(
+    date =>
+      areLoaded(state, `logs/${date}`) &&
+      (date <= clock.today || logs[date]) &&
+      selectQuestionOn(state, date) === day.eveningQuestion,
+  );
+  const current = eveningDate(clock, null) ?? clock.today;
+  const wanted = asked.filter(
+    date => logs[date]?.eveningQuestion || date >= current,
+  );
+  return wanted.length > 0 ? wanted : asked;
+}
 
 export function selectDayIsDone(state: RootState): boolean {
   const step = selectStepOn(state, state.clock.today);

@@ -6,15 +6,22 @@ import {wordsWritten} from '../../store/slices/paths';
 import NoteCard from '../notes/NoteCard';
 import NoteField from '../notes/NoteField';
 import StorageGate from '../storage/StorageGate';
+import EarlierWords from './EarlierWords';
 
 interface Props {
   pathId: string;
   day: number;
+  autoFocus?: boolean;
+  onFocus?: () => void;
   testID: string;
 }
 
 /** The user's own words for a path's day, at any hour. */
-export default function PathWords({pathId, day, testID}: Props): ReactElement {
+export default function PathWords({
+  pathId,
+  day,
+  ...field
+}: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const value = useAppSelector(state => state.words[pathId]?.[day - 1]);
@@ -22,12 +29,13 @@ export default function PathWords({pathId, day, testID}: Props): ReactElement {
     <StorageGate keys={[`words/${pathId}`]}>
       <NoteCard title={t('path.ownWords')} icon="pencil">
         <NoteField
+          {...field}
           label={t('path.wordsFor', {day})}
           value={value ?? ''}
           limit={LIMITS.pathWords}
           onChange={text => dispatch(wordsWritten({pathId, day, text}))}
-          testID={testID}
         />
+        <EarlierWords pathId={pathId} day={day} />
       </NoteCard>
     </StorageGate>
   );

@@ -9,10 +9,16 @@ import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import type {Path} from '../../model/content';
 import {dayToPickUp, firstUndoneDay} from '../../model/paths';
 import {resumePath} from '../../store/actions/paths';
-import {space} from '../../theme';
+import {size, space} from '../../theme';
+
+interface Props {
+  path: Path;
+  /** For someone who has chosen to go on without that day. */
+  quiet?: boolean;
+}
 
 /** Offers a path's first undone day, where the path is not the current one or its calendar has moved on. */
-export default function PickUp({path}: {path: Path}): ReactElement | null {
+export default function PickUp({path, quiet}: Props): ReactElement | null {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   // Today and the path's page both have one, so only the one in view takes the id.
@@ -29,9 +35,11 @@ export default function PickUp({path}: {path: Path}): ReactElement | null {
   return day ? (
     <Stack gap="xs" style={styles.offer}>
       <Button
+        kind={quiet ? 'quiet' : 'main'}
         label={t('path.resume', {day})}
         onPress={() => dispatch(resumePath(path.id))}
         testID={focused ? 'path-resume' : undefined}
+        style={styles.button}
       />
       <AppText variant="caption" centred>
         {t('path.resumeNote', {title: path.days[day - 1].title})}
@@ -40,4 +48,7 @@ export default function PickUp({path}: {path: Path}): ReactElement | null {
   ) : null;
 }
 
-const styles = StyleSheet.create({offer: {marginBottom: space.xs}});
+const styles = StyleSheet.create({
+  offer: {marginBottom: space.xs},
+  button: {minHeight: size.button},
+});
