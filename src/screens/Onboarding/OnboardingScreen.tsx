@@ -42,16 +42,15 @@ export default function OnboardingScreen(): ReactElement {
   const pathUnderWay = useAppSelector(selectPathUnderWay);
   const [redo] = useState(profile.onboardedAt !== null);
   const [step, setStep] = useState(0);
-  const [answers, setAnswers] = useState<Answers>(
-    redo
-      ? {
-          intentions: profile.intentions,
-          preferredTime: profile.preferredTime,
-          city: place ?? undefined,
-          pathId: pathUnderWay,
-        }
-      : {},
-  );
+  const saved: Answers = redo
+    ? {
+        intentions: profile.intentions,
+        preferredTime: profile.preferredTime,
+        city: place ?? undefined,
+        pathId: pathUnderWay,
+      }
+    : {};
+  const [answers, setAnswers] = useState(saved);
   const card = CARDS.at(step);
   const name = card?.answer ?? 'notice';
   const answer = (given: Answers): void =>
@@ -61,7 +60,10 @@ export default function OnboardingScreen(): ReactElement {
   useBackButton(previous);
 
   function skip(question: keyof Answers): void {
-    answer({[question]: undefined});
+    answer({
+      [question]: saved[question],
+      ...(question === 'city' && {method: undefined}),
+    });
     setStep(step + 1);
   }
 

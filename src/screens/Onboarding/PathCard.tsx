@@ -7,7 +7,8 @@ import {PATHS} from '../../content';
 import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
 import {PATH_LENGTH, type Path} from '../../model/content';
-import {bestFitFirst} from '../../model/paths';
+import {bestFitFirst, firstUndoneDay} from '../../model/paths';
+import {selectPathUnderWay} from '../../store/selectors/today';
 import {lookOf} from '../../widgets/paths/pathLook';
 import RestartDialog from '../../widgets/paths/RestartDialog';
 import type {CardProps} from './types';
@@ -17,6 +18,7 @@ export default function PathCard({answers, onAnswer}: CardProps): ReactElement {
   const {locked, enter} = useAccess();
   const {intentions} = useAppSelector(state => state.profile);
   const progress = useAppSelector(state => state.paths);
+  const underWay = useAppSelector(selectPathUnderWay);
   const [asking, setAsking] = useState<Path | null>(null);
   const ranked = bestFitFirst(PATHS, answers.intentions ?? intentions);
   // The best fit leads, and what can be started at once follows it.
@@ -25,6 +27,11 @@ export default function PathCard({answers, onAnswer}: CardProps): ReactElement {
     ...ranked.filter(path => !locked(path)),
     ...ranked,
   ]);
+
+  function detailOf({id, theme}: Path): string {
+    const day = id !== underWay && progress[id] && firstUndoneDay(progress[id]);
+    return day && day > 1 ? t('path.resume', {day}) : theme;
+  }
 
   function choose(path: Path): void {
     // One with days left is picked up, and only a finished one starts again.
@@ -48,7 +55,7 @@ export default function PathCard({answers, onAnswer}: CardProps): ReactElement {
                 ? path.title
                 : t('onboarding.pathId.free', {path: path.title})
             }
-            detail={path.theme}
+            detail={detailOf(path)}
             checked={answers.pathId === path.id}
             {...(locked(path) && {end: <LockMark />})}
             onPress={() => enter(path, () => choose(path))}
