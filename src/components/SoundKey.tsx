@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {space, themedStyles} from '../theme';
 import AppText from './AppText';
 import Notice from './Notice';
 import Stack from './Stack';
@@ -8,6 +8,7 @@ import Stack from './Stack';
 /** How to read the transliteration aloud, and what it cannot show. */
 export default function SoundKey(): ReactElement {
   const {t} = useTranslation();
+  const styles = useStyles();
   return (
     <Stack gap="sm" testID="sound-key">
       {t('sounds.rows', {returnObjects: true}).map(({written, say}) => (
@@ -25,7 +26,12 @@ export default function SoundKey(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  row: {alignItems: 'baseline'},
-  written: {width: '28%'},
-});
+const useStyles = themedStyles(({colors}) => ({
+  row: {
+    alignItems: 'baseline',
+    paddingBottom: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  written: {width: '30%'},
+}));

@@ -5,7 +5,7 @@ const NO_BREAK = '\u00A0';
 const VERSE_END = '\u06DD';
 const SPACE_BEFORE_MARK = / (?=[\u06D6-\u06DD\u06E9])/g;
 const NUMBER_AND_SPACE = /(\u06DD[\u0660-\u0669]+) /g;
-const NOT_A_LETTER = /[^\u0621-\u063A\u0641-\u064A\u0671\u06DD]/g;
+const NOT_A_LETTER = /[^\u0621-\u063A\u0641-\u064A\u0660-\u0669\u0671\u06DD]/g;
 /** Lā and wa lā. A line that begins after one would seem to say the opposite. */
 const NEGATION = /^[\u0648\u0641]?\u0644\u0627$/;
 

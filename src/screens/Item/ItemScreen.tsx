@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Paragraphs from '../../components/Paragraphs';
 import Section from '../../components/Section';
-import SoundKey from '../../components/SoundKey';
 import SubPage from '../../components/SubPage';
 import {getItem} from '../../content';
 import {useAccess} from '../../hooks/useAccess';
@@ -40,11 +39,6 @@ export default function ItemScreen({
           <Paragraphs text={item.body} />
         </Section>
       ) : null}
-      {recited && (
-        <Section title={t('sounds.title')}>
-          <SoundKey />
-        </Section>
-      )}
       <AppText variant="caption" tone="muted">
         {t('item.ourMeaning')}
       </AppText>
