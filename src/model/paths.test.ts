@@ -2,15 +2,17 @@ import fc from 'fast-check';
 import {anyDate} from '../../tests/store/arbitraries';
 import {PATHS} from '../content';
 import {INTENTIONS} from './content';
-import {addDays} from './dates';
+import {addDays, datesFrom} from './dates';
 import {
   beginPath,
   bestFitFirst,
+  followDate,
   isDayOpen,
   isPathOver,
   markDay,
   openingDate,
   pathDayNumber,
+  pickUp,
   stepOn,
 } from './paths';
 
@@ -87,4 +89,35 @@ test('every path is offered, those that suit the intentions first', () => {
       expect(suits).toEqual(suits.toSorted().reverse());
     }),
   );
+});
+
+describe('after the clock was a year ahead', () => {
+  const through = (progress, ...dates) => dates.reduce(followDate, progress);
+  const ahead = beginPath('a', '2028-01-10');
+
+  test('a path picked up then goes on from its first undone day', () => {
+    const left = {...beginPath('a', '2027-01-01'), completedDays: [1, 2, 6]};
+    const progress = through(pickUp(left, '2028-01-10'), '2027-01-10');
+    expect(stepOn(progress, '2027-01-10')).toBe(3);
+  });
+
+  test('a later moment in 2100 leaves it on its day', () => {
+    const progress = through(
+      ahead,
+      '2027-01-10',
+      '2027-01-11',
+      '2100-01-01',
+      '2027-01-11',
+    );
+    expect(stepOn(progress, '2027-01-11')).toBe(2);
+  });
+
+  test('a path whose week has been lived does not come back a year later', () => {
+    const progress = through(
+      ahead,
+      ...datesFrom('2027-01-10', 9),
+      '2028-01-11',
+    );
+    expect(stepOn(progress, '2028-01-11')).toBeNull();
+  });
 });

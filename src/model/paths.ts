@@ -57,24 +57,31 @@ function withSoundStart(progress: PathProgress, today: DateKey): PathProgress {
   const {startDate, futureStart, openDays} = progress;
   if (daysBetween(today, startDate) > ZONE_SPREAD) {
     return {
-      ...movedTo(progress, openDays, today),
+      ...movedTo(
+        progress,
+        Math.min(openDays, firstUndoneDay(progress) ?? PATH_LENGTH),
+        today,
+      ),
       futureStart: {startDate, ...futureStart, seenOn: today},
     };
   }
   if (!futureStart || futureStart.seenOn === today) {
     return progress;
   }
-  const leapt = Math.abs(daysBetween(futureStart.seenOn, today)) > ZONE_SPREAD;
-  const reached = [futureStart.startDate, ...progress.earlierStarts]
-    .filter(start => leapt && start > startDate && start <= today)
-    .sort()
-    .at(-1);
+  const leapt =
+    Math.abs(daysBetween(futureStart.seenOn, today)) >
+    Math.max(ZONE_SPREAD, daysBetween(startDate, futureStart.seenOn));
+  const reached = [...progress.earlierStarts, futureStart.startDate]
+    .reverse()
+    .find(start => leapt && start > startDate && start <= today);
   // Days lived past the week's end settle it, or an ended path would come back a year later.
   const inDoubt =
     today < futureStart.startDate &&
     (leapt || stepOn(progress, today) !== null);
   return {
-    ...(reached ? movedTo(progress, 1, reached) : progress),
+    ...(reached && daysBetween(reached, today) < PATH_LENGTH
+      ? movedTo(progress, 1, reached)
+      : progress),
     futureStart: inDoubt ? {...futureStart, seenOn: today} : null,
   };
 }

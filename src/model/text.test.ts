@@ -235,3 +235,8 @@ test('an opening is one line of whole characters, with an ellipsis only where te
   expect(openingOf(`a\n${FAMILY}b`, 3)).toBe(`a ${FAMILY}…`);
   expect(openingOf(` a${FAMILY}b `, 3)).toBe(`a${FAMILY}b`);
 });
+
+test('a word can be replaced in a note that is already over its limit, which does not grow', () => {
+  expect(fitEdit('one two three', 'one six three', 5)).toBe('one six three');
+  expect(fitEdit('one two three', 'one seven three', 5)).toBe('one sev three');
+});

@@ -77,7 +77,8 @@ export function fitEdit(before: string, after: string, limit: number): string {
   if (start.length + end.length > after.length) {
     return after;
   }
-  const room = Math.max(0, limit - head - (old.length - tail));
+  // A restored copy can join two notes into one that is over its limit, and it can still be corrected.
+  const room = Math.max(limit, old.length) - head - (old.length - tail);
   const added = after.slice(start.length, after.length - end.length);
   return start + characters(added, room).join('') + end;
 }

@@ -1,4 +1,6 @@
+import {MINUTE} from '../model/dates';
 import {catchable} from './catchable';
+import {withDeadline} from './deadline';
 import {deviceLog} from './log';
 import {asPrompt} from './prompts';
 import type {Files} from './types';
@@ -38,9 +40,12 @@ export const deviceFiles: Files = {
     const {Dirs, FileSystem} = loadFileAccess();
     // The picker saves only a file that exists, and iOS keeps that file's name.
     const folder = `${Dirs.CacheDir}/${OUTBOX}/${Date.now()}-${++saves}`;
-    await FileSystem.mkdir(folder);
+    await withDeadline(FileSystem.mkdir(folder), MINUTE);
     try {
-      await FileSystem.writeFile(`${folder}/${name}`, text);
+      await withDeadline(
+        FileSystem.writeFile(`${folder}/${name}`, text),
+        MINUTE,
+      );
       const saved = await choose(picker =>
         picker.saveDocuments({
           sourceUris: [encodeURI(`file://${folder}/${name}`)],
@@ -54,7 +59,7 @@ export const deviceFiles: Files = {
       }
       return saved ? 'saved' : 'cancelled';
     } finally {
-      await FileSystem.unlink(folder).catch(logUntidy);
+      await withDeadline(FileSystem.unlink(folder), MINUTE).catch(logUntidy);
     }
   },
   async pick() {

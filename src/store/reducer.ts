@@ -58,6 +58,14 @@ function withResults(state: RootState, results: ReadResults): RootState {
   return next;
 }
 
+/** The profile holds the active path's start too. */
+function withPathStart(state: RootState): RootState {
+  const start = state.paths[state.profile.activePathId ?? '']?.startDate;
+  return start && start !== state.profile.pathStartDate
+    ? {...state, profile: {...state.profile, pathStartDate: start}}
+    : state;
+}
+
 /** Keeps the two flags that the log must hold in step with their sources, which screens read instead. */
 function withMirrors(state: RootState): RootState {
   const {today} = state.clock;
@@ -98,5 +106,5 @@ export function rootReducer(
   const next = slices(state, action);
   return recordsRead.match(action)
     ? withResults(next, action.payload)
-    : withMirrors(next);
+    : withMirrors(withPathStart(next));
 }

@@ -58,7 +58,6 @@ export const profile = createSlice({
     builder
       .addCase(pathActivated, (state, {payload}) => {
         state.activePathId = payload.pathId;
-        state.pathStartDate = payload.startDate;
       })
       .addCase(sessionReplaced, (state, {payload: {next}}) => {
         if (isAfterPrayer(next.phraseId)) {
