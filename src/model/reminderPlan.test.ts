@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import {anyInstant} from '../../tests/store/arbitraries';
 import {CITIES} from '../../tests/support/records';
-import {DAY, MINUTE, addDays, timeOf} from './dates';
+import {timeSettingsFor} from '../content/timeSettings';
+import {DAY, MINUTE, addDays, datesFrom, timeOf} from './dates';
 import {PRAYERS} from './prayers';
-import {NEW_PROFILE} from './profile';
-import {planReminders} from './reminderPlan';
+import {PAUSE_DAYS, planReminders} from './reminderPlan';
 import {timesFor} from './times';
 import {wallClock} from './zone';
 
@@ -24,9 +24,9 @@ const before = (prayer, offsetMin) => ({
 });
 const daysAround = (city, now) =>
   timesFor(
-    {...NEW_PROFILE, ...city},
+    timeSettingsFor(city, {method: 'mwl'}),
     addDays(wallClock(now, city.tz).date, -1),
-    10,
+    20,
   );
 const anyCity = fc.constantFrom(...Object.values(CITIES));
 const anyZone = fc.constantFrom(
@@ -152,4 +152,50 @@ test('a time that the sun never reaches has no reminder', () => {
       'Europe/Berlin',
     ),
   ).toEqual([]);
+});
+
+test('a pause silences only its own days’ prayers, and a week after it is set ahead', () => {
+  fc.assert(
+    fc.property(
+      anyInstant,
+      anyCity,
+      fc.constantFrom(...PAUSE_DAYS, null),
+      (now, city, length) => {
+        const dateOf = instant => wallClock(instant, city.tz).date;
+        const resumesOn = length && addDays(dateOf(now), length);
+        const datesOf = (id, pause) =>
+          planReminders(
+            [daily('morning', '07:00'), before('asr', 10)],
+            daysAround(city, now),
+            now,
+            city.tz,
+            pause,
+          )
+            .filter(({reminder}) => reminder.id === id)
+            .map(({fireAt}) => dateOf(fireAt));
+        expect(datesOf('asr', {resumesOn}).slice(0, 6)).toEqual(
+          resumesOn ? datesFrom(resumesOn, 6) : [],
+        );
+        expect(datesOf('morning', {resumesOn})).toEqual(
+          expect.arrayContaining(datesOf('morning', null)),
+        );
+      },
+    ),
+  );
+});
+
+test.each([
+  ['has ended', '2027-01-15'],
+  ['was set under a clock years ahead', '2031-06-04'],
+])('a pause that %s changes nothing', (_, resumesOn) => {
+  const now = Date.parse('2027-01-15T08:00Z');
+  const plan = pause =>
+    planReminders(
+      [before('asr', 0)],
+      daysAround(CITIES.berlin, now),
+      now,
+      'UTC',
+      pause,
+    );
+  expect(plan({resumesOn})).toEqual(plan(null));
 });

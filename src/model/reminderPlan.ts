@@ -1,7 +1,9 @@
 import {
   DAY,
   MINUTE,
+  ZONE_SPREAD,
   datesFrom,
+  daysBetween,
   minutesOf,
   type DateKey,
   type Instant,
@@ -13,6 +15,8 @@ import {instantAt, wallClock} from './zone';
 const DAYS_AHEAD = 7;
 /** Android keeps 50 and iOS 64. */
 export const MOST_WAITING = 50;
+
+export const PAUSE_DAYS = [3, 5, 7, 10];
 
 export interface PlannedReminder {
   reminder: Reminder;
@@ -49,11 +53,17 @@ function occurrences(
   });
 }
 
-export const isPausedOn = (
+/** A pause that ends further off than any can was set under a wrong clock, and silences nothing. */
+export function isPausedOn(
   pause: Profile['prayerPause'],
   date: DateKey,
-): boolean =>
-  pause !== null && (pause.resumesOn === null || date < pause.resumesOn);
+): boolean {
+  if (!pause?.resumesOn) {
+    return pause !== null;
+  }
+  const left = daysBetween(date, pause.resumesOn);
+  return left > 0 && left <= Math.max(...PAUSE_DAYS) + ZONE_SPREAD;
+}
 
 /**
  * The next seven days' reminders, soonest first. Morning and evening follow the phone's zone.

@@ -1,15 +1,17 @@
 import {t} from '../../src/i18n';
 import {DAY, MINUTE} from '../../src/model/dates';
-import {PRAYERS} from '../../src/model/prayers';
 import {eraseEverything} from '../../src/store/actions/records';
 import {switchReminder} from '../../src/store/actions/reminders';
+import {adjustPrayer} from '../../src/store/actions/times';
 import {
   cityChosen,
+  estimateSwitched,
   methodChosen,
   preferencesChanged,
 } from '../../src/store/slices/profile';
 import {reminderChanged} from '../../src/store/slices/reminders';
 import {CITIES} from '../support/records';
+import {ALL, instants, reminding, waiting} from './reminding';
 import {
   breakCall,
   breakReading,
@@ -21,22 +23,6 @@ import {
 } from './support';
 
 withStillTimers();
-
-const ALL = ['morning', 'evening', ...PRAYERS];
-const waiting = ({phone}) =>
-  [...phone.reminders.scheduled.values()].sort((a, b) => a.fireAt - b.fireAt);
-const instants = app => waiting(app).map(({fireAt}) => fireAt);
-
-async function reminding(ids, {city = CITIES.berlin, ...options} = {}) {
-  const app = await launch(
-    phoneWith({profile: {city, method: 'mwl', methodChosen: true}, ...options}),
-  );
-  await app.act(
-    reminderChanged({id: 'maghrib', offsetMin: 10}),
-    ...ids.map(id => switchReminder(id, true)),
-  );
-  return app;
-}
 
 test('Old city’s alerts: after Istanbul becomes New York the first is at 17:15, and none of Istanbul’s is left', async () => {
   const app = await reminding(['maghrib'], {
@@ -69,16 +55,8 @@ test('Early alert’s words: the 16:12 reminder says that maghrib is at 16:22', 
 
 test.each([
   ['the method', 'maghrib', methodChosen('diyanet'), 6, 8],
-  ['Hanafi asr', 'asr', preferencesChanged({hanafiAsr: true}), 25, 45],
-  [
-    'a prayer’s minutes',
-    'isha',
-    preferencesChanged({
-      adjustments: {fajr: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 12},
-    }),
-    12,
-    12,
-  ],
+  ['Hanafi asr', 'asr', preferencesChanged({asr: 'hanafi'}), 25, 45],
+  ['a prayer’s minutes', 'isha', adjustPrayer('isha', 12), 12, 12],
 ])(
   'New method: a change of %s moves its reminders at once',
   async (_, prayer, change, least, most) => {
@@ -91,6 +69,44 @@ test.each([
     expect(waiting(app)).toHaveLength(7 + 1);
   },
 );
+
+test('A northern summer: London’s fajr and isha each have their reminder', async () => {
+  const app = await reminding(['fajr', 'isha'], {
+    city: CITIES.london,
+    at: '2026-06-15T01:00+01:00',
+  });
+  expect(instants(app).slice(0, 2)).toEqual([
+    Date.parse('2026-06-15T02:39+01:00'),
+    Date.parse('2026-06-15T22:44+01:00'),
+  ]);
+});
+
+test('a missing time has a reminder only with an estimate, and that says so', async () => {
+  const app = await reminding(['fajr'], {at: '2027-06-21T12:00Z'});
+  expect(waiting(app)).toEqual([]);
+  await app.act(estimateSwitched(true));
+  expect(waiting(app)).toHaveLength(7 + 1);
+  expect(waiting(app)[0].body).toMatch('Fajr is estimated at');
+});
+
+test('a pause of some days ends without the app being opened', async () => {
+  const app = await reminding(['asr']);
+  await app.act(preferencesChanged({prayerPause: {resumesOn: '2027-01-25'}}));
+  expect(new Date(instants(app)[0]).toISOString()).toMatch(/^2027-01-25/);
+  expect(waiting(app)).toHaveLength(7 + 1);
+});
+
+test('an open pause spares the morning, lasts over a restart, and ends when resumed', async () => {
+  const first = await reminding(['morning', 'asr']);
+  const before = instants(first);
+  await first.act(preferencesChanged({prayerPause: {resumesOn: null}}));
+  const app = await launch(first.phone);
+  expect(waiting(app).map(({reminder}) => reminder.id)).toEqual(
+    Array(7 + 1).fill('morning'),
+  );
+  await app.act(preferencesChanged({prayerPause: null}));
+  expect(instants(app)).toEqual(before);
+});
 
 test('Exact alarms refused: reminders are still scheduled, and are said to be late perhaps', async () => {
   const app = await reminding(['morning']);
@@ -128,7 +144,7 @@ test.each([0, 5, 15, 25, 200, 515])(
   'rebuilds that overlap by starting %i ms apart leave no duplicates',
   async gap => {
     const app = await reminding(ALL);
-    ['schedule', 'cancelAll', 'access'].forEach(call =>
+    ['schedule', 'cancel', 'waiting', 'access'].forEach(call =>
       slowDown(app.phone.reminders, call, 10),
     );
     for (const city of [CITIES.istanbul, CITIES.newYork, CITIES.bradford]) {
@@ -184,7 +200,7 @@ test('permission is asked for only on switching one on, and reminders return wit
 test('a rebuild that fails says so, and the next opening mends it', async () => {
   const app = await reminding(['morning']);
   const mend = breakCall(app.phone.reminders, 'schedule');
-  await app.comeBack();
+  await app.comeBack('2027-01-16T09:30+01:00');
   expect(app.state.ui.remindersFailed).toBe(true);
   mend();
   await app.comeBack();

@@ -57,9 +57,9 @@ const rebuild =
         log.error('reminders.rebuild', error);
         failed = true;
         dispatch(uiChanged({remindersFailed: true}));
-        // A reminder that is set late may no longer be wanted.
+        // A reminder set or cancelled late may undo a newer plan. Only the readings answer with an object.
         call.then(
-          late => typeof late === 'string' && dispatch(rebuildAsked()),
+          late => typeof late !== 'object' && dispatch(rebuildAsked()),
           () => {},
         );
         return undefined;
@@ -120,21 +120,34 @@ export const cancelReminders =
       .catch(error => log.error('reminders.cancelAll', error));
   };
 
+const timesSwitched: Partial<Record<Reminder['id'], number>> = {};
+
 /** Permission is asked for here and nowhere else. */
 export const switchReminder =
   (id: Reminder['id'], enabled: boolean): AppThunk<Promise<void>> =>
-  (dispatch, _, {reminders, log}) => {
+  (dispatch, getState, {reminders, log}) => {
+    const turn = (timesSwitched[id] = (timesSwitched[id] ?? 0) + 1);
+    const {generation} = getState().storage;
+    const isOvertaken = (): boolean =>
+      turn !== timesSwitched[id] ||
+      generation !== getState().storage.generation;
+
     async function change(): Promise<void> {
-      if (enabled && !(await reminders.requestAccess()).allowed) {
-        dispatch(uiChanged({remindersRefused: true, remindersFailed: false}));
-      } else {
-        dispatch(reminderChanged({id, enabled}));
+      const refused = enabled && !(await reminders.requestAccess()).allowed;
+      if (!isOvertaken()) {
+        dispatch(
+          refused
+            ? uiChanged({remindersRefused: true, remindersFailed: false})
+            : reminderChanged({id, enabled}),
+        );
       }
     }
     // The user may be reading the system's question, so a later answer still counts.
     return withDeadline(change(), 4 * DEADLINE).catch(error => {
       log.error('reminders.access', error);
-      dispatch(uiChanged({remindersFailed: true}));
+      if (!isOvertaken()) {
+        dispatch(uiChanged({remindersFailed: true}));
+      }
     });
   };
 

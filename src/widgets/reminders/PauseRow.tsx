@@ -5,11 +5,12 @@ import Sheet from '../../components/Sheet';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
 import {addDays, type DateKey} from '../../model/dates';
+import {PAUSE_DAYS} from '../../model/reminderPlan';
 import {selectPause, selectPrayerDate} from '../../store/selectors/prayer';
 import {preferencesChanged} from '../../store/slices/profile';
 
 /** Null is until the user resumes them. */
-const LENGTHS = [3, 5, 7, 10, null];
+const LENGTHS = [...PAUSE_DAYS, null];
 
 /** Offers a pause while a prayer reminder is on. It asks no reason. */
 export default function PauseRow(): ReactElement | null {
