@@ -20,8 +20,12 @@ export interface StripDay {
 interface Props {
   label: string;
   days: StripDay[];
+  /** It spans a snug lime panel, and not the page. */
+  inPanel?: boolean;
   onChoose(id: string): void;
 }
+
+export const STRIP_WIDTH = 7 * size.target;
 
 // Seven cells share a phone's width, which leaves their text little room to grow.
 const MOST_FONT_SCALE = 1.15;
@@ -33,9 +37,10 @@ function DayCell({
   label,
   state,
   chosen,
+  inPanel,
   onChoose,
   testID,
-}: StripDay & Pick<Props, 'onChoose'>): ReactElement {
+}: StripDay & Pick<Props, 'inPanel' | 'onChoose'>): ReactElement {
   const styles = useStyles();
   return (
     <Touch
@@ -52,7 +57,13 @@ function DayCell({
         maxFontSizeMultiplier={MOST_FONT_SCALE}>
         {caption}
       </AppText>
-      <View style={[styles.disc, styles[state], chosen && styles.chosenDisc]}>
+      <View
+        style={[
+          styles.disc,
+          styles[state],
+          inPanel && state === 'open' && styles.openInPanel,
+          chosen && styles.chosenDisc,
+        ]}>
         <AppText
           variant="smallStrong"
           tone={chosen ? 'onBrand' : state === 'locked' ? 'muted' : 'heading'}
@@ -69,12 +80,21 @@ function DayCell({
   );
 }
 
-export default function DayStrip({label, days, onChoose}: Props): ReactElement {
+export default function DayStrip({
+  label,
+  days,
+  inPanel,
+  onChoose,
+}: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Stack row role="radiogroup" aria-label={label} style={styles.strip}>
+    <Stack
+      row
+      role="radiogroup"
+      aria-label={label}
+      style={inPanel ? styles.inPanel : styles.strip}>
       {days.map(day => (
-        <DayCell key={day.id} {...day} onChoose={onChoose} />
+        <DayCell key={day.id} {...day} inPanel={inPanel} onChoose={onChoose} />
       ))}
     </Stack>
   );
@@ -84,7 +104,8 @@ const DISC = 36;
 
 const useStyles = themedStyles(({colors}) => ({
   // Seven full targets need more than a 320-wide page leaves between its gutters.
-  strip: {marginHorizontal: (320 - 7 * size.target) / 2 - GUTTER},
+  strip: {marginHorizontal: (320 - STRIP_WIDTH) / 2 - GUTTER},
+  inPanel: {alignSelf: 'center', width: '100%', minWidth: STRIP_WIDTH},
   day: {
     flex: 1,
     alignItems: 'center',
@@ -100,7 +121,8 @@ const useStyles = themedStyles(({colors}) => ({
     borderWidth: 1.5,
   },
   open: {borderColor: colors.chip, backgroundColor: colors.chip},
-  partly: {borderColor: colors.doneEdge, backgroundColor: colors.soft},
+  openInPanel: {borderColor: colors.card, backgroundColor: colors.card},
+  partly: {borderColor: colors.accent, backgroundColor: colors.card},
   done: {borderColor: colors.doneEdge, backgroundColor: colors.done},
   locked: {borderColor: colors.border, borderStyle: 'dashed', borderWidth: 1},
   chosenDisc: {borderColor: colors.brand, backgroundColor: colors.brand},

@@ -7,7 +7,7 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, TextInput} from 'react-native';
-import {formatNumber} from '../i18n/format';
+import {formatNumber, formatSigned} from '../i18n/format';
 import {readWholeNumber, type NumberFault} from '../model/numbers';
 import Dialog from './Dialog';
 import Field from './Field';
@@ -42,7 +42,10 @@ export default function NumberDialog({
   const [typed, setTyped] = useState(String(value));
   const [fault, setFault] = useState<NumberFault | null>(null);
   const input = useRef<ComponentRef<typeof TextInput>>(null);
-  const range = {least: formatNumber(least), most: formatNumber(most)};
+  const range = {
+    least: least < 0 ? formatSigned(least) : formatNumber(least),
+    most: formatNumber(most),
+  };
 
   function save(): void {
     const parsed = readWholeNumber(typed, least, most);

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {radius, size, space, themedStyles} from '../theme';
+import {radius, size, space, themedStyles, useTheme} from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Stack from './Stack';
@@ -23,6 +23,9 @@ interface Props {
   testID: string;
 }
 
+const ROOM_FOR_ONE_LINE = 275;
+
+/** Its buttons keep their places whatever the number. */
 export default function Stepper({
   label,
   detail,
@@ -37,6 +40,7 @@ export default function Stepper({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
+  const stacked = useTheme().room < ROOM_FOR_ONE_LINE;
   const spoken = given ?? label;
   const number = (
     <AppText
@@ -51,8 +55,11 @@ export default function Stepper({
     </AppText>
   );
   return (
-    <Stack row wrap gap="sm" style={styles.stepper}>
-      <Stack style={styles.label}>
+    <Stack
+      row={!stacked}
+      gap="xs"
+      style={[styles.stepper, stacked && styles.stacked]}>
+      <Stack row={stacked} wrap={stacked} fill={!stacked} style={styles.apart}>
         <AppText variant="label" tone="heading">
           {label}
         </AppText>
@@ -62,7 +69,7 @@ export default function Stepper({
           </AppText>
         ) : null}
       </Stack>
-      <Stack row gap="xs" style={styles.controls}>
+      <Stack row gap="xs" style={styles.apart}>
         <IconButton
           kind="soft"
           icon="minus"
@@ -75,7 +82,7 @@ export default function Stepper({
           <Touch
             aria-label={t('common.typeNumber', {label: spoken, shown})}
             onPress={onType}
-            style={[styles.value, styles.wide]}>
+            style={styles.value}>
             <View style={styles.typeable}>{number}</View>
           </Touch>
         ) : (
@@ -94,9 +101,7 @@ export default function Stepper({
   );
 }
 
-const ROOM_FOR_FIVE_DIGITS = 275;
-
-const useStyles = themedStyles(({colors, room, type}) => ({
+const useStyles = themedStyles(({colors, type}) => ({
   stepper: {
     paddingVertical: space.sm,
     paddingLeft: space.lg,
@@ -106,17 +111,15 @@ const useStyles = themedStyles(({colors, room, type}) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  label: {flexGrow: 1, flexShrink: 1},
-  controls: {marginLeft: 'auto'},
+  stacked: {paddingRight: space.lg},
+  apart: {justifyContent: 'space-between'},
   value: {
-    minWidth: size.button + space.sm,
+    // Room for five digits keeps a column of steppers in line.
+    minWidth: 4.3 * type.section.fontSize,
     paddingHorizontal: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // Room for five digits, where there is some, keeps a column of steppers in line.
-  wide:
-    room < ROOM_FOR_FIVE_DIGITS ? {} : {minWidth: 4.3 * type.section.fontSize},
   typeable: {
     minWidth: size.tick,
     borderBottomWidth: 2,

@@ -42,3 +42,20 @@ test.each([
 ])('the fault is named %s where that is the cause', (fault, texts) => {
   expect(texts.map(read)).toEqual(texts.map(() => ({fault})));
 });
+
+test('a sign is read where the range has room for one', () => {
+  expect(
+    ['-5', '−٥', '+ 30', '-0', '-31', '-1.5', '--5', '-'].map(text =>
+      readWholeNumber(text, -30, 30),
+    ),
+  ).toEqual([
+    {value: -5},
+    {value: -5},
+    {value: 30},
+    {value: 0},
+    {fault: 'range'},
+    {fault: 'fraction'},
+    {fault: 'digits'},
+    {fault: 'digits'},
+  ]);
+});

@@ -1,6 +1,8 @@
 import {CITIES} from '../../../tests/support/records';
 import {ON_MWL, alerted, midsummer, qada, reach, type, usual} from './parts';
 
+const LIGHT_NIGHT = {profile: ON_MWL, at: '2027-06-21T22:30+02:00'};
+
 export default {
   prayer: [
     {...usual, records: {qada}},
@@ -77,6 +79,9 @@ export default {
     {profile: {city: CITIES.jakarta}, at: '2027-02-20T13:30+01:00'},
     'tab-prayer',
   ],
+  'prayer-due-tonight': [LIGHT_NIGHT, 'tab-prayer'],
+  'prayer-due-on-today': [LIGHT_NIGHT],
+  'prayer-ramadan-on-today': [{...usual, at: '2027-02-12T09:30+01:00'}],
   'prayer-earlier-day': [
     usual,
     'tab-prayer',

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
+import {useClockTime} from '../../hooks/useClockTime';
 import {useHijri} from '../../hooks/useHijri';
 import {formatClock, formatDate, formatHijri} from '../../i18n/format';
 import {TIME_NAMES, type DayTimes} from '../../model/prayers';
@@ -24,6 +25,7 @@ export default function MonthRow({day, isToday, wide}: Props): ReactElement {
   const styles = useStyles();
   const zone = useAppSelector(selectPrayerZone);
   const uses24Hours = useAppSelector(state => state.clock.uses24Hours);
+  const timeAt = useClockTime(zone);
   const hijri = useHijri()(day.date);
   return (
     <View
@@ -47,7 +49,11 @@ export default function MonthRow({day, isToday, wide}: Props): ReactElement {
             at === null
               ? t('prayer.dash')
               : formatClock(wallClock(at, zone).minutes, uses24Hours);
-          const shown = day.estimated.includes(name) ? `${time}*` : time;
+          const estimated = day.estimated.includes(name);
+          const shown = estimated ? `${time}*` : time;
+          const spoken = estimated
+            ? t('prayer.estimatedTime', {time: timeAt(at)})
+            : timeAt(at);
           const label = t(`prayers.${name}`);
           return wide ? (
             <AppText
@@ -56,7 +62,7 @@ export default function MonthRow({day, isToday, wide}: Props): ReactElement {
               tone="heading"
               centred
               tabular
-              accessibilityLabel={`${label} ${shown}`}
+              accessibilityLabel={`${label} ${spoken}`}
               role="img"
               style={styles.sixth}>
               {shown}
@@ -73,9 +79,7 @@ export default function MonthRow({day, isToday, wide}: Props): ReactElement {
           );
         })}
       </Stack>
-      <View style={styles.inset}>
-        <FastLine day={day} />
-      </View>
+      <FastLine day={day} style={styles.inset} />
     </View>
   );
 }

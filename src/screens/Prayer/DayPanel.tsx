@@ -1,110 +1,72 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {shallowEqual} from 'react-redux';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import {STRIP_WIDTH} from '../../components/DayStrip';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
+import {useSitting} from '../../hooks/useSitting';
 import {formatDate} from '../../i18n/format';
-import {addDays, type DateKey} from '../../model/dates';
-import {PRAYERS, TIME_NAMES} from '../../model/prayers';
-import {
-  selectHijriDay,
-  selectIsLateNight,
-  selectPrayerNow,
-  selectTimesOn,
-} from '../../store/selectors/prayer';
-import {areLoaded} from '../../store/selectors/records';
-import {size, space, themedStyles} from '../../theme';
-import FastLine from '../../widgets/prayer/FastLine';
-import StorageGate from '../../widgets/storage/StorageGate';
+import type {DateKey} from '../../model/dates';
+import {editableDates} from '../../model/marks';
+import {selectPlace, selectPrayerDate} from '../../store/selectors/prayer';
+import {GUTTER, space} from '../../theme';
+import DayRows from './DayRows';
 import NextPrayer from './NextPrayer';
-import PrayerRow from './PrayerRow';
+import WeekStrip from './WeekStrip';
 
-interface Props {
-  date: DateKey;
-  today: DateKey;
-  onToday(): void;
-}
-
-/** A day's times and marks in one list, under what comes next. */
-export default function DayPanel({date, today, onToday}: Props): ReactElement {
+/** What comes next, and a day's times and marks. Nothing above the strip depends on the day picked, so it stays put. */
+export default function DayPanel(): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const yesterday = addDays(today, -1);
-  const day = useAppSelector(state => selectTimesOn(state, date));
-  const lateNight = useAppSelector(
-    state => selectIsLateNight(state) && areLoaded(state, `marks/${yesterday}`),
-  );
-  const nextFast = useAppSelector(state =>
-    selectTimesOn(state, selectHijriDay(state)),
-  );
-  const highlighted = useAppSelector(state => {
-    const now = date === today ? selectPrayerNow(state) : null;
-    return now && (now.due[0] ?? (now.fajrEnds ? now.begun : now.next));
-  }, shallowEqual);
-  const lastNight = highlighted?.date === yesterday;
+  const today = useAppSelector(selectPrayerDate);
+  const hasTimes = useAppSelector(state => selectPlace(state) !== null);
+  // An earlier day is soon let go, so that a later tick cannot land on it by mistake.
+  const [picked, pick] = useSitting<DateKey>();
+  const shown =
+    picked && editableDates(today).includes(picked) ? picked : today;
+  // On the narrowest phones the panel borrows from the gutters, to hold seven full targets.
+  const spare = (useWindowDimensions().width - STRIP_WIDTH) / 2 - GUTTER;
   return (
-    <Card fill="panel" snug lifted={!!day} style={styles.panel}>
-      <Stack row wrap gap="xs" style={[styles.head, day && styles.tall]}>
-        {day && date === today ? (
+    <Card
+      fill="panel"
+      snug
+      lifted={hasTimes}
+      style={[styles.panel, spare < 0 && {marginHorizontal: spare}]}>
+      <Stack style={styles.inset}>
+        {hasTimes ? (
           <NextPrayer date={today} />
         ) : (
-          <AppText
-            variant="section"
-            tone="heading"
-            heading={2}
-            style={styles.date}>
-            {date === today ? t('marks.title') : formatDate(date)}
+          <AppText variant="section" tone="heading" heading={2}>
+            {t('marks.title')}
           </AppText>
         )}
-        {date !== today && (
+      </Stack>
+      <WeekStrip
+        shown={shown}
+        onPick={date => pick(date === today ? undefined : date)}
+      />
+      {shown !== today && (
+        <Stack row gap="sm" style={styles.earlier}>
+          <AppText fill variant="strong" tone="heading" heading={2}>
+            {formatDate(shown)}
+          </AppText>
           <Button
             kind="quiet"
             label={t('tabs.Today')}
-            onPress={onToday}
+            onPress={() => pick(undefined)}
             testID="marks-today"
           />
-        )}
-      </Stack>
-      {lateNight && date === today && (
-        <PrayerRow
-          date={yesterday}
-          name="isha"
-          title={t('marks.lastNight')}
-          highlighted={lastNight}
-          id="last-isha"
-        />
+        </Stack>
       )}
-      {(day ? TIME_NAMES : PRAYERS).map(name => (
-        <PrayerRow
-          key={name}
-          date={date}
-          name={name}
-          day={day}
-          highlighted={!lastNight && highlighted?.prayer === name}
-        />
-      ))}
-      <StorageGate keys={[`marks/${date}`]} />
-      {nextFast && nextFast.date > today && (
-        <FastLine day={nextFast} tomorrow centred />
-      )}
+      <DayRows date={shown} isToday={shown === today} />
     </Card>
   );
 }
 
-const useStyles = themedStyles(({type}) => ({
-  panel: {gap: space.xs + 2},
-  head: {
-    justifyContent: 'space-between',
-    minHeight: size.target,
-    paddingHorizontal: space.sm,
-    marginBottom: space.xs,
-  },
-  // As tall for any day as for today, so that the week's strip stays under the finger.
-  tall: {
-    minHeight: type.eyebrow.lineHeight + type.section.lineHeight + space.md,
-  },
-  date: {flexShrink: 1},
-}));
+const styles = StyleSheet.create({
+  panel: {gap: space.xs},
+  inset: {paddingVertical: space.xs, paddingHorizontal: space.sm},
+  earlier: {paddingLeft: space.sm},
+});

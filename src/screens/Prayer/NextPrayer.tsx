@@ -1,40 +1,57 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import Eyebrow from '../../components/Eyebrow';
 import Stack from '../../components/Stack';
+import {useAppSelector} from '../../hooks/store';
 import type {DateKey} from '../../model/dates';
-import {space} from '../../theme';
+import {selectHijriDay, selectTimesOn} from '../../store/selectors/prayer';
+import {space, themedStyles} from '../../theme';
+import FastLine from '../../widgets/prayer/FastLine';
 import {useNextPrayerWords} from '../../widgets/prayer/useNextPrayerWords';
 import Countdown from './Countdown';
+
+const FITS_BESIDE_COUNTDOWN = 20;
 
 export default function NextPrayer({
   date,
 }: {
   date: DateKey;
 }): ReactElement | null {
+  const styles = useStyles();
   const words = useNextPrayerWords(date, true);
+  const fast = useAppSelector(state =>
+    selectTimesOn(state, selectHijriDay(state)),
+  );
   return (
     words && (
-      <Stack row wrap fill testID="next-prayer" style={styles.next}>
-        <Stack style={styles.words}>
-          <Eyebrow label={words.label} />
-          <AppText variant="section" tone="heading">
-            {words.headline}
-          </AppText>
-          {words.then ? (
-            <AppText variant="caption">{words.then}</AppText>
+      <>
+        <Stack row wrap testID="next-prayer" style={styles.next}>
+          <Stack style={styles.words}>
+            <Eyebrow label={words.label} />
+            <AppText
+              variant={
+                words.until && words.headline.length > FITS_BESIDE_COUNTDOWN
+                  ? 'strong'
+                  : 'section'
+              }
+              tone="heading">
+              {words.headline}
+            </AppText>
+            {words.then ? (
+              <AppText variant="caption">{words.then}</AppText>
+            ) : null}
+          </Stack>
+          {words.until ? (
+            <Countdown key={words.until} until={words.until} />
           ) : null}
         </Stack>
-        {words.until ? (
-          <Countdown key={words.until} until={words.until} />
-        ) : null}
-      </Stack>
+        {fast && fast.date > date && <FastLine day={fast} tomorrow />}
+      </>
     )
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({type}) => ({
   next: {columnGap: space.sm},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 140},
-});
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 8 * type.section.fontSize},
+}));

@@ -24,7 +24,7 @@ interface Props {
   name: TimeName;
   /** Absent where no time is to be shown. */
   day?: DayTimes;
-  highlighted: boolean;
+  highlight: 'now' | 'next' | undefined;
   /** In place of the prayer's name, and of that in its test ids. */
   title?: string;
   id?: string;
@@ -37,7 +37,7 @@ export default function PrayerRow({
   date,
   name,
   day,
-  highlighted,
+  highlight,
   title,
   id,
 }: Props): ReactElement {
@@ -73,10 +73,12 @@ export default function PrayerRow({
         ? timeAt(at)
         : t('missing.spoken', {why: t(`missing.why.${causeOfGap(day)}`)})),
     detail,
-    highlighted && t('prayer.spokenNext'),
+    highlight && t(`prayer.spoken.${highlight}`),
   ]
     .filter(Boolean)
     .join(', ');
+  const note =
+    day && at === null ? t(`missing.short.${causeOfGap(day)}`) : detail;
   const tone = done ? 'doneText' : 'heading';
 
   const parts = (
@@ -86,9 +88,9 @@ export default function PrayerRow({
         <AppText variant={name === 'sunrise' ? 'small' : 'label'} tone={tone}>
           {label}
         </AppText>
-        {detail ? (
+        {note ? (
           <AppText variant="caption" tone={done ? 'doneText' : 'muted'}>
-            {detail}
+            {note}
           </AppText>
         ) : null}
       </Stack>
@@ -123,7 +125,7 @@ export default function PrayerRow({
         styles.row,
         styles.prayer,
         done && styles.done,
-        highlighted && styles.highlighted,
+        highlight && styles.highlighted,
       ]}>
       {parts}
       {readable && <Tick checked={done} />}
@@ -144,7 +146,7 @@ const useStyles = themedStyles(({colors, room}) => {
       borderWidth: 2,
       borderColor: 'transparent',
     },
-    prayer: {minHeight: size.badge, backgroundColor: colors.card},
+    prayer: {minHeight: size.button, backgroundColor: colors.card},
     sunrise: {paddingRight: 2 * gap + size.tick},
     done: {backgroundColor: colors.done},
     highlighted: {borderColor: colors.accent},

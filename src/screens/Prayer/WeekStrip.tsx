@@ -31,5 +31,7 @@ export default function WeekStrip({shown, onPick}: Props): ReactElement {
       testID: `marks-day-${date}`,
     };
   });
-  return <DayStrip label={t('marks.days')} days={days} onChoose={onPick} />;
+  return (
+    <DayStrip inPanel label={t('marks.days')} days={days} onChoose={onPick} />
+  );
 }

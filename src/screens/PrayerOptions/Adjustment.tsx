@@ -33,8 +33,11 @@ export default function Adjustment({place, prayer}: Props): ReactElement {
     timesIf({minutes: {...minutes, [prayer]: by}})?.times[prayer] ?? null;
   const plain = timeWith(0);
   // Noon, sunset and the neighbouring times stop a move, so a further step would do nothing.
+  // With no time today none would, and the minutes wait for its return.
   const [least, most] = [-MAX_ADJUSTMENT, MAX_ADJUSTMENT].map(by =>
-    plain === null ? 0 : ((timeWith(by) ?? plain) - plain) / MINUTE,
+    plain === null
+      ? minutes[prayer]
+      : ((timeWith(by) ?? plain) - plain) / MINUTE,
   );
   const adjust = (by: number): void =>
     dispatch(adjustPrayer(prayer, Math.max(least, Math.min(most, by))));
@@ -49,7 +52,7 @@ export default function Adjustment({place, prayer}: Props): ReactElement {
         detail={timeAt(timeWith(minutes[prayer]))}
         shown={formatSigned(minutes[prayer])}
         onChange={adjust}
-        onType={() => setTyping(true)}
+        onType={plain === null ? undefined : () => setTyping(true)}
         testID={`adjust-${prayer}`}
       />
       {typing && (

@@ -27,7 +27,12 @@ export default function AsrChoice(): ReactElement {
   return (
     <Section
       title={t('prayers.asr')}
-      note={printed && t(`options.asr.prints.${printed}`)}>
+      note={
+        printed &&
+        t(
+          `options.asr.prints.${method.startsWith('diyanet') ? 'diyanet' : printed}`,
+        )
+      }>
       <Stack gap="sm" role="radiogroup" aria-label={t('prayers.asr')}>
         {[null, ...ASR_SCHOOLS].map(asr => {
           const day = timesIf({asr});

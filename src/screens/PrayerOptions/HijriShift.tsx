@@ -27,7 +27,7 @@ export default function HijriShift(): ReactElement {
       />
       {hijri && (
         <AppText variant="small" tone="heading" centred>
-          {t('options.hijriToday', {date: hijri})}
+          {hijri}
         </AppText>
       )}
     </Section>

@@ -7,7 +7,7 @@ import {useAppSelector} from '../../hooks/store';
 import {PRAYERS} from '../../model/prayers';
 import {
   selectChoices,
-  selectFirstGap,
+  selectGaps,
   selectPlace,
   selectTimeSettings,
 } from '../../store/selectors/prayer';
@@ -25,7 +25,7 @@ export default function PrayerOptionsScreen(): ReactElement {
   const [offerEstimate] = useState(
     useAppSelector(state => selectChoices(state).estimateMissing),
   );
-  const hasGap = useAppSelector(state => !!selectFirstGap(state));
+  const hasGap = useAppSelector(state => selectGaps(state).length > 0);
   return (
     <SubPage title={t('options.title')}>
       {place && method ? (

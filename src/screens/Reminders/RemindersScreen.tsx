@@ -1,15 +1,18 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Section from '../../components/Section';
 import SubPage from '../../components/SubPage';
-import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
 import type {Reminder} from '../../model/records';
-import {openReminderSettings} from '../../store/actions/reminders';
-import {selectPause, selectTimeSettings} from '../../store/selectors/prayer';
+import {
+  selectPause,
+  selectRemindedGaps,
+  selectTimeSettings,
+} from '../../store/selectors/prayer';
 import MissingTimes from '../../widgets/prayer/MissingTimes';
+import LateNotice from '../../widgets/reminders/LateNotice';
 import PausedNotice from '../../widgets/reminders/PausedNotice';
 import PauseRow from '../../widgets/reminders/PauseRow';
 import ReminderNotices from '../../widgets/reminders/ReminderNotices';
@@ -18,16 +21,15 @@ import ReminderRow from './ReminderRow';
 
 export default function RemindersScreen(): ReactElement {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const {reminders: service} = useServices();
   const hasCity = useAppSelector(state => selectTimeSettings(state) !== null);
   const all = useAppSelector(state => state.reminders);
-  const mayBeLate = useAppSelector(state => state.ui.remindersMayBeLate);
+  const hasGap = useAppSelector(selectRemindedGaps).length > 0;
   const pause = useAppSelector(selectPause);
+  // Exact alarms are offered under the first reminder switched on, where the user is looking.
+  // The offer stays there, or it would move the next switch as that is pressed.
   const [switched, setSwitched] = useState<Reminder['id']>();
-  const on = all.filter(({enabled}) => enabled);
-  // Exact alarms are offered under the reminder that was just switched on, where the user is looking.
-  const offerUnder = mayBeLate && (on.find(({id}) => id === switched) ?? on[0]);
+  const offerUnder = all.find(({id, enabled}) => enabled && id === switched);
 
   const rows = (forPrayers: boolean): ReactElement[] =>
     all
@@ -36,17 +38,8 @@ export default function RemindersScreen(): ReactElement {
         <ReminderRow
           key={reminder.id}
           reminder={reminder}
-          onSwitch={() => setSwitched(reminder.id)}>
-          {reminder === offerUnder && (
-            <Notice alert icon="clock" text={t('reminders.mayBeLate')}>
-              <Button
-                kind="quiet"
-                label={t('reminders.allowExact')}
-                onPress={() => dispatch(openReminderSettings('exact'))}
-                testID="reminders-exact"
-              />
-            </Notice>
-          )}
+          onSwitch={() => setSwitched((offerUnder ?? reminder).id)}>
+          {reminder === offerUnder && <LateNotice />}
         </ReminderRow>
       ));
 
@@ -60,7 +53,8 @@ export default function RemindersScreen(): ReactElement {
           title={t('reminders.prayers')}
           note={t(hasCity ? 'reminders.weekAhead' : 'reminders.needCity')}>
           {rows(true)}
-          {on.some(({prayer}) => prayer) && <MissingTimes />}
+          {!offerUnder && <LateNotice />}
+          {hasGap && <MissingTimes />}
           {pause ? <PausedNotice pause={pause} /> : <PauseRow />}
         </Section>
       </StorageGate>

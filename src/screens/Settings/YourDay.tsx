@@ -1,10 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import {useAppSelector} from '../../hooks/store';
+import {formatList} from '../../i18n/format';
+import {selectChoices, selectRemindedGaps} from '../../store/selectors/prayer';
 import {useMethodSummary} from '../../widgets/prayer/useMethodSummary';
+import LateNotice from '../../widgets/reminders/LateNotice';
 import ReminderNotices from '../../widgets/reminders/ReminderNotices';
 
 export default function YourDay(): ReactElement {
@@ -14,6 +18,8 @@ export default function YourDay(): ReactElement {
   const on = useAppSelector(
     state => state.reminders.filter(({enabled}) => enabled).length,
   );
+  const gaps = useAppSelector(selectRemindedGaps);
+  const {estimateMissing} = useAppSelector(selectChoices);
   return (
     <Section title={t('settings.yourDay')}>
       <Row
@@ -26,6 +32,16 @@ export default function YourDay(): ReactElement {
         testID="settings-reminders"
       />
       <ReminderNotices />
+      <LateNotice />
+      {gaps.length > 0 && !estimateMissing && (
+        <Notice
+          icon="bell"
+          text={t('reminders.gap', {
+            names: formatList(gaps.map(name => t(`prayers.${name}`))),
+          })}
+          testID="reminders-gap"
+        />
+      )}
       <Row
         icon="pin"
         title={t('settings.city')}

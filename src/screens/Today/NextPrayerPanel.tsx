@@ -11,6 +11,7 @@ import {useAppSelector} from '../../hooks/store';
 import {
   selectClocksDiffer,
   selectHijriDay,
+  selectPrayerDate,
   selectPrayerNow,
   selectTimesOn,
 } from '../../store/selectors/prayer';
@@ -32,7 +33,11 @@ export default function NextPrayerPanel(): ReactElement {
     state => selectClocksDiffer(state) && state.profile.place?.name,
   );
   const words = useNextPrayerWords(today);
-  const atHand = now?.begun ? [now.begun, ...now.due] : [];
+  const prayerDate = useAppSelector(selectPrayerDate);
+  // Tonight's fajr can be due before its date has come, and cannot be marked until then.
+  const atHand = (now?.begun ? [now.begun, ...now.due] : []).filter(
+    ({date}) => date <= prayerDate,
+  );
   return (
     <Card fill="panel" snug lifted>
       <Stack row wrap gap="sm">
@@ -44,7 +49,7 @@ export default function NextPrayerPanel(): ReactElement {
             })
           }
           testID="today-prayer"
-          style={styles.next}>
+          style={[styles.next, atHand.length > 1 && styles.above]}>
           <Stack fill>
             <AppText variant="eyebrow" tone="brand">
               {words && farCity
@@ -68,7 +73,9 @@ export default function NextPrayerPanel(): ReactElement {
           />
         ))}
       </Stack>
-      {fast && <FastLine day={fast} tomorrow={fast.date > today} centred />}
+      {fast && (
+        <FastLine day={fast} tomorrow={fast.date > today} style={styles.fast} />
+      )}
     </Card>
   );
 }
@@ -82,4 +89,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.sm,
   },
+  above: {flexBasis: '100%'},
+  fast: {paddingHorizontal: space.sm},
 });

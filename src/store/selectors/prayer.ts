@@ -4,8 +4,8 @@ import {timeSettingsFor} from '../../content/timeSettings';
 import {addDays, type DateKey} from '../../model/dates';
 import {isLateNight} from '../../model/dayParts';
 import {EDITABLE_DAYS} from '../../model/marks';
-import {missingFrom, prayerNow} from '../../model/prayerNow';
-import type {DayTimes, TimeSettings} from '../../model/prayers';
+import {firstGaps, prayerNow, type Gap} from '../../model/prayerNow';
+import type {DayTimes, TimeName, TimeSettings} from '../../model/prayers';
 import {choicesAt, type NamedPlace} from '../../model/profile';
 import type {Profile} from '../../model/records';
 import {isPausedOn} from '../../model/reminderPlan';
@@ -121,13 +121,24 @@ export function selectHijriDay(state: RootState): DateKey {
 
 const DAYS_OF_WARNING = 10;
 
-/** The first day, from today, on which the sun gives some prayer no time, if that is soon. */
-export const selectFirstGap = select(
+/** The times that the sun does not give today, or soon will not. */
+export const selectGaps = select(
   [selectTimes, selectPrayerDate],
-  (days, today): DayTimes | undefined =>
-    days
-      .filter(({date}) => date >= today)
-      .slice(0, DAYS_OF_WARNING + 1)
-      .find(day => missingFrom(day).length > 0),
+  (days, today): Gap[] =>
+    firstGaps(
+      days.filter(({date}) => date >= today).slice(0, DAYS_OF_WARNING + 1),
+    ),
+  LATEST_ONLY,
+);
+
+/** Those of them whose reminder is on. */
+export const selectRemindedGaps = select(
+  [selectGaps, state => state.reminders],
+  (gaps, reminders): TimeName[] =>
+    gaps
+      .flatMap(({names}) => names)
+      .filter(name =>
+        reminders.some(({id, enabled}) => enabled && id === name),
+      ),
   LATEST_ONLY,
 );

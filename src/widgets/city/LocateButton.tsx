@@ -39,12 +39,12 @@ export default function LocateButton({
   const [distant, setDistant] = useState<Nearest | null>(null);
   // A slow fix must not replace a city that the user has meanwhile searched for.
   const shown = useRef(true);
-  useEffect(
-    () => () => {
+  useEffect(() => {
+    shown.current = true;
+    return () => {
       shown.current = false;
-    },
-    [],
-  );
+    };
+  }, []);
 
   async function locate(): Promise<void> {
     onProblem(null);

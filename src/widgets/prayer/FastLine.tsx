@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {StyleProp, TextStyle} from 'react-native';
 import AppText from '../../components/AppText';
 import {useAppSelector} from '../../hooks/store';
 import {useClockTime} from '../../hooks/useClockTime';
@@ -11,14 +12,14 @@ interface Props {
   day: DayTimes;
   /** It is tomorrow's fast, shown on the night before. */
   tomorrow?: boolean;
-  centred?: boolean;
+  style?: StyleProp<TextStyle>;
 }
 
 /** In Ramadan, when suhoor ends and when iftar is. */
 export default function FastLine({
   day: {date, times, imsak},
   tomorrow,
-  centred,
+  style,
 }: Props): ReactElement | null {
   const {t} = useTranslation();
   const timeAt = useClockTime(useAppSelector(selectPrayerZone));
@@ -27,11 +28,7 @@ export default function FastLine({
     iftar: timeAt(times.maghrib),
   });
   return useIsRamadan(date) ? (
-    <AppText
-      variant="caption"
-      tone="heading"
-      centred={centred}
-      testID="fast-times">
+    <AppText variant="caption" tone="heading" style={style} testID="fast-times">
       {tomorrow ? t('ramadan.tomorrow', {fast}) : fast}
     </AppText>
   ) : null;

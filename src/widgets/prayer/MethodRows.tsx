@@ -1,11 +1,13 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import CheckRow from '../../components/CheckRow';
 import Stack from '../../components/Stack';
 import {useClockTime} from '../../hooks/useClockTime';
 import type {Method, Place} from '../../model/prayers';
+import {space} from '../../theme';
 import {useTimesIf} from './useTimesIf';
 
 interface Props {
@@ -43,14 +45,13 @@ export default function MethodRows({
             onPress={() => onChoose(method)}
             testID={focused ? `method-${method}` : undefined}>
             {day && (
-              <AppText variant="caption" tone="heading">
-                {TELLING.map(name =>
-                  `${t(`prayers.${name}`)} ${timeAt(day.times[name])}`.replaceAll(
-                    ' ',
-                    '\u00A0',
-                  ),
-                ).join(' · ')}
-              </AppText>
+              <Stack row wrap style={styles.times}>
+                {TELLING.map(name => (
+                  <AppText key={name} variant="caption" tone="heading">
+                    {`${t(`prayers.${name}`)} ${timeAt(day.times[name])}`}
+                  </AppText>
+                ))}
+              </Stack>
             )}
           </CheckRow>
         );
@@ -58,3 +59,5 @@ export default function MethodRows({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({times: {columnGap: space.md}});

@@ -3,30 +3,33 @@ import {useTranslation} from 'react-i18next';
 import Notice from '../../components/Notice';
 import {useAppSelector} from '../../hooks/store';
 import {formatDate, formatList} from '../../i18n/format';
-import {causeOfGap, missingFrom} from '../../model/prayerNow';
-import {selectFirstGap, selectPrayerDate} from '../../store/selectors/prayer';
+import {causeOfGap} from '../../model/prayerNow';
+import {selectGaps, selectPrayerDate} from '../../store/selectors/prayer';
 import EstimateSwitch from './EstimateSwitch';
 
 /** Explains a time that is missing or soon will be, and offers an estimate for it. */
 export default function MissingTimes(): ReactElement | null {
   const {t} = useTranslation();
-  const gap = useAppSelector(selectFirstGap);
+  const gaps = useAppSelector(selectGaps);
   const today = useAppSelector(selectPrayerDate);
-  if (!gap) {
-    return null;
-  }
-  const names = formatList(missingFrom(gap).map(name => t(`prayers.${name}`)));
-  const cause =
-    gap.date === today
-      ? t('missing.today', {names, why: t(`missing.why.${causeOfGap(gap)}`)})
+  const causes = gaps.map(({day, names}) => {
+    const words = {
+      names: formatList(names.map(name => t(`prayers.${name}`))),
+      count: names.length,
+    };
+    return day.date === today
+      ? t('missing.today', {...words, why: t(`missing.why.${causeOfGap(day)}`)})
       : t('missing.soon', {
-          names,
-          date: formatDate(gap.date),
-          why: t(`missing.whySoon.${causeOfGap(gap)}`),
+          ...words,
+          date: formatDate(day.date),
+          why: t(`missing.whySoon.${causeOfGap(day)}`),
         });
-  return (
-    <Notice text={`${cause} ${t('missing.stillDue')}`} testID="prayer-absent">
+  });
+  return gaps.length > 0 ? (
+    <Notice
+      text={[...causes, t('missing.stillDue')].join(' ')}
+      testID="prayer-absent">
       <EstimateSwitch />
     </Notice>
-  );
+  ) : null;
 }

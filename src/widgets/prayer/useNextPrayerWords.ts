@@ -64,6 +64,7 @@ export function useNextPrayerWords(
             : 'prayer.onDayAt',
         words,
       );
+  const then = t('prayer.then', {next: nextWords});
 
   if (due.length > 0) {
     const names = formatList(due.map(({prayer}) => t(`prayers.${prayer}`)));
@@ -78,7 +79,9 @@ export function useNextPrayerWords(
       }),
       then: fajrEnds
         ? t('prayer.fajrEndsAt', {time: timeAt(fajrEnds)})
-        : undefined,
+        : next.prayer === 'dhuhr'
+          ? undefined
+          : then,
     };
   }
   if (fajrEnds) {
@@ -87,7 +90,7 @@ export function useNextPrayerWords(
       headline: shown
         ? t('prayer.fajrEnds')
         : t('prayer.fajrEndsAt', {time: timeAt(fajrEnds)}),
-      then: t('prayer.then', {next: nextWords}),
+      then,
       until: fajrEnds,
     };
   }

@@ -5,13 +5,14 @@ import Notice from '../../components/Notice';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {openReminderSettings} from '../../store/actions/reminders';
 import {rebuildAsked} from '../../store/events';
-import {selectPause} from '../../store/selectors/prayer';
+import {selectPause, selectPlace} from '../../store/selectors/prayer';
 import PausedNotice from './PausedNotice';
 
 /** Says when reminders will not come, and what to do about it. */
 export default function ReminderNotices({
   always,
 }: {
+  /** For the Reminders page, which has its own places for the city and the pause. */
   always?: boolean;
 }): ReactElement | null {
   const {t} = useTranslation();
@@ -21,6 +22,10 @@ export default function ReminderNotices({
   const anyOn = useAppSelector(state =>
     state.reminders.some(({enabled}) => enabled),
   );
+  const prayerOn = useAppSelector(state =>
+    state.reminders.some(({enabled, prayer}) => enabled && prayer),
+  );
+  const hasCity = useAppSelector(state => selectPlace(state) !== null);
   const pause = useAppSelector(selectPause);
   return anyOn || always ? (
     <>
@@ -50,7 +55,12 @@ export default function ReminderNotices({
           />
         </Notice>
       )}
-      {pause && !always && <PausedNotice pause={pause} />}
+      {prayerOn && !always && (
+        <>
+          {!hasCity && <Notice icon="bell" text={t('reminders.needCity')} />}
+          {pause && <PausedNotice pause={pause} />}
+        </>
+      )}
     </>
   ) : null;
 }
