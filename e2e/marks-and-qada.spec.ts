@@ -1,8 +1,9 @@
 import {expect, test} from '@playwright/test';
 import {t} from '../src/i18n';
-import {QADA_PRAYERS} from '../src/model/prayers';
+import {PRAYERS} from '../src/model/prayers';
 import {CITIES} from '../tests/support/records';
-import {launch, moveClock, press} from './support/app';
+import {doubleTap, launch, moveClock, press} from './support/app';
+import {openPrayer, pressInPlace} from './support/prayer';
 import {reopen, typeNumber} from './support/user';
 
 test.use({timezoneId: 'Europe/London'});
@@ -66,11 +67,8 @@ test('Large qada: 2191 is typed in all six, and bad numbers keep the old value',
   page,
 }) => {
   await launch(page);
-  await press(page, 'tab-prayer');
-  for (const prayer of QADA_PRAYERS) {
-    await press(page, `qada-${prayer}-count`);
-    await typeNumber(page, '2191');
-  }
+  await press(page, 'tab-prayer', 'qada-asr-count', 'qada-for-all');
+  await typeNumber(page, '2191');
   await press(page, 'qada-witr-minus', 'qada-fajr-count');
   for (const [typed, cause] of [
     ['', 'blank'],
@@ -120,3 +118,114 @@ test('Prayer keeps its place from the tab bar, and shows the times from Today’
     await expect(page.getByTestId('time-fajr')).toBeInViewport();
   }
 });
+
+test('a day’s five marks take five taps on Today, with no scrolling', async ({
+  page,
+}) => {
+  await launch(page, {...BRADFORD, at: '2027-01-15T07:00Z'});
+  const box = page.getByTestId('today-mark');
+  for (const [i, time] of [
+    '07:00',
+    '12:45',
+    '14:30',
+    '16:30',
+    '21:00',
+  ].entries()) {
+    await moveClock(page, `2027-01-15T${time}Z`);
+    await expect(box).toHaveText(PRAYERS[i], {ignoreCase: true});
+    await expect(box).toBeInViewport({ratio: 1});
+    await press(page, 'today-mark');
+  }
+  await press(page, 'tab-prayer');
+  const day = page.getByTestId('marks-day-2027-01-15');
+  await expect(day).toHaveAccessibleName(/all five marked/);
+  await press(page, 'mark-asr');
+  await expect(day).toHaveAccessibleName(/some marked/);
+});
+
+test('an earlier day is let go after a while away, so a later tick is today’s', async ({
+  page,
+}) => {
+  await openPrayer(page, BRADFORD.profile, '2027-01-15T08:30Z');
+  for (const [prayer, back] of [
+    ['fajr', '08:50'],
+    ['dhuhr', '13:50'],
+  ]) {
+    await press(page, 'marks-day-2027-01-14', `mark-${prayer}`);
+    await moveClock(page, `2027-01-15T${back}Z`);
+    await press(page, `mark-${prayer}`);
+    await expect(page.getByTestId('marks-day-2027-01-15')).toBeChecked();
+    await expect(page.getByTestId(`mark-${prayer}`)).toBeChecked();
+  }
+  await press(page, 'marks-day-2027-01-14');
+  await expect(page.getByRole('checkbox', {checked: true})).toHaveCount(2);
+});
+
+test('a full day is made up in one tap, is on record, and can be undone', async ({
+  page,
+}) => {
+  const history = page.getByTestId('qada-history');
+  const total = page.getByTestId('qada-total');
+  await openPrayer(page, {});
+  await expect(page.getByTestId('qada-day-done')).toBeDisabled();
+  await press(page, 'qada-fajr-count', 'qada-for-all');
+  await typeNumber(page, '10');
+  await expect(history).toContainText('0 today, 0 in all');
+  await press(page, 'qada-day-done');
+  await expect(total).toHaveText('54');
+  await expect(history).toHaveText(/Today, 08:3\d.*6 today, 6 in all/);
+
+  await moveClock(page, '2027-01-16T09:00Z');
+  await press(page, 'qada-day-done', 'qada-undo');
+  await expect(total).toHaveText('54');
+  await expect(history).toHaveText(/Yesterday.*0 today, 6 in all/);
+});
+
+test('a double tap on Undo takes back today’s slip, and not yesterday’s typing', async ({
+  page,
+}) => {
+  await openPrayer(page, {});
+  await press(page, 'qada-witr-count');
+  await typeNumber(page, '2191');
+  await moveClock(page, '2027-01-16T09:00Z');
+  await press(page, 'qada-witr-plus');
+  await doubleTap(page, 'qada-undo');
+  await expect(page.getByTestId('qada-witr-count')).toHaveText('2,191');
+});
+
+for (const [width, textScale] of [
+  [390, 1],
+  [320, 4],
+]) {
+  test.describe(`${width} wide at text size ${textScale}`, () => {
+    test.use({viewport: {width, height: 844}, locale: 'en-US'});
+
+    test('the week strip and the steppers stay under the finger', async ({
+      page,
+    }) => {
+      // A Friday night in Ramadan, when today's rows differ most from other days'.
+      await openPrayer(
+        page,
+        {...BRADFORD.profile, textScale},
+        '2027-02-12T02:00Z',
+      );
+      await pressInPlace(
+        page,
+        'marks-day-2027-02-06',
+        'marks-day-2027-02-10',
+        'mark-asr',
+        'marks-day-2027-02-12',
+        'qada-dhuhr-plus',
+      );
+      await press(page, 'qada-dhuhr-count', 'qada-for-all');
+      await typeNumber(page, '1000');
+      await pressInPlace(
+        page,
+        'qada-dhuhr-minus',
+        'qada-day-done',
+        'qada-undo',
+        'qada-dhuhr-plus',
+      );
+    });
+  });
+}

@@ -72,6 +72,7 @@ export default function TimeRow({
         <Sheet
           title={label}
           onClose={close}
+          closeTestID="dialog-cancel"
           footer={
             <Button
               label={t('common.save')}

@@ -32,7 +32,7 @@ test.each(['timeout', 'unavailable', 'denied'])(
     );
     expect(screen.getByTestId('city-locate')).toBeEnabled();
     await pick('Berlin');
-    expect(screen.getByTestId('time-dhuhr')).toHaveTextContent('12:16');
+    expect(screen.getByTestId('time-dhuhr')).toHaveTextContent('12:20');
   },
 );
 
@@ -45,7 +45,7 @@ test('a slow fix does not replace a city that was searched for meanwhile', async
   expect(screen.getByTestId('prayer-city')).toHaveTextContent('Berlin');
 });
 
-test('a city whose zone the phone does not know is not taken, and the picker says why', async () => {
+test('a city whose zone the phone does not know is shown on the app’s own offsets', async () => {
   const {DateTimeFormat} = Intl;
   jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(
     (locale, options) =>
@@ -56,20 +56,44 @@ test('a city whose zone the phone does not know is not taken, and the picker say
   );
   const phone = await openPicker();
   await pick('Tokyo');
-  expect(screen.getByRole('alert')).toHaveTextContent(
-    t('city.unknownZone', {city: 'Tokyo'}),
-  );
-  expect(saved(phone, 'profile').cityId).toBeNull();
+  expect(saved(phone, 'profile').place.name).toBe('Tokyo');
+  expect(screen.getByTestId('time-dhuhr')).toHaveTextContent('11:50');
 });
 
-test('a saved city in an unknown zone shows no times and says why, and marks still work', async () => {
+test('a near city on another clock than the phone’s is not taken unasked', async () => {
+  const phone = await openPicker(phoneWith({zone: 'Asia/Jakarta'}));
+  phone.locator.locate.mockResolvedValue({
+    status: 'found',
+    lat: 53.8,
+    lng: -1.76,
+  });
+  await press('city-locate');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /Bradford.*clock differs/,
+  );
+  expect(saved(phone, 'profile').cityId).toBeNull();
+  await press('question-confirm');
+  expect(saved(phone, 'profile').place.name).toBe('Bradford');
+});
+
+test('a fix near Datça on a Turkish phone does not take Kos', async () => {
+  const phone = await openPicker(phoneWith({zone: 'Europe/Istanbul'}));
+  phone.locator.locate.mockResolvedValue({
+    status: 'found',
+    lat: 36.738,
+    lng: 27.684,
+  });
+  await press('city-locate');
+  expect(phone.locator.locate).toHaveBeenCalled();
+  expect(saved(phone, 'profile').place?.country).not.toBe('GR');
+});
+
+test('a saved city in an unknown zone asks for a city, and marks still work', async () => {
   await open(
     phoneWith({profile: {city: {...CITIES.berlin, tz: 'Europe/Unknown'}}}),
   );
   await press('tab-prayer', 'mark-fajr');
-  expect(
-    screen.getByText(t('city.unknownZone', {city: 'Berlin'})),
-  ).toBeVisible();
+  expect(screen.getByText(t('prayer.noCity'))).toBeVisible();
   expect(screen.queryByTestId('time-fajr')).toBeNull();
   expect(screen.getByTestId('mark-fajr')).toBeChecked();
 });

@@ -72,7 +72,9 @@ test('Exact alarms refused: reminders are set, and said to be late until that is
   expect(reminders.scheduled.size).toBeGreaterThanOrEqual(7);
   expect(screen.getByRole('alert')).toHaveTextContent(t('reminders.mayBeLate'));
 
-  await press(button(t('reminders.openSystem')));
+  await press('back');
+  expect(screen.getByRole('alert')).toHaveTextContent(t('reminders.mayBeLate'));
+  await press(button(t('reminders.allowExact')));
   expect(openSettings).toHaveBeenCalledWith('exact');
   reminders.permission = {allowed: true, exact: true};
   await comeBack(phone);
@@ -97,4 +99,37 @@ test('reminders that could not be set are told, and set on the next opening', as
   await comeBack(phone);
   expect(screen.queryByRole('alert')).toBeNull();
   expect(reminders.scheduled.size).toBeGreaterThanOrEqual(7);
+});
+
+test('Settings and Prayer tell of a failure too, and trying again mends it', async () => {
+  failNext(reminders, 'schedule');
+  await switchOn('asr');
+  await press('back');
+  expect(screen.getByTestId('reminders-failed')).toBeVisible();
+  await press('back', 'tab-prayer');
+  expect(screen.getByTestId('reminders-failed')).toBeVisible();
+  await press(button(t('common.retry')));
+  expect(screen.queryByTestId('reminders-failed')).toBeNull();
+  expect(reminders.scheduled.size).toBe(7 + 1);
+});
+
+test('Settings says that a prayer reminder waits for a city', async () => {
+  phone = phoneWith();
+  await switchOn('asr');
+  await press('back');
+  expect(screen.getByText(t('reminders.needCity'))).toBeVisible();
+});
+
+test('a pause keeps the switches, is told on Prayer, and can be ended there', async () => {
+  await switchOn('asr');
+  await press('reminders-pause', 'pause-open');
+  expect(screen.getByTestId('reminder-asr')).toBeChecked();
+  expect(reminders.scheduled.size).toBe(0);
+  await press('back', 'back', 'tab-prayer', 'reminders-resume');
+  expect(reminders.scheduled.size).toBe(7 + 1);
+  await pass(1000);
+  await press('reminders-pause', 'pause-7');
+  expect(screen.getByTestId('reminders-paused')).toHaveTextContent(
+    /Friday 22 January/,
+  );
 });

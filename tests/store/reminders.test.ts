@@ -9,7 +9,6 @@ import {
   methodChosen,
   preferencesChanged,
 } from '../../src/store/slices/profile';
-import {reminderChanged} from '../../src/store/slices/reminders';
 import {CITIES} from '../support/records';
 import {ALL, instants, reminding, waiting} from './reminding';
 import {
@@ -17,7 +16,6 @@ import {
   breakReading,
   launch,
   pass,
-  phoneWith,
   slowDown,
   withStillTimers,
 } from './support';
