@@ -3,7 +3,7 @@ import {t} from '../src/i18n';
 import {PRAYERS} from '../src/model/prayers';
 import {CITIES} from '../tests/support/records';
 import {doubleTap, launch, moveClock, press} from './support/app';
-import {openPrayer, pressInPlace} from './support/prayer';
+import {onMwl, openPrayer, pressInPlace} from './support/prayer';
 import {reopen, typeNumber} from './support/user';
 
 test.use({timezoneId: 'Europe/London'});
@@ -13,7 +13,10 @@ const BRADFORD = {profile: {city: CITIES.bradford}};
 test('Late tick: one tap after midnight marks last night’s isha, and only a week can be edited', async ({
   page,
 }) => {
-  await launch(page, {...BRADFORD, at: '2027-01-16T00:20Z'});
+  await launch(page, {
+    profile: onMwl(CITIES.bradford),
+    at: '2027-01-16T00:20Z',
+  });
   await press(page, 'tab-prayer', 'mark-last-isha');
   await expect(page.getByTestId('mark-isha')).not.toBeChecked();
   await press(page, 'marks-day-2027-01-15');
