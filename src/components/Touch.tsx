@@ -20,7 +20,8 @@ export default function Touch({
   onPress,
   ...rest
 }: TouchProps): ReactElement {
-  const id = useId();
+  // React reuses a control for the next in its place, as it does Skip for Start.
+  const id = `${useId()} ${rest.testID}`;
   return (
     <Pressable
       role="button"
