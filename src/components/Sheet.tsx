@@ -65,9 +65,8 @@ const useStyles = themedStyles(({colors}) => ({
     backgroundColor: colors.page,
   },
   band: {
-    paddingVertical: space.lg,
-    paddingLeft: space.xl,
-    paddingRight: GUTTER,
+    paddingVertical: space.md,
+    paddingHorizontal: GUTTER,
     backgroundColor: colors.band,
   },
   footer: {

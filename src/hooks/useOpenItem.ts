@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback} from 'react';
 import type {ContentItem} from '../model/content';
 import {noteUsage} from '../store/actions/usage';
 import {useAppDispatch} from './store';
@@ -10,14 +9,11 @@ export function useOpenItem(): (item: ContentItem) => void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {enter} = useAccess();
-  return useCallback(
-    item =>
-      enter(item, () => {
-        navigation.navigate('Item', {id: item.id});
-        if (item.kind === 'story' || item.kind === 'concept') {
-          dispatch(noteUsage('library_item_opened'));
-        }
-      }),
-    [dispatch, enter, navigation],
-  );
+  return item =>
+    enter(item, () => {
+      navigation.navigate('Item', {id: item.id});
+      if (item.kind === 'story' || item.kind === 'concept') {
+        dispatch(noteUsage('library_item_opened'));
+      }
+    });
 }

@@ -2,23 +2,28 @@ import {act, screen, within} from '@testing-library/react-native';
 import {AccessibilityInfo, ActivityIndicator, Linking} from 'react-native';
 import {legal} from '../../app.json';
 import {t} from '../../src/i18n';
+import {noEntitlement} from '../../src/model/access';
 import {PREMIUM} from '../support/records';
+import './support/closingModals';
 import {
   button,
   comeBack,
   failNext,
   holdNext,
   open,
+  pass,
   phoneWith,
   press,
 } from './support/app';
 
 const FAILED = t('premium.outcomes.failed');
+const BEHIND = {includeHiddenElements: true};
 const isOpen = () => screen.queryByTestId('paywall-close') !== null;
 const spinners = () => screen.UNSAFE_queryAllByType(ActivityIndicator);
 const isLocked = () =>
-  within(screen.getByTestId('path-forgiveness')).queryByLabelText(
+  within(screen.getByTestId('path-forgiveness', BEHIND)).queryByLabelText(
     t('locked.mark'),
+    BEHIND,
   ) !== null;
 
 let phone;
@@ -70,13 +75,46 @@ describe('with a slow store', () => {
     expect(purchase.mock.calls).toEqual([['3m']]);
   });
 
-  test('a purchase that ends after Close still unlocks', async () => {
+  test('a purchase that ends after Close still unlocks and is confirmed, but opens no page', async () => {
     const answer = holdNext(billing, 'purchase');
     await openPaywall();
     await press('paywall-buy', 'paywall-close');
     expect([isOpen(), isLocked()]).toEqual([false, true]);
     await answer();
     expect(isLocked()).toBe(false);
+    expect(screen.getByTestId('path-forgiveness')).toBeVisible();
+    expect(screen.getByTestId('toast')).toHaveTextContent(
+      t('premium.confirmed'),
+    );
+    await pass(4000);
+    expect(screen.queryByTestId('toast')).toBeNull();
+  });
+
+  test('a stalled checkout gives a calm message, and its late answer does not disturb the retry', async () => {
+    const answerFirst = holdNext(billing, 'purchase');
+    await openPaywall();
+    await press('paywall-buy');
+    await pass(60_000);
+    expect(screen.getByRole('alert')).toHaveTextContent(FAILED);
+
+    const answerRetry = holdNext(billing, 'purchase');
+    await press('paywall-buy');
+    await answerFirst({status: 'refused'});
+    expect(screen.queryByRole('alert')).toBeNull();
+    expect(spinners()).toHaveLength(1);
+    await answerRetry();
+    expect([isOpen(), isLocked()]).toEqual([false, false]);
+  });
+
+  test('a refusal that takes over a minute is still told as one', async () => {
+    const answer = holdNext(billing, 'purchase');
+    await openPaywall();
+    await press('paywall-buy');
+    await pass(60_000);
+    await answer({status: 'refused'});
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      t('premium.outcomes.refused'),
+    );
   });
 });
 
@@ -134,14 +172,44 @@ test('a cancelled purchase changes nothing and says nothing', async () => {
   expect(isLocked()).toBe(true);
 });
 
-test('a pending purchase says so, and unlocks only when the store confirms it', async () => {
-  jest.spyOn(billing, 'purchase').mockResolvedValue({status: 'pending'});
-  const listening = jest.spyOn(billing, 'onEntitlement');
+test('a refusal is told as one, and buying works afterwards', async () => {
+  jest.spyOn(billing, 'purchase').mockResolvedValueOnce({status: 'refused'});
   await openPaywall();
   await press('paywall-buy');
   expect(screen.getByRole('alert')).toHaveTextContent(
-    t('premium.outcomes.pending'),
+    t('premium.outcomes.refused'),
   );
+  await press('paywall-buy');
+  expect([isOpen(), isLocked()]).toEqual([false, false]);
+});
+
+test('a subscription on hold is offered Manage in place of a plan, and told if that fails', async () => {
+  billing.getEntitlement = async () => ({
+    ...noEntitlement(0),
+    held: 'suspended',
+  });
+  failNext(billing, 'manage');
+  await openPaywall();
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    t('premium.outcomes.suspended'),
+  );
+  expect(screen.queryAllByTestId(/^(plan-|paywall-buy)/)).toEqual([]);
+  await press('paywall-manage');
+  expect(screen.getByText(FAILED)).toBeVisible();
+});
+
+test('a pending purchase says so, through a Restore too, and unlocks only when the store confirms it', async () => {
+  jest.spyOn(billing, 'purchase').mockResolvedValue({status: 'pending'});
+  const listening = jest.spyOn(billing, 'onEntitlement');
+  await openPaywall();
+  billing.restore = async () => ({...noEntitlement(0), held: 'pending'});
+  for (const id of ['paywall-buy', 'paywall-restore']) {
+    await press(id);
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      t('premium.outcomes.pending'),
+    );
+  }
+  expect(screen.queryByTestId('paywall-buy')).toBeNull();
   expect([isOpen(), isLocked()]).toEqual([true, true]);
 
   const [[confirm]] = listening.mock.calls;

@@ -9,11 +9,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useServices} from '../../hooks/useServices';
 import {formatDate} from '../../i18n/format';
 import {wallClock} from '../../model/zone';
-import {
-  manageSubscription,
-  restorePurchase,
-  showPaywall,
-} from '../../store/actions/billing';
+import {showPaywall} from '../../store/actions/billing';
 import {selectPremium} from '../../store/selectors/records';
 import {useBillingCall} from '../../widgets/premium/useBillingCall';
 
@@ -24,8 +20,8 @@ export default function Subscription(): ReactElement {
   const premium = useAppSelector(selectPremium);
   const zone = useAppSelector(state => state.clock.zone);
   const {plan, term, held} = useAppSelector(state => state.entitlement);
-  const {busy, message, run} = useBillingCall();
-  const manage = (): void => run('manage', dispatch(manageSubscription()));
+  const {busy, message, restore, manage} = useBillingCall();
+  const suspended = held === 'suspended';
   return (
     <Section title={t('premium.subscription')}>
       {premium && plan ? (
@@ -51,12 +47,14 @@ export default function Subscription(): ReactElement {
         <Row
           icon="star"
           title={t(
-            held === 'suspended' ? 'premium.manageHeld' : 'premium.seePlans',
+            suspended
+              ? 'premium.manageHeld'
+              : held
+                ? 'premium.title'
+                : 'premium.seePlans',
           )}
-          detail={t('premium.free')}
-          onPress={
-            held === 'suspended' ? manage : () => dispatch(showPaywall())
-          }
+          detail={t(held ? `premium.outcomes.${held}` : 'premium.free')}
+          onPress={suspended ? manage : () => dispatch(showPaywall())}
           testID="settings-subscription"
         />
       )}
@@ -64,7 +62,7 @@ export default function Subscription(): ReactElement {
         kind="quiet"
         label={t('premium.restorePurchase')}
         busy={busy === 'restore'}
-        onPress={() => run('restore', dispatch(restorePurchase()))}
+        onPress={restore}
         testID="settings-restore"
       />
       {message && <Notice alert text={message} />}

@@ -5,11 +5,16 @@ import Notice from '../../components/Notice';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {endTold} from '../../store/slices/entitlement';
 
+/** Says why content has locked, until the user has seen it. */
 export default function PremiumEnded(): ReactElement | null {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  return useAppSelector(state => state.entitlement.ended) ? (
-    <Notice icon="star" text={t('premium.ended')} testID="premium-ended">
+  const {ended, held} = useAppSelector(state => state.entitlement);
+  return ended ? (
+    <Notice
+      icon="star"
+      text={t(held ? `premium.outcomes.${held}` : 'premium.ended')}
+      testID="premium-ended">
       <Button
         kind="quiet"
         label={t('common.understood')}

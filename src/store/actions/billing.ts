@@ -1,4 +1,5 @@
-import {hasPremium} from '../../model/access';
+import {t} from '../../i18n';
+import {hasPremium, noEntitlement} from '../../model/access';
 import type {Entitlement, PlanId} from '../../model/records';
 import {withDeadline} from '../../services/deadline';
 import type {Plan, PurchaseResult} from '../../services/types';
@@ -8,25 +9,47 @@ import type {AppThunk} from '../types';
 import {noteUsage} from './usage';
 
 export type BillingOutcome =
-  PurchaseResult['status'] | 'restored' | 'nothing' | 'failed';
+  PurchaseResult['status'] | 'restored' | 'nothing' | 'shown' | 'failed';
+
+/** Hears how a call ended after it was given up as failed. */
+export type OnLate = (outcome: BillingOutcome) => void;
+
+export type BillingAction = AppThunk<Promise<BillingOutcome>>;
 
 const QUIET_CALL = 15_000;
-/** For a call in which the store may be waiting on the user. Its answer still counts after this. */
 const CALL_WITH_PROMPT = 60_000;
 
 let questions = 0;
+let lastCheck = 0;
+
+const confirmPremium = (): AppThunk => dispatch => {
+  dispatch(uiChanged({paywall: null, toast: t('premium.confirmed')}));
+};
 
 /**
  * The one rule for which entitlement wins: the answer to the latest question. News that needs
- * no question, such as a purchase, is the latest.
+ * no question, such as a renewal, is the latest.
  */
 export const takeAnswer =
   (answer: Entitlement, question: number = ++questions): AppThunk =>
-  (dispatch, getState) => {
-    if (question > getState().ui.billingQuestion) {
+  (dispatch, getState, {clock}) => {
+    const {ui, entitlement} = getState();
+    if (question > ui.billingQuestion) {
       dispatch(uiChanged({billingQuestion: question}));
       dispatch(entitlementChecked(answer));
+      if ((ui.paywall || entitlement.held) && hasPremium(answer, clock.now())) {
+        dispatch(confirmPremium());
+      }
     }
+  };
+
+/** A checkout or a sign-in can outlast later questions, so what it grants is news if it was read last. */
+const takeGrant =
+  (answer: Entitlement, question: number): AppThunk =>
+  (dispatch, getState) => {
+    const known = getState().entitlement;
+    const isNews = Date.parse(answer.checkedAt) >= Date.parse(known.checkedAt);
+    dispatch(isNews ? takeAnswer(answer) : takeAnswer(answer, question));
   };
 
 /** Null where the store fails or stays silent. */
@@ -34,7 +57,7 @@ const ask =
   <T>(
     what: string,
     call: Promise<T>,
-    deadline: number,
+    deadline: number = QUIET_CALL,
   ): AppThunk<Promise<T | null>> =>
   (_, __, {log}) =>
     withDeadline(call, deadline).catch(error => {
@@ -42,16 +65,34 @@ const ask =
       return null;
     });
 
+/** The store may only be waiting on the user, so its answer still counts after the deadline. */
+const askWithPrompt =
+  (
+    what: string,
+    call: Promise<BillingOutcome>,
+    onLate?: OnLate,
+  ): BillingAction =>
+  async dispatch => {
+    const outcome = await dispatch(ask(what, call, CALL_WITH_PROMPT));
+    if (!outcome) {
+      call.then(onLate, () => {});
+    }
+    return outcome ?? 'failed';
+  };
+
 /** A check that fails leaves the last entitlement, which holds until it expires. */
 export const checkEntitlement =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _, {billing, clock}) => {
-    const [question, billingCheckedAt] = [++questions, clock.now()];
+  async (dispatch, getState, {billing}) => {
+    const question = (lastCheck = ++questions);
+    const billingCheckedAt = getState().clock.now;
     const checking = billing
       .getEntitlement()
       .then(answer => dispatch(takeAnswer(answer, question)));
-    await dispatch(ask('check', checking, QUIET_CALL));
-    dispatch(uiChanged({billingCheckedAt}));
+    await dispatch(ask('check', checking));
+    if (question === lastCheck) {
+      dispatch(uiChanged({billingCheckedAt}));
+    }
   };
 
 export const showPaywall =
@@ -67,46 +108,46 @@ export const showPaywall =
 export const fetchPlans =
   (): AppThunk<Promise<Plan[] | null>> =>
   (dispatch, _, {billing}) =>
-    dispatch(ask('plans', billing.getPlans(), QUIET_CALL));
+    dispatch(ask('plans', billing.getPlans()));
 
 export const buyPlan =
-  (plan: PlanId): AppThunk<Promise<BillingOutcome>> =>
-  async (dispatch, _, {billing}) => {
+  (plan: PlanId, onLate?: OnLate): BillingAction =>
+  (dispatch, _, {billing, clock}) => {
+    const question = ++questions;
     const buying = billing.purchase(plan).then(result => {
-      if (result.status === 'purchased') {
-        dispatch(takeAnswer(result.entitlement));
+      const {status} = result;
+      if (status === 'purchased') {
+        dispatch(takeGrant(result.entitlement, question));
+        dispatch(confirmPremium());
         dispatch(noteUsage('purchase_completed'));
-      } else if (result.status === 'pending' || result.status === 'suspended') {
-        dispatch(checkEntitlement());
+      } else if (status === 'pending' || status === 'suspended') {
+        const held = {...noEntitlement(clock.now()), held: status};
+        dispatch(takeAnswer(held, question));
       }
-      return result.status;
+      return status;
     });
-    return (
-      (await dispatch(ask('purchase', buying, CALL_WITH_PROMPT))) ?? 'failed'
-    );
+    return dispatch(askWithPrompt('purchase', buying, onLate));
   };
 
 export const restorePurchase =
-  (): AppThunk<Promise<BillingOutcome>> =>
-  async (dispatch, _, {billing, clock}) => {
+  (onLate?: OnLate): BillingAction =>
+  (dispatch, _, {billing, clock}) => {
     const question = ++questions;
     const restoring = billing.restore().then((answer): BillingOutcome => {
       if (!hasPremium(answer, clock.now())) {
         dispatch(takeAnswer(answer, question));
         return answer.held ?? 'nothing';
       }
-      dispatch(takeAnswer(answer));
+      dispatch(takeGrant(answer, question));
       dispatch(noteUsage('purchase_restored'));
       return 'restored';
     });
-    return (
-      (await dispatch(ask('restore', restoring, CALL_WITH_PROMPT))) ?? 'failed'
-    );
+    return dispatch(askWithPrompt('restore', restoring, onLate));
   };
 
 export const manageSubscription =
-  (): AppThunk<Promise<BillingOutcome | undefined>> =>
-  async (dispatch, _, {billing}) =>
-    (await dispatch(ask('manage', billing.manage(), CALL_WITH_PROMPT))) === null
-      ? 'failed'
-      : undefined;
+  (onLate?: OnLate): BillingAction =>
+  (dispatch, _, {billing}) => {
+    const showing = billing.manage().then((): BillingOutcome => 'shown');
+    return dispatch(askWithPrompt('manage', showing, onLate));
+  };

@@ -8,17 +8,22 @@ import type {RootState} from '../types';
 
 export const selectToday = (state: RootState): DateKey => state.clock.today;
 
-/** The subscription has run out, and the store has not yet been asked whether it renewed. */
+/**
+ * The store must be asked: the subscription has run out since the last check and may have
+ * renewed, or that check was judged by a clock that has since been put back.
+ */
 export const selectAwaitsBilling = ({
   entitlement,
   clock,
   ui,
 }: RootState): boolean =>
   !hasPremium(entitlement, clock.now) &&
-  hasPremium(entitlement, ui.billingCheckedAt);
+  (hasPremium(entitlement, ui.billingCheckedAt) ||
+    ui.billingCheckedAt > clock.now);
 
 export const selectPremium = (state: RootState): boolean =>
-  hasPremium(state.entitlement, state.clock.now) || selectAwaitsBilling(state);
+  hasPremium(state.entitlement, state.clock.now) ||
+  (state.entitlement.premium && selectAwaitsBilling(state));
 
 export const selectActivePath = (state: RootState): Path | undefined =>
   findPath(state.profile.activePathId);

@@ -1,8 +1,18 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAppSelector} from '../../hooks/store';
-import type {BillingOutcome} from '../../store/actions/billing';
+import {useStore} from 'react-redux';
+import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import type {PlanId} from '../../model/records';
+import {
+  buyPlan,
+  manageSubscription,
+  restorePurchase,
+  type BillingAction,
+  type BillingOutcome,
+  type OnLate,
+} from '../../store/actions/billing';
 import {selectPremium} from '../../store/selectors/records';
+import type {RootState} from '../../store/types';
 
 type Call = 'buy' | 'restore' | 'manage';
 
@@ -10,43 +20,50 @@ interface BillingCall {
   busy: Call | null;
   /** What to tell the user about the last call, if anything. */
   message: string | null;
-  run(call: Call, work: Promise<BillingOutcome | undefined>): void;
+  buy(plan: PlanId): void;
+  restore(): void;
+  manage(): void;
 }
+
+// The other outcomes show in the subscription itself, or changed nothing.
+const TOLD = ['failed', 'refused', 'nothing', 'restored'] as const;
+
+const selectStatus = (state: RootState): string =>
+  selectPremium(state) ? 'premium' : (state.entitlement.held ?? 'free');
 
 export function useBillingCall(): BillingCall {
   const {t} = useTranslation();
-  const premium = useAppSelector(selectPremium);
-  const held = useAppSelector(state => state.entitlement.held);
+  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const status = useAppSelector(selectStatus);
   const [busy, setBusy] = useState<Call | null>(null);
-  const [outcome, setOutcome] = useState<BillingOutcome>();
+  const [last, setLast] = useState<{outcome: BillingOutcome; status: string}>();
+  const calls = useRef(0);
 
-  // What a call found is told only for as long as it is still so.
-  function news():
-    Exclude<BillingOutcome, 'cancelled' | 'purchased'> | undefined {
-    if (premium) {
-      return outcome === 'restored' || outcome === 'failed'
-        ? outcome
-        : undefined;
+  async function run(
+    call: Call,
+    action: (onLate: OnLate) => BillingAction,
+  ): Promise<void> {
+    const own = (calls.current += 1);
+    function end(outcome: BillingOutcome): void {
+      if (own === calls.current) {
+        setLast({outcome, status: selectStatus(store.getState())});
+        setBusy(null);
+      }
     }
-    const silent =
-      outcome === 'cancelled' ||
-      outcome === 'purchased' ||
-      outcome === 'restored';
-    return silent ? held : (held ?? outcome);
+    setBusy(call);
+    setLast(undefined);
+    end(await dispatch(action(end)));
   }
 
-  const told = news();
+  // What a call found is told only until the subscription changes.
+  const told =
+    last?.status === status && TOLD.find(each => each === last.outcome);
   return {
     busy,
     message: told ? t(`premium.outcomes.${told}`) : null,
-    async run(call, work) {
-      // Apple does not list a payment that awaits approval, so only the purchase's own answer tells of it.
-      const pending = outcome === 'pending' ? outcome : undefined;
-      setBusy(call);
-      setOutcome(pending);
-      const answer = await work;
-      setOutcome(answer === 'nothing' ? (pending ?? answer) : answer);
-      setBusy(null);
-    },
+    buy: plan => run('buy', onLate => buyPlan(plan, onLate)),
+    restore: () => run('restore', restorePurchase),
+    manage: () => run('manage', manageSubscription),
   };
 }
