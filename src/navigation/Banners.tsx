@@ -8,10 +8,11 @@ import {uiChanged} from '../store/slices/ui';
 import {GUTTER, radius, size, space, themedStyles} from '../theme';
 
 const TOAST_MS = 4000;
+const ABOVE_BARS = 88;
 
 /**
- * A passing message floats over the top of the screen. That changes are unsaved stays under it
- * until a write succeeds, but floats too where nothing may move, as on the counter.
+ * A passing message floats above the tab bar. That changes are unsaved stays under the screen
+ * until a write succeeds, but floats over its top where nothing may move, as on the counter.
  */
 export default function Banners({
   floatOnly,
@@ -33,7 +34,6 @@ export default function Banners({
       return () => clearTimeout(timer);
     }
   }, [dispatch, toast]);
-  const floating = [styles.floating, {top: top + space.sm}];
   return (
     <>
       {unsaved && (
@@ -41,7 +41,9 @@ export default function Banners({
           testID="storage-unsaved"
           style={[
             styles.banner,
-            floatOnly ? floating : {paddingBottom: bottom + space.sm},
+            floatOnly
+              ? [styles.floating, styles.across, {top}]
+              : {paddingBottom: bottom + space.sm},
           ]}>
           <AlertText variant="caption" tone="onDeep">
             {t(floatOnly ? 'notes.unsaved' : 'storage.unsaved')}
@@ -49,7 +51,9 @@ export default function Banners({
         </View>
       )}
       {toast ? (
-        <View testID="toast" style={[styles.banner, floating]}>
+        <View
+          testID="toast"
+          style={[styles.banner, styles.floating, styles.toast, {bottom}]}>
           <AlertText variant="small" tone="onDeep">
             {toast}
           </AlertText>
@@ -67,12 +71,12 @@ const useStyles = themedStyles(({colors, lift}) => ({
   },
   floating: {
     position: 'absolute',
-    left: space.sm,
-    right: space.sm,
     justifyContent: 'center',
     minHeight: size.button,
     borderRadius: radius.card,
     pointerEvents: 'none',
     ...lift('card'),
   },
+  across: {left: space.sm, right: space.sm, marginTop: space.sm},
+  toast: {left: GUTTER, right: GUTTER, marginBottom: ABOVE_BARS},
 }));
