@@ -1,7 +1,7 @@
 import {expect, test} from '@playwright/test';
 import {POOLS, getItem} from '../src/content';
 import {t} from '../src/i18n';
-import {launch, press} from './support/app';
+import {doubleTap, launch, press} from './support/app';
 import {goBack, shown} from './support/user';
 
 const STORIES = POOLS.stories.map(getItem);
@@ -53,17 +53,37 @@ test('the text of a locked story is searched only once it is bought', async ({
   await expect(rowOf(page, LOCKED)).toBeVisible();
 });
 
-test('the switch takes the same search to the concepts', async ({page}) => {
+test('a search that only the concepts answer says so, and leads to them', async ({
+  page,
+}) => {
   const envy = getItem('concept-envy');
   await search(page, `${envy.title} ${envy.meaning}`);
   await expect(shown(page, t('library.noMatchIn.story'))).toBeVisible();
-  await press(page, 'library-concept');
+  await expect(page.getByTestId('library-elsewhere')).toHaveText(
+    '1 match in Concepts',
+  );
+  await expect(shown(page, t('library.noMatch'))).toBeHidden();
+  await press(page, 'library-elsewhere');
+  await expect(page.getByTestId('library-concept')).toBeChecked();
   await expect(page.getByTestId('library-item').first()).toContainText(
     envy.title,
   );
 });
 
-test('scrolling reaches the last story', async ({page}) => {
+test('a misspelt word is found on both shelves, and a double tap crosses over once', async ({
+  page,
+}) => {
+  const first = page.getByTestId('library-item').first();
+  await search(page, 'patiance');
+  await doubleTap(page, 'library-elsewhere');
+  await expect(first).toContainText(getItem('concept-patience').title);
+  await press(page, 'library-story');
+  await expect(first).toContainText('Ayyub');
+});
+
+test('scrolling reaches the last story, and a search then starts from its top', async ({
+  page,
+}) => {
   const last = STORIES.toSorted((a, b) => (a.title < b.title ? -1 : 1)).at(-1);
   await search(page, '', {premium: true});
   await page.getByTestId('library-item').first().hover();
@@ -71,4 +91,12 @@ test('scrolling reaches the last story', async ({page}) => {
     await page.mouse.wheel(0, 3000);
     expect(await rowOf(page, last).count()).toBe(1);
   }).toPass({intervals: [200], timeout: 60_000});
+
+  await page.getByTestId('library-search').fill('Allah');
+  await expect(page.getByTestId('library-elsewhere')).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(page.getByTestId('library-item').first()).toBeInViewport({
+    ratio: 1,
+  });
 });

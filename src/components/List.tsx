@@ -18,10 +18,9 @@ export default function List<Item>({
 }: Props<Item>): ReactElement {
   const list = useRef<FlatList<Item>>(null);
   useScrollToTop(list);
-  useEffect(
-    () => list.current?.scrollToOffset({offset: 0, animated: false}),
-    [showing],
-  );
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [showing]);
   const {bottom} = useSafeAreaInsets();
   return (
     <FlatList

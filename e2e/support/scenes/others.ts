@@ -1,9 +1,17 @@
+import {PREMIUM} from '../../../tests/support/records';
 import {alerted, pickFile, reach, saying, type, usual} from './parts';
 
 export default {
   library: [{}, 'tab-library'],
   'library-no-match': [{}, 'tab-library', type('library-search', 'zzz')],
   'library-locked': [{}, 'tab-library', type('library-search', 'musa')],
+  'library-elsewhere': [{}, 'tab-library', type('library-search', 'patience')],
+  'library-only-elsewhere': [
+    {},
+    'tab-library',
+    'library-concept',
+    type('library-search', 'madyan'),
+  ],
   concept: [{}, 'tab-library', 'library-concept', 'library-item'],
   paywall: [{}, 'tab-paths', 'path-forgiveness', 'plan-3m'],
   'paywall-nothing-to-restore': [
@@ -12,6 +20,18 @@ export default {
     'path-forgiveness',
     'paywall-restore',
     alerted,
+  ],
+  'premium-bought': [
+    {},
+    'tab-library',
+    type('library-search', 'madyan'),
+    'library-item',
+    'paywall-buy',
+    reach('back'),
+  ],
+  'premium-ended': [
+    {records: {entitlement: PREMIUM}},
+    page => page.getByTestId('premium-ended').scrollIntoViewIfNeeded(),
   ],
   settings: [usual, 'open-settings'],
   'delete-all': [usual, 'open-settings', 'settings-delete'],

@@ -30,6 +30,17 @@ export default function LibraryScreen(): ReactElement {
   const elsewhere = hasWords(query)
     ? searchShelf(other, query, locked).length
     : 0;
+  const toOther =
+    elsewhere > 0 ? (
+      // Keyed, so that a double tap does not take the way back as well.
+      <Button
+        key={other}
+        kind={items.length > 0 ? 'link' : 'quiet'}
+        label={t(`library.elsewhere.${other}`, {count: elsewhere})}
+        onPress={() => setShelf(other)}
+        testID="library-elsewhere"
+      />
+    ) : undefined;
   return (
     <Screen>
       <TabTitle title={t('tabs.Library')} />
@@ -62,22 +73,14 @@ export default function LibraryScreen(): ReactElement {
         renderItem={({item}) => (
           <LibraryRow item={item} locked={locked(item)} onOpen={open} />
         )}
-        ListHeaderComponent={
-          elsewhere > 0 ? (
-            <Button
-              kind="quiet"
-              label={t(`library.elsewhere.${other}`, {count: elsewhere})}
-              onPress={() => setShelf(other)}
-              testID="library-elsewhere"
-            />
-          ) : undefined
-        }
+        ListHeaderComponent={items.length > 0 ? toOther : undefined}
         ListEmptyComponent={
           <EmptyState
             icon="search"
             title={t(`library.noMatchIn.${shelf}`)}
-            text={t('library.noMatch')}
-          />
+            text={t(toOther ? `library.lookIn.${other}` : 'library.noMatch')}>
+            {toOther}
+          </EmptyState>
         }
       />
     </Screen>
