@@ -5,6 +5,7 @@ import {CITIES} from '../tests/support/records';
 import {launch, moveClock, press} from './support/app';
 import {layoutFaults} from './support/layout';
 import {counting, walking} from './support/saved';
+import {ON_MWL} from './support/scenes/parts';
 import {
   TIMES,
   goBack,
@@ -42,7 +43,7 @@ test('Acceptance 1: Fresh install onboarding', async ({page}) => {
 });
 
 test('Acceptance 2: Offline prayer times', async ({page, context}) => {
-  await launch(page, {profile: {city: CITIES.berlin}});
+  await launch(page, {profile: ON_MWL});
   await page.getByTestId('today-verse').waitFor();
   await context.setOffline(true);
   await press(page, 'tab-prayer');
@@ -128,14 +129,21 @@ test('Acceptance 7: Locked content', async ({page}) => {
 
 test('Acceptance 8: Purchase unlocks content', async ({page}) => {
   await launch(page);
-  await press(page, 'tab-paths', 'path-forgiveness', 'plan-3m', 'paywall-buy');
+  await press(
+    page,
+    'open-settings',
+    'settings-subscription',
+    'plan-3m',
+    'paywall-buy',
+  );
   await expect(page.getByRole('dialog')).toBeHidden();
+  await press(page, 'back', 'tab-paths');
 
   expect(PATHS).toHaveLength(8);
   for (const {id, days} of PATHS) {
     await press(page, `path-${id}`);
     await expect(shown(page, days[0].task)).toBeVisible();
-    await goBack(page);
+    await press(page, 'back');
   }
   await reopen(page);
   await press(page, 'open-settings');

@@ -1,7 +1,7 @@
 import {expect, test} from '@playwright/test';
 import {t} from '../src/i18n';
-import {CITIES} from '../tests/support/records';
 import {launch, moveClock, press} from './support/app';
+import {ON_MWL} from './support/scenes/parts';
 import {goBack, pickCity, reopen, tapDhikr} from './support/user';
 
 const isCityList = url => /\/cities-[^/]*\.js$/.test(url);
@@ -49,14 +49,14 @@ test('a whole run asks for nothing but its own files, and logs no error', async 
   await visit('today-verse');
   await visit('today-dua');
   await visit('today-path', 'path-task-done');
-  await press(page, 'tab-paths', 'path-forgiveness', 'paywall-buy');
+  await visit('tab-paths', 'path-forgiveness', 'paywall-buy');
   await visit('tab-library', 'library-item');
   await visit(
     'tab-prayer',
     'mark-fajr',
     'qada-fajr-plus',
     'prayer-method',
-    'option-hanafi',
+    'asr-hanafi',
   );
   await press(page, 'tab-dhikr');
   await tapDhikr(page, 33);
@@ -73,7 +73,7 @@ test('a whole run asks for nothing but its own files, and logs no error', async 
     'reminder-morning',
     'reminder-isha',
   );
-  await visit('settings-about', 'about-licences', 'licence', 'sheet-close');
+  await visit('settings-about', 'about-licences', 'licence', 'back');
   await goBack(page);
   await press(page, 'settings-delete', 'dialog-confirm');
   await page.getByTestId('onboarding-skip').waitFor();
@@ -106,7 +106,7 @@ test('pages, sheets and the ring open where the network goes as soon as Today sh
 test('the city list is fetched only when the picker opens', async ({page}) => {
   const fetched = [];
   page.on('request', request => fetched.push(request.url()));
-  await launch(page, {profile: {city: CITIES.berlin}});
+  await launch(page, {profile: ON_MWL});
   await press(page, 'tab-paths', 'tab-library', 'tab-dhikr', 'tab-prayer');
   await expect(page.getByTestId('time-dhuhr')).toHaveText('12:16');
   expect(fetched.filter(isCityList)).toEqual([]);

@@ -1,7 +1,8 @@
 import {expect, test} from '@playwright/test';
-import {POOLS, getItem} from '../src/content';
+import {CONCEPT_IDS, PATHS, POOLS, getItem} from '../src/content';
 import {t} from '../src/i18n';
 import {launch, moveClock, press} from './support/app';
+import {log} from './support/scenes/parts';
 import {goBack, reopen, selection, shown, skipOnboarding} from './support/user';
 
 const STORY = POOLS.stories.map(getItem).find(({premium}) => premium);
@@ -14,26 +15,55 @@ test('a locked story of the day leads to the Paywall, and buying opens that same
   await launch(page, {
     records: {
       'logs/2027-01-15': {
-        date: '2027-01-15',
-        verseId: 'verse-2-152',
-        duaId: 'dua-you-are-peace',
+        ...log('2027-01-15')['logs/2027-01-15'],
         storyId: STORY.id,
-        pathTaskDone: false,
-        dhikrDone: false,
-        eveningQuestion: null,
-        eveningAnswer: null,
-        gratitude: null,
       },
     },
   });
   const cards = await selection(page);
   await expect(lockIn(page, 'today-story')).toBeVisible();
-  await press(page, 'today-story', 'paywall-buy');
+  await press(page, 'today-story');
+  await expect(page.getByRole('dialog')).toContainText(STORY.title);
+  await press(page, 'paywall-buy');
+  await expect(page.getByRole('heading', {name: STORY.title})).toBeVisible();
+
+  await goBack(page);
+  await expect(page.getByTestId('today-story')).toBeVisible();
   await expect(lockIn(page, 'today-story')).toBeHidden();
   expect(await selection(page)).toEqual(cards);
+});
 
-  await press(page, 'today-story');
-  await expect(page.getByRole('heading', {name: STORY.title})).toBeVisible();
+test('on the smallest screen at text size 4, the longest title leaves a whole plan in view with Subscribe', async ({
+  page,
+}) => {
+  const [{title}] = [
+    ...PATHS,
+    ...[...POOLS.stories, ...CONCEPT_IDS].map(getItem),
+  ]
+    .filter(({premium}) => premium)
+    .sort((a, b) => b.title.length - a.title.length);
+  const named = shown(page, t('premium.wanted', {wanted: title}));
+  async function expectInView() {
+    for (const part of [
+      named,
+      page.getByTestId('plan-1m'),
+      page.getByTestId('paywall-buy'),
+    ]) {
+      await expect(part).toBeInViewport({ratio: 1});
+    }
+  }
+  await page.setViewportSize({width: 320, height: 568});
+  await launch(page, {profile: {textScale: 4}});
+  await press(page, 'tab-library');
+  await page.getByTestId('library-search').fill(title);
+  await page.getByTestId('library-item').filter({hasText: title}).click();
+  await expectInView();
+
+  await page.clock.runFor(400);
+  await press(page, 'paywall-restore');
+  await expect(page.getByRole('alert')).toBeInViewport({ratio: 1});
+  await named.scrollIntoViewIfNeeded();
+  await expectInView();
 });
 
 test('expiry while the app is open locks the page, and keeps notes and progress', async ({
@@ -46,7 +76,6 @@ test('expiry while the app is open locks the page, and keeps notes and progress'
     'path-forgiveness',
     'plan-1m',
     'paywall-buy',
-    'path-forgiveness',
     'path-start',
     'path-task-done',
   );
@@ -64,8 +93,10 @@ test('expiry while the app is open locks the page, and keeps notes and progress'
 
   await goBack(page);
   await expect(lockIn(page, 'today-path')).toBeVisible();
-  await press(page, 'open-past-days', 'past-day');
-  await expect(page.getByTestId('past-answer')).toHaveText('My own words');
+  await press(page, 'open-past-days');
+  await page.getByTestId('past-search').fill('own words');
+  await page.getByTestId('past-day').filter({hasText: 'My own words'}).click();
+  await expect(page.getByTestId('past-answer')).toHaveValue('My own words');
 });
 
 test('Restore still finds the purchase after Delete all', async ({page}) => {

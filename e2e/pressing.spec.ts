@@ -16,7 +16,7 @@ test('what is pressed fades for as long as it is held', async ({page}) => {
 test.describe('with a finger', () => {
   test.use({hasTouch: true, isMobile: true});
 
-  test('a card fades as the finger lands, and comes back when it scrolls or lifts', async ({
+  test('a card fades under the finger, and comes back when it scrolls or lifts', async ({
     page,
     context,
   }) => {
@@ -33,9 +33,7 @@ test.describe('with a finger', () => {
     }
 
     await touch('touchStart');
-    expect(await card.evaluate(each => getComputedStyle(each).opacity)).toBe(
-      '0.72',
-    );
+    await expect(card).toHaveCSS('opacity', '0.72');
     await touch('touchEnd');
     await press(page, 'back');
     await expect(card).toHaveCSS('opacity', '1');

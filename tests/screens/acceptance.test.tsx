@@ -1,9 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {t} from '../../src/i18n';
 import {CITIES} from '../support/records';
+import './support/closingModals';
 import {
   button,
   open,
+  pass,
   phoneWith,
   press,
   saved,
@@ -13,7 +15,7 @@ import {tapDhikr} from './support/input';
 
 // The checks in which a phone's service must be seen. The others are in e2e/acceptance.spec.ts.
 
-const BERLIN = {profile: {city: CITIES.berlin}};
+const BERLIN = {profile: {city: CITIES.berlin, methods: {DE: 'mwl'}}};
 const byId = id => screen.getByTestId(id);
 
 test('Acceptance 3: Dhikr completion', async () => {
@@ -93,6 +95,7 @@ test('Acceptance 12: Delete all data', async () => {
   expect(reminders.scheduled.size).toBeGreaterThan(0);
   expect(storage.rows.has('qada')).toBe(true);
 
+  await pass(1000);
   const cancelAll = jest.spyOn(reminders, 'cancelAll');
   await press('settings-delete', 'dialog-confirm');
   expect(byId('onboarding-skip')).toBeVisible();
