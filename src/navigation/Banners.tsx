@@ -12,7 +12,7 @@ const ABOVE_BARS = 88;
 
 /**
  * A passing message floats above the tab bar. That changes are unsaved stays under the screen
- * until a write succeeds, but floats over its top where nothing may move, as on the counter.
+ * until a write succeeds, but covers the title where nothing may move, as on the counter.
  */
 export default function Banners({
   floatOnly,
@@ -42,7 +42,7 @@ export default function Banners({
           style={[
             styles.banner,
             floatOnly
-              ? [styles.floating, styles.across, {top}]
+              ? [styles.overTitle, {top}]
               : {paddingBottom: bottom + space.sm},
           ]}>
           <AlertText variant="caption" tone="onDeep">
@@ -53,7 +53,7 @@ export default function Banners({
       {toast ? (
         <View
           testID="toast"
-          style={[styles.banner, styles.floating, styles.toast, {bottom}]}>
+          style={[styles.banner, styles.toast, {bottom: bottom + ABOVE_BARS}]}>
           <AlertText variant="small" tone="onDeep">
             {toast}
           </AlertText>
@@ -69,14 +69,22 @@ const useStyles = themedStyles(({colors, lift}) => ({
     paddingHorizontal: GUTTER,
     backgroundColor: colors.night,
   },
-  floating: {
+  overTitle: {
     position: 'absolute',
+    width: '100%',
+    justifyContent: 'center',
+    minHeight: size.target + 2 * space.sm,
+    paddingVertical: space.xs,
+    pointerEvents: 'none',
+  },
+  toast: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
     justifyContent: 'center',
     minHeight: size.button,
     borderRadius: radius.card,
     pointerEvents: 'none',
     ...lift('card'),
   },
-  across: {left: space.sm, right: space.sm, marginTop: space.sm},
-  toast: {left: GUTTER, right: GUTTER, marginBottom: ABOVE_BARS},
 }));

@@ -50,8 +50,7 @@ export default {
           throw new DOMException('Full', 'QuotaExceededError');
         };
       }),
-    'tab-dhikr',
-    'dhikr-tap',
+    'today-path-done',
     reach('storage-unsaved'),
   ],
   'open-elsewhere': [
