@@ -1,6 +1,8 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {fold} from '../../src/model/folding';
 import {ROOT} from '../root';
+import {turkishDistricts} from './districts';
 
 /** A row of the GeoNames dump. */
 export interface Place {
@@ -49,7 +51,43 @@ function placeOf(line: string): Place {
   };
 }
 
-/** Diyanet publishes times for every Turkish province and district seat, however small. */
+const lettersOf = (name: string): string => fold(name).replace(/ /g, '');
+
+/** A district's seat is the town of its name in its province. One is added where the dump has none. */
+function seatTurkishDistricts(places: Place[]): void {
+  const turkish = places.filter(place => place.country === 'TR');
+  for (const {id, name, regionCode, seat, position} of turkishDistricts()) {
+    const province = turkish.filter(place => place.regionCode === regionCode);
+    const centre = province.find(
+      ({kind}) => kind === REGION_SEAT || kind === CAPITAL,
+    )!;
+    const namesakes = province.filter(
+      place => lettersOf(place.name) === lettersOf(seat),
+    );
+    if (namesakes.includes(centre)) {
+      continue;
+    }
+    const town =
+      namesakes.find(({kind}) => kind === DISTRICT_SEAT) ?? namesakes[0];
+    if (town) {
+      town.kind = DISTRICT_SEAT;
+      town.name = seat === name ? town.name : name;
+    } else {
+      places.push({
+        ...centre,
+        ...position,
+        id,
+        name,
+        asciiName: '',
+        alternates: '',
+        kind: DISTRICT_SEAT,
+        population: 0,
+      });
+    }
+  }
+}
+
+/** People in Turkey look their times up by province and district, however small. */
 const isWanted = ({kind, country, population}: Place): boolean =>
   kind === CAPITAL ||
   (country === 'TR' && (kind === REGION_SEAT || kind === DISTRICT_SEAT)) ||
@@ -61,11 +99,10 @@ const weightOf = ({kind, population}: Place): number =>
 
 /** The places to bundle, largest first. Every zone keeps one, so that no island is left a day out. */
 export function readPlaces(): Place[] {
+  const places = readFileSync(DUMP, 'utf8').trimEnd().split('\n').map(placeOf);
+  seatTurkishDistricts(places);
   const zones = new Set<string>();
-  return readFileSync(DUMP, 'utf8')
-    .trimEnd()
-    .split('\n')
-    .map(placeOf)
+  return places
     .sort((a, b) => weightOf(b) - weightOf(a) || a.id - b.id)
     .filter(place => {
       const opensZone = !zones.has(place.tz);
