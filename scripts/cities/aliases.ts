@@ -1,4 +1,4 @@
-import {isAscii, searchKey} from '../../src/content/cities/format';
+import {isAscii, searchKey, unspaced} from '../../src/content/cities/format';
 import {CAPITAL, REGION_SEAT, type Place} from './places';
 import {shortRegion} from './regions';
 
@@ -21,12 +21,16 @@ const SCRIPTS: Record<string, string[]> = {
   Kore: ['Hangul'],
 };
 
-/** Common names that GeoNames lacks or that the filters above drop, by its id. */
+/** Common names that GeoNames lacks or that the filters here drop, by its id. */
 const ALSO_KNOWN_AS: Record<number, string[]> = {
   104515: ['Makkah Mukarramah', 'Mekah'],
   109223: ['Madinah Munawwarah', 'Madeenah', 'Medinah'],
   745044: ['إسطنبول', 'استانبول'],
+  751103: ['19 Mayıs'],
+  1273874: ['Kochi'],
+  1625812: ['Solo'],
   1735161: ['KL'],
+  1816670: ['Pekin'],
   5128581: ['NYC'],
   5368361: ['LA'],
   7521902: ['Kiritimati'],
@@ -69,18 +73,54 @@ function alternatesOf(place: Place): string[] {
   });
 }
 
+const aliasKey = (name: string): string => unspaced(searchKey(name));
+
 const otherSaint = (key: string): string =>
   key.replace(/\b(st|saint)\b/, word => (word === 'st' ? 'saint' : 'st'));
 
-/** The search keys of a place's other names. A region's name stands for its seat: Kocaeli for İzmit. */
-export function aliasesOf(place: Place, region: string): string[] {
-  const own = searchKey(place.name);
-  const names = [
-    place.asciiName,
-    otherSaint(own),
-    place.kind === REGION_SEAT ? shortRegion(region) : '',
-    ...(ALSO_KNOWN_AS[place.id] ?? []),
-    ...alternatesOf(place),
-  ];
-  return [...new Set(names.map(searchKey))].filter(key => key && key !== own);
+/** What stays the same between spellings of a name: mdn for Medina and Madinah. */
+const consonantsOf = (key: string): string =>
+  key.replace(/[aeiouyh ]/g, '').replace(/(.)\1/g, '$1');
+
+function areSpelledAlike(one: string, other: string): boolean {
+  const [short, long] = [one, other]
+    .map(consonantsOf)
+    .sort((a, b) => a.length - b.length);
+  return short === long || (short.length > 2 && long.includes(short));
+}
+
+/** Tests whether a key is some city's own name, or the start of several. */
+function takenBy(keys: string[]): (key: string) => boolean {
+  const whole = new Set(keys);
+  const starts = new Map<string, number>();
+  for (const key of keys) {
+    for (let length = 1; length < key.length; length++) {
+      const start = key.slice(0, length);
+      starts.set(start, (starts.get(start) ?? 0) + 1);
+    }
+  }
+  return key => whole.has(key) || (starts.get(key) ?? 0) > 2;
+}
+
+/**
+ * The keys of each place's other names. A region's name stands for its seat: Kocaeli for İzmit.
+ * A name that people would type for other cities is left out, such as Amman's Philadelphia.
+ */
+export function aliasesOf(places: Place[], regions: string[]): string[][] {
+  const ownKeys = places.map(place => searchKey(place.name));
+  const isTaken = takenBy(ownKeys.map(unspaced));
+  return places.map((place, i) => {
+    const own = ownKeys[i];
+    const certain = [
+      place.name,
+      place.asciiName,
+      otherSaint(own),
+      place.kind === REGION_SEAT ? shortRegion(regions[i]) : '',
+      ...(ALSO_KNOWN_AS[place.id] ?? []),
+    ].map(aliasKey);
+    const alternates = alternatesOf(place)
+      .map(aliasKey)
+      .filter(key => !isTaken(key) || areSpelledAlike(key, own));
+    return [...certain, ...alternates].filter(key => key !== own);
+  });
 }

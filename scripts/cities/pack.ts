@@ -1,9 +1,5 @@
 import {
-  BASE,
   DEGREE_OFFSET,
-  FIELDS,
-  FIRST_DIGIT,
-  NAME_BREAK,
   STEPS_PER_DEGREE,
   capitalise,
   isAscii,
@@ -12,73 +8,108 @@ import {
 } from '../../src/content/cities/format';
 import {aliasesOf} from './aliases';
 import {countryAliases, countryName} from './countries';
+import {escaped, index, lines, numbers, wideNumbers} from './encode';
 import type {Place} from './places';
-import {shortRegion} from './regions';
+import {regionAliases} from './regions';
+import {CURRENT_NAMES} from './zoneNames';
 
-function digits(value: number, {width}: {width: number}): string {
-  if (!(value >= 0 && value < BASE ** width)) {
-    throw new Error(`${value} does not fit ${width} digits of a city record`);
-  }
-  return Array.from({length: width}, (_, i) =>
-    String.fromCharCode(
-      FIRST_DIGIT + (Math.floor(value / BASE ** (width - 1 - i)) % BASE),
-    ),
-  ).join('');
+/** How many cities a search for a region or country can list. */
+const MOST_LISTED = 30;
+
+interface Division {
+  number: number;
+  name: string;
+  keys: string[];
+  cities: number[];
 }
+
+/** By code for a country, and by `regionId` for a region. */
+function divisionsOf(
+  places: Place[],
+  regions: string[],
+): Map<string, Division> {
+  const divisions = new Map<string, Division>();
+  places.forEach((place, city) => {
+    function addTo(id: string, describe: () => [string, string[]]): void {
+      if (!divisions.has(id)) {
+        const [name, typedAs] = describe();
+        const keys = typedAs.map(searchKey);
+        divisions.set(id, {number: divisions.size, name, keys, cities: []});
+      }
+      divisions.get(id)!.cities.push(city);
+    }
+    const {country} = place;
+    const region = regions[city];
+    addTo(country, () => [
+      country + countryName(country),
+      countryAliases(country),
+    ]);
+    addTo(regionId(place, region), () => [
+      region,
+      regionAliases(place, region),
+    ]);
+  });
+  return divisions;
+}
+
+const regionId = ({country, tz}: Place, region: string): string =>
+  [country, tz, region].join();
 
 const steps = (degrees: number): number =>
   Math.round((degrees + DEGREE_OFFSET) * STEPS_PER_DEGREE);
 
-const escaped = (text: string): string =>
-  text.replace(/[^ -~]|[%|]/gu, encodeURIComponent);
+const laterWordsOf = (key: string): string[] =>
+  Array.from(key.matchAll(/ /g), space => key.slice(space.index + 1));
 
-const keysOf = (names: string[]): string =>
-  [...new Set(names.map(searchKey))].filter(Boolean).join(NAME_BREAK);
-
-const lines = <T>(items: T[], lineOf: (item: T, i: number) => string): string =>
-  items.map(lineOf).join('\n');
+const formerNamesOf = (tz: string): string[] =>
+  [...CURRENT_NAMES.keys()].filter(name => CURRENT_NAMES.get(name) === tz);
 
 export function pack(places: Place[], regions: string[]): PackedCities {
-  const countries = [...new Set(places.map(place => place.country))];
+  const keys = places.map(place => searchKey(place.name));
+  const names = index(keys.map(key => [key]));
+  const keyLines = places.map(() => 0);
+  keys.forEach((_, line) => (keyLines[names.values.charCodeAt(line)] = line));
+  const aliases = aliasesOf(places, regions);
   const zones = [...new Set(places.map(place => place.tz))];
-  const areas = new Map<string, {index: number; keys: string}>();
-  const records = places.map((place, i) => {
-    const {country, tz, regionCode} = place;
-    const line = [
-      countries.indexOf(country),
-      zones.indexOf(tz),
-      escaped(regions[i]),
-    ].join(NAME_BREAK);
-    // GeoNames' codes for American states are the postal ones: Paris TX.
-    const code = country === 'US' ? regionCode : '';
-    const area = areas.get(line) ?? {
-      index: areas.size,
-      keys: keysOf([regions[i], shortRegion(regions[i]), code]),
-    };
-    areas.set(line, area);
-    return (
-      digits(place.id, FIELDS.id) +
-      digits(steps(place.lat), FIELDS.lat) +
-      digits(steps(place.lng), FIELDS.lng) +
-      digits(area.index, FIELDS.area)
-    );
-  });
-  const names = places.map(place => searchKey(place.name));
-  const aliases = places.map((place, i) => aliasesOf(place, regions[i]));
+
+  const byId = divisionsOf(places, regions);
+  const numberOf = (id: string) => byId.get(id)!.number;
+  const divisions = [...byId.values()];
+  const chiefCities = divisions.map(({cities}) => places[cities[0]]);
+  const largest = divisions.map(({cities}) => cities.slice(0, MOST_LISTED));
+  let listed = 0;
+
   return {
-    names: names.join('\n'),
-    spellings: lines(places, ({name}, i) =>
-      name === capitalise(names[i]) ? '' : escaped(name),
+    cities: {
+      id: wideNumbers(places.map(place => place.id)),
+      lat: wideNumbers(places.map(place => steps(place.lat))),
+      lng: wideNumbers(places.map(place => steps(place.lng))),
+      division: numbers(
+        places.map((place, i) => numberOf(regionId(place, regions[i]))),
+      ),
+      key: numbers(keyLines),
+      spelling: lines(
+        places.map(({name}, i) =>
+          name === capitalise(keys[i]) ? '' : escaped(name),
+        ),
+      ),
+    },
+    divisions: {
+      name: lines(divisions.map(({name}) => escaped(name))),
+      country: numbers(chiefCities.map(({country}) => numberOf(country))),
+      zone: numbers(chiefCities.map(({tz}) => zones.indexOf(tz))),
+      start: numbers([0, ...largest.map(({length}) => (listed += length))]),
+    },
+    largest: numbers(largest.flat()),
+    zones: lines(zones),
+    names,
+    laterWords: index(keys.map(laterWordsOf)),
+    latinAliases: index(aliases.map(all => all.filter(isAscii))),
+    scriptAliases: index(aliases.map(all => all.filter(key => !isAscii(key)))),
+    divisionNames: index(divisions.map(division => division.keys)),
+    divisionLaterWords: index(
+      divisions.map(division => division.keys.flatMap(laterWordsOf)),
     ),
-    latinAliases: lines(aliases, keys => keys.filter(isAscii).join(NAME_BREAK)),
-    scriptAliases: lines(aliases, keys =>
-      keys.filter(key => !isAscii(key)).join(NAME_BREAK),
-    ),
-    records: records.join(''),
-    areas: [...areas.keys()].join('\n'),
-    regionKeys: lines([...areas.values()], area => area.keys),
-    countries: lines(countries, code => code + NAME_BREAK + countryName(code)),
-    countryKeys: lines(countries, code => keysOf(countryAliases(code))),
-    zones: zones.join('\n'),
+    zoneNames: index(zones.map(tz => [tz, ...formerNamesOf(tz)])),
   };
 }

@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import {fold} from '../../src/model/folding';
 import {ROOT} from '../root';
 import {turkishDistricts} from './districts';
+import {isSamePlace} from './towns';
 
 /** A row of the GeoNames dump. */
 export interface Place {
@@ -57,12 +58,17 @@ const lettersOf = (name: string): string => fold(name).replace(/ /g, '');
 function seatTurkishDistricts(places: Place[]): void {
   const turkish = places.filter(place => place.country === 'TR');
   for (const {id, name, regionCode, seat, position} of turkishDistricts()) {
-    const province = turkish.filter(place => place.regionCode === regionCode);
-    const centre = province.find(
-      ({kind}) => kind === REGION_SEAT || kind === CAPITAL,
+    const centre = turkish.find(
+      place =>
+        place.regionCode === regionCode &&
+        (place.kind === REGION_SEAT || place.kind === CAPITAL),
     )!;
-    const namesakes = province.filter(
-      place => lettersOf(place.name) === lettersOf(seat),
+    // The dump has a few towns under the province next door.
+    const isThere = (place: Place) =>
+      place.regionCode === regionCode ||
+      (position && isSamePlace(place, position));
+    const namesakes = turkish.filter(
+      place => isThere(place) && lettersOf(place.name) === lettersOf(seat),
     );
     if (namesakes.includes(centre)) {
       continue;
@@ -71,6 +77,7 @@ function seatTurkishDistricts(places: Place[]): void {
       namesakes.find(({kind}) => kind === DISTRICT_SEAT) ?? namesakes[0];
     if (town) {
       town.kind = DISTRICT_SEAT;
+      town.regionCode = regionCode;
       town.name = seat === name ? town.name : name;
     } else {
       places.push({

@@ -1,8 +1,5 @@
 import type {Place} from './places';
-import {readRegions, readTowns} from './towns';
-
-/** Degrees within which two towns of one name are the same town. */
-const SAME_PLACE = 0.1;
+import {isSamePlace, readRegions, readTowns} from './towns';
 
 function grouped<T>(items: T[], keyOf: (item: T) => string): Map<string, T[]> {
   const groups = new Map<string, T[]>();
@@ -31,11 +28,7 @@ export function regionsOf(places: Place[]): string[] {
   const matched = places.map(place => {
     const town = towns
       .get(place.country + place.name)
-      ?.find(
-        ({lat, lng}) =>
-          Math.abs(Number(lat) - place.lat) < SAME_PLACE &&
-          Math.abs(Number(lng) - place.lng) < SAME_PLACE,
-      );
+      ?.find(each => isSamePlace(each, place));
     // Turkey's codes have not changed.
     const code = place.country === 'TR' ? place.regionCode : town?.admin1;
     const region = regionNames.get(`${place.country}.${code}`);
@@ -65,6 +58,26 @@ export function regionsOf(places: Place[]): string[] {
 const KIND_OF_REGION =
   / (Province|Region|Governorate|State|District|Division|Department|County|Oblast|Prefecture)$/;
 
+const ALSO_KNOWN_AS: Record<string, string> = {
+  Afyonkarahisar: 'Afyon',
+  Gaziantep: 'Antep',
+  Hatay: 'Antakya',
+  Kahramanmaraş: 'Maraş',
+  Kocaeli: 'İzmit',
+  Mersin: 'İçel',
+  Sakarya: 'Adapazarı',
+  Şanlıurfa: 'Urfa',
+};
+
 /** Mecca for Mecca Region. */
 export const shortRegion = (region: string): string =>
   region.replace(KIND_OF_REGION, '');
+
+/** What people may type for a place's region. */
+export const regionAliases = (place: Place, region: string): string[] => [
+  region,
+  shortRegion(region),
+  ALSO_KNOWN_AS[region] ?? '',
+  // GeoNames' codes for American states are the postal ones: Paris TX.
+  place.country === 'US' ? place.regionCode : '',
+];

@@ -29,3 +29,12 @@ export const readTowns = (): Town[] =>
   (towns ??= readJson<Town[]>('cities.json'));
 export const readRegions = (): Division[] => readJson('admin1.json');
 export const readDistricts = (): Division[] => readJson('admin2.json');
+
+/** Degrees within which two towns of one name are the same town. */
+const SAME_PLACE = 0.1;
+
+type Point = {lat: number | string; lng: number | string};
+
+export const isSamePlace = (one: Point, other: Point): boolean =>
+  Math.abs(Number(one.lat) - Number(other.lat)) < SAME_PLACE &&
+  Math.abs(Number(one.lng) - Number(other.lng)) < SAME_PLACE;

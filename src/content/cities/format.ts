@@ -1,52 +1,81 @@
-// The packed city list, as scripts/cities writes it. It is a few long strings, because Hermes
-// keeps those in the bytecode as they are: a byte a character if all ASCII, otherwise two.
+// The packed city list, as scripts/cities writes it. It is a few long strings that are read in
+// place, because Hermes keeps those in the bytecode: a byte a character if all ASCII, otherwise two.
 import {fold} from '../../model/folding';
 
-/** Text fields hold a line an entry, and `|` between an entry's names. Cities go largest first. */
-export interface PackedCities {
-  /** A city's own name, as `searchKey` gives it. */
-  names: string;
-  /** Its name as shown, percent-encoded; empty where `capitalise` gives it. */
-  spellings: string;
-  latinAliases: string;
-  /** Names in other scripts: the only city text that is not ASCII. */
-  scriptAliases: string;
-  /** `FIELDS` for each city, with no separator. */
-  records: string;
-  /** An area is the part of a region in one zone: `country|zone|region`, the first two by line. */
-  areas: string;
-  /** The search keys of each area's region. */
-  regionKeys: string;
-  /** `code|name` */
-  countries: string;
-  countryKeys: string;
-  zones: string;
+/** A list of numbers below `BASE`, each the code of one character. */
+export type Numbers = string;
+/** A list of larger numbers, in two such characters each. */
+export type WideNumbers = string;
+/** Below the surrogates, which cannot stand alone in a file. */
+export const BASE = 0x8000;
+
+export interface Lines {
+  count: number;
+  /** A line opens with a digit, which stands for that many characters of its block's first line. */
+  text: string;
+  /** Where the first line of each block stands in the text. */
+  blocks: WideNumbers;
+}
+export const LINES_PER_BLOCK = 8;
+
+/** Sorted keys, and a number for each. */
+export interface Index {
+  keys: Lines;
+  values: Numbers;
 }
 
-export const NAME_BREAK = '|';
+/**
+ * Cities are numbered from the largest. A division is a country, or the part of one of its regions
+ * that lies in one zone. Shown names are percent-encoded, and keys are as `searchKey` gives them.
+ */
+export interface PackedCities {
+  cities: {
+    id: WideNumbers;
+    lat: WideNumbers;
+    lng: WideNumbers;
+    division: Numbers;
+    /** Its line in `names`. */
+    key: Numbers;
+    /** Its name as shown; empty where `capitalise` gives it from the key. */
+    spelling: Lines;
+  };
+  divisions: {
+    /** A region's name, or a country's code and then its name. */
+    name: Lines;
+    country: Numbers;
+    zone: Numbers;
+    /** Its largest cities are those of `largest` from here to the next division's start. */
+    start: Numbers;
+  };
+  largest: Numbers;
+  zones: Lines;
 
-export const FIELDS = {
-  id: {start: 0, width: 4},
-  lat: {start: 4, width: 3},
-  lng: {start: 7, width: 3},
-  area: {start: 10, width: 2},
-};
-export const RECORD_WIDTH = 12;
+  // These lead to cities.
+  names: Index;
+  /** A name from each of its later words on. */
+  laterWords: Index;
+  /** Other names, without their spaces. Those in other scripts stand apart to keep these ASCII. */
+  latinAliases: Index;
+  scriptAliases: Index;
 
-/** Digits are the printable characters from `#` on. */
-export const FIRST_DIGIT = 35;
-export const BASE = 92;
+  // These lead to divisions, and the last to zones.
+  divisionNames: Index;
+  divisionLaterWords: Index;
+  zoneNames: Index;
+}
 
 /** A thousandth of a degree of longitude moves a time by a quarter of a second. */
 export const STEPS_PER_DEGREE = 1000;
 /** Added to coordinates, so that none is negative. */
 export const DEGREE_OFFSET = 180;
 
-const ARABIC_ARTICLE = /^\u0627\u0644(?=\S)/;
+const ARABIC_ARTICLE = /(^| )\u0627\u0644(?=\S)/g;
 
 /** People type Arabic names with and without the article. */
 export const searchKey = (name: string): string =>
-  fold(name).replace(ARABIC_ARTICLE, '');
+  fold(name).replace(ARABIC_ARTICLE, '$1');
+
+export const unspaced = (key: string): string => key.replace(/ /g, '');
 
 export const capitalise = (key: string): string =>
   key.replace(/\b[a-z]/g, letter => letter.toUpperCase());

@@ -1,4 +1,4 @@
-// Importing this unpacks the whole list, so only the lazily loaded city picker does.
+// Importing this brings the whole list into memory, so only the lazily loaded city picker does.
+export {suggestedCities} from './list';
 export {nearestCity} from './nearest';
 export {searchCities} from './search';
-export {suggestedCities} from './suggested';

@@ -1,90 +1,61 @@
-// Unpacks what every look-up needs. A City is made only for the few that are shown.
 import type {City} from '../../model/prayers';
 import generated from '../generated/cities.json';
 import {
-  BASE,
   DEGREE_OFFSET,
-  FIELDS,
-  FIRST_DIGIT,
-  NAME_BREAK,
-  RECORD_WIDTH,
   STEPS_PER_DEGREE,
   capitalise,
   type PackedCities,
+  type WideNumbers,
 } from './format';
-import {NameList} from './NameList';
+import {find, lineAt, wideAt} from './lookup';
 
-const packed: PackedCities = generated;
-const {records} = packed;
-const rowsOf = (text: string): string[][] =>
-  text.split('\n').map(line => line.split(NAME_BREAK));
+const SUGGESTIONS = 8;
 
-export const names = new NameList(packed.names);
-export const unspacedNames = new NameList(packed.names.replace(/ /g, ''));
-export const latinAliases = new NameList(packed.latinAliases);
-export const scriptAliases = new NameList(packed.scriptAliases);
-export const regionKeys = new NameList(packed.regionKeys);
-export const countryKeys = new NameList(packed.countryKeys);
+export const packed: PackedCities = generated;
+const {cities, divisions} = packed;
 
-const spellings = packed.spellings.split('\n');
-const countries = rowsOf(packed.countries);
-const zones = packed.zones.split('\n');
+export const cityCount = cities.division.length;
 
-export const areas = rowsOf(packed.areas).map(([country, zone, region]) => ({
-  country: Number(country),
-  tz: zones[Number(zone)],
-  region,
-}));
+export const degreesAt = (steps: WideNumbers, city: number): number =>
+  (wideAt(steps, city) - DEGREE_OFFSET * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
 
-export const cityCount = names.lines.length;
+export const keyOf = (city: number): string =>
+  lineAt(packed.names.keys, cities.key.charCodeAt(city));
 
-function read(city: number, field: {start: number; width: number}): number {
-  const start = city * RECORD_WIDTH + field.start;
-  let value = 0;
-  for (let i = start; i < start + field.width; i++) {
-    value = value * BASE + records.charCodeAt(i) - FIRST_DIGIT;
-  }
-  return value;
-}
+export const zoneOf = (city: number): number =>
+  divisions.zone.charCodeAt(cities.division.charCodeAt(city));
 
-const degrees = (steps: number): number =>
-  (steps - DEGREE_OFFSET * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
-
-export const latitudeOf = (city: number): number =>
-  degrees(read(city, FIELDS.lat));
-
-export const longitudeOf = (city: number): number =>
-  degrees(read(city, FIELDS.lng));
-
-// Searches scan this from end to end, so it is read once.
-export const areaOf = new Uint16Array(cityCount);
-for (let city = 0; city < cityCount; city++) {
-  areaOf[city] = read(city, FIELDS.area);
-}
+/** A zone's number, by its present or a former name. It is NaN, which no city has, if unknown. */
+export const zoneNamed = (tz: string): number =>
+  find(packed.zoneNames, tz, 'whole').charCodeAt(0);
 
 export function cityAt(city: number): City {
-  const area = areas[areaOf[city]];
-  const [country, countryName] = countries[area.country];
+  const division = cities.division.charCodeAt(city);
+  const country = lineAt(
+    divisions.name,
+    divisions.country.charCodeAt(division),
+  );
   return {
-    id: String(read(city, FIELDS.id)),
-    name: decodeURIComponent(spellings[city]) || capitalise(names.lines[city]),
-    region: decodeURIComponent(area.region),
-    country,
-    countryName,
-    lat: latitudeOf(city),
-    lng: longitudeOf(city),
-    tz: area.tz,
+    id: String(wideAt(cities.id, city)),
+    name:
+      decodeURIComponent(lineAt(cities.spelling, city)) ||
+      capitalise(keyOf(city)),
+    region: decodeURIComponent(lineAt(divisions.name, division)),
+    country: country.slice(0, 2),
+    countryName: decodeURIComponent(country.slice(2)),
+    lat: degreesAt(cities.lat, city),
+    lng: degreesAt(cities.lng, city),
+    tz: lineAt(packed.zones, zoneOf(city)),
   };
 }
 
-/** The largest cities of the areas that are marked true. */
-export function largestIn(marked: boolean[], limit: number): number[] {
-  const found: number[] = [];
-  if (marked.includes(true)) {
-    for (let city = 0; city < cityCount && found.length < limit; city++) {
-      if (marked[areaOf[city]]) {
-        found.push(city);
-      }
+/** The largest cities of a zone, to offer before anything is typed. */
+export function suggestedCities(tz: string): City[] {
+  const zone = zoneNamed(tz);
+  const found: City[] = [];
+  for (let city = 0; city < cityCount && found.length < SUGGESTIONS; city++) {
+    if (zoneOf(city) === zone) {
+      found.push(cityAt(city));
     }
   }
   return found;

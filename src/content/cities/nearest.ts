@@ -1,40 +1,53 @@
 import type {City} from '../../model/prayers';
-import {cityAt, cityCount, latitudeOf, longitudeOf} from './list';
+import {cityAt, cityCount, degreesAt, packed, zoneOf} from './list';
 
 const RADIAN = Math.PI / 180;
 const EARTH_RADIUS_KM = 6371;
+const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIAN;
 
-// Cities as points on a unit sphere: a look-up then needs no trigonometry, and has no date line.
-const xs = new Float64Array(cityCount);
-const ys = new Float64Array(cityCount);
-const zs = new Float64Array(cityCount);
-for (let city = 0; city < cityCount; city++) {
-  const north = latitudeOf(city) * RADIAN;
-  const east = longitudeOf(city) * RADIAN;
-  const radius = Math.cos(north);
-  xs[city] = radius * Math.cos(east);
-  ys[city] = radius * Math.sin(east);
-  zs[city] = Math.sin(north);
+/** How much farther than the nearest a city on the phone's clock may be. */
+const DETOUR_KM = 50;
+
+/** The nearest city and those within the detour, nearest first. */
+function citiesAround(lat: number, lng: number): {city: number; km: number}[] {
+  const {abs, acos, cos, min, sin} = Math;
+  const {lat: lats, lng: lngs} = packed.cities;
+  const sinLat = sin(lat * RADIAN);
+  const cosLat = cos(lat * RADIAN);
+  const found = [];
+  let reach = Infinity;
+  for (let city = 0; city < cityCount; city++) {
+    const north = degreesAt(lats, city);
+    // Latitude alone rules most cities out, with no trigonometry.
+    if (abs(north - lat) * KM_PER_DEGREE <= reach) {
+      const across = cos((degreesAt(lngs, city) - lng) * RADIAN);
+      const cosine =
+        sinLat * sin(north * RADIAN) + cosLat * cos(north * RADIAN) * across;
+      const km = EARTH_RADIUS_KM * acos(min(cosine, 1));
+      if (km <= reach) {
+        found.push({city, km});
+        reach = min(reach, km + DETOUR_KM);
+      }
+    }
+  }
+  return found
+    .filter(({km}) => km <= reach)
+    .sort((a, b) => a.km - b.km || a.city - b.city);
 }
 
+/** The nearest city on the phone's clock if that is little farther, or else the nearest of all. */
 export function nearestCity(
   lat: number,
   lng: number,
+  onPhoneClock: (tz: string) => boolean = () => true,
 ): {city: City; km: number} {
-  const x = Math.cos(lat * RADIAN) * Math.cos(lng * RADIAN);
-  const y = Math.cos(lat * RADIAN) * Math.sin(lng * RADIAN);
-  const z = Math.sin(lat * RADIAN);
-  let nearest = 0;
-  let greatest = -1;
-  for (let city = 0; city < cityCount; city++) {
-    const cosine = x * xs[city] + y * ys[city] + z * zs[city];
-    if (cosine > greatest) {
-      nearest = city;
-      greatest = cosine;
-    }
-  }
-  return {
-    city: cityAt(nearest),
-    km: EARTH_RADIUS_KM * Math.acos(Math.min(greatest, 1)),
-  };
+  const around = citiesAround(lat, lng);
+  const asked = new Set<number>();
+  const onClock = around.find(({city}) => {
+    const isNewZone = !asked.has(zoneOf(city));
+    asked.add(zoneOf(city));
+    return isNewZone && onPhoneClock(cityAt(city).tz);
+  });
+  const {city, km} = onClock ?? around[0];
+  return {city: cityAt(city), km};
 }

@@ -1,10 +1,5 @@
-import type {City} from '../../model/prayers';
-import {areas, cityAt, largestIn} from './list';
-
-const SUGGESTIONS = 8;
-
 /** Names that phones still report, and the list's name for the same zone. */
-const CURRENT_NAMES = new Map([
+export const CURRENT_NAMES = new Map([
   ['Africa/Asmera', 'Africa/Asmara'],
   ['America/Buenos_Aires', 'America/Argentina/Buenos_Aires'],
   ['America/Catamarca', 'America/Argentina/Catamarca'],
@@ -38,10 +33,3 @@ const CURRENT_NAMES = new Map([
   ['US/Mountain', 'America/Denver'],
   ['US/Pacific', 'America/Los_Angeles'],
 ]);
-
-/** The largest cities that keep this zone's clock, to offer before anything is typed. */
-export function suggestedCities(tz: string): City[] {
-  const zone = CURRENT_NAMES.get(tz) ?? tz;
-  const inZone = areas.map(area => area.tz === zone);
-  return largestIn(inZone, SUGGESTIONS).map(cityAt);
-}
