@@ -55,6 +55,8 @@ function* namesWithPlace(words: string[]): Generator<Group> {
   const pastOne = pastPlace(0);
   // A place in front is tried first, or Çanakkale Çan would be Çanakkale in Çan(akkale).
   const starts = new Set([...pastOne.flatMap(pastPlace), ...pastOne, 0]);
+  // These wait for all whole names, or Auckland New Zealand would be New Lynn.
+  const looser: Group[] = [];
   for (let length = words.length - 1; length > 0; length--) {
     for (const from of [...starts].filter(n => n + length <= words.length)) {
       const name = textOf(from, from + length);
@@ -63,14 +65,15 @@ function* namesWithPlace(words: string[]): Generator<Group> {
       // "al k" is an Arabic name half typed, not the start of a town in Albania.
       const isBeingTyped = after.length === 0 && textOf(0, from).length > 2;
       yield [find(names, name, 'whole'), isThere];
-      yield [
+      looser.push([
         find(names, name, isBeingTyped ? 'start' : 'words') +
           find(laterWords, name, 'whole') +
           byAlias(name, isBeingTyped && !isAscii(name) ? 'start' : 'whole'),
         isThere,
-      ];
+      ]);
     }
   }
+  yield* looser;
 }
 
 export function* matches(key: string, phoneZone: number): Generator<Group> {
