@@ -17,6 +17,8 @@ test.each([
   ['إسـطنبول', 'اسطنبول'],
   ['کراچی', 'كراچي'],
   ['?! |', ''],
+  ['One ,  two...\r\n\tU.S.A. - THREE', 'one two usa three'],
+  ['a\u1680b\u2003c\u2028d\u3000e\ufefff', 'a b c d ef'],
 ])('%s is searched as "%s"', (text, folded) => {
   expect(fold(text)).toBe(folded);
 });
@@ -25,6 +27,14 @@ test('any text folds to words with single spaces between', () => {
   fc.assert(
     fc.property(fc.string({unit: 'binary'}), text => {
       expect(fold(text)).not.toMatch(/^ | $| {2}|[|\n]/);
+    }),
+  );
+});
+
+test('ASCII text folds the same beside other letters as alone', () => {
+  fc.assert(
+    fc.property(fc.string({unit: 'binary-ascii'}), text => {
+      expect(fold(`É ${text}`)).toBe(fold(`e ${text}`));
     }),
   );
 });

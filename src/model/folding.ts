@@ -2,16 +2,18 @@
 
 /** Dropped first: it would decompose into a whole phrase. */
 const BLESSING = /\ufdfa/g;
-const ACCENTS = /[\u0300-\u036f]/g;
-const ARABIC_MARKS = /[\u0610-\u061a\u0640\u064b-\u065f\u0670\u06d6-\u06ed]/g;
-const INVISIBLE =
-  /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const NOT_ASCII = /[\u0080-\uffff]/;
+/** Accents, Arabic's vowels and marks, and invisible characters. */
+const MARKS =
+  /[\u0300-\u036f\u0610-\u061a\u0640\u064b-\u065f\u0670\u06d6-\u06ed\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** Dropped rather than spaced, so that Qur'an is quran. */
 const APOSTROPHES = /['`\u00b4\u02b9-\u02bf\u2018\u2019]/g;
 /** The dots inside U.S.A. */
 const INITIALS = /\b([a-z])\.(?=[a-z]\b)/g;
+/** A lone space is left unmatched: on Hermes, replacing each with itself is slow. */
 const SEPARATORS =
-  /[\s!-/:-@[-`{-~\u00a1-\u00bf\u060c\u061b\u061f\u066a-\u066d\u06d4\u2010-\u205e\u3001\u3002]+/g;
+  /[\t-\r!-/:-@[-`{-~\u00a1-\u00bf\u060c\u061b\u061f\u066a-\u066d\u06d4\u1680\u2010-\u205e\u3001\u3002] */g;
+const SPACES = / {2,}/g;
 
 /** Letters that Unicode does not decompose, and those that keyboards and spellings interchange. */
 const PLAIN_LETTERS: Record<string, string> = {
@@ -41,17 +43,20 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const VARIANTS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
+const plainLetters = (text: string): string =>
+  NOT_ASCII.test(text)
+    ? text
+        .replace(BLESSING, ' ')
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(MARKS, '')
+        .replace(VARIANTS, letter => PLAIN_LETTERS[letter])
+    : text.toLowerCase();
+
 /** Text as a search sees it: no case, accents, Arabic vowels, punctuation or stray spaces. */
 export const fold = (text: string): string =>
-  text
-    .replace(BLESSING, ' ')
-    .replace(APOSTROPHES, '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(ACCENTS, '')
-    .replace(ARABIC_MARKS, '')
-    .replace(INVISIBLE, '')
-    .replace(VARIANTS, letter => PLAIN_LETTERS[letter])
+  plainLetters(text.replace(APOSTROPHES, ''))
     .replace(INITIALS, '$1')
     .replace(SEPARATORS, ' ')
+    .replace(SPACES, ' ')
     .trim();
