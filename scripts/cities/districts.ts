@@ -29,7 +29,7 @@ const SEATS: Record<string, string> = {
   Üzümlü: 'Cimin',
 };
 
-/** Outlying seats that neither package holds. The positions are from GeoNames' postal codes. */
+/** Outlying seats that the packages lack or misfile. The positions are from GeoNames' postal codes. */
 const POSITIONS: Record<string, District['position']> = {
   Avcılar: {lat: 40.983, lng: 28.723},
   Bahçe: {lat: 37.197, lng: 36.577},

@@ -4,7 +4,6 @@ import {
   capitalise,
   isAscii,
   searchKey,
-  type PackedCities,
 } from '../../src/content/cities/format';
 import {aliasesOf} from './aliases';
 import {countryAliases, countryName} from './countries';
@@ -15,9 +14,12 @@ import {CURRENT_NAMES} from './zoneNames';
 
 /** How many cities a search for a region or country can list. */
 const MOST_LISTED = 30;
+const SUGGESTIONS = 8;
 
+/** A country, or the part of one of its regions that lies in one zone. */
 interface Division {
   number: number;
+  /** A country's has its code in front. */
   name: string;
   keys: string[];
   cities: number[];
@@ -64,13 +66,16 @@ const laterWordsOf = (key: string): string[] =>
 const formerNamesOf = (tz: string): string[] =>
   [...CURRENT_NAMES.keys()].filter(name => CURRENT_NAMES.get(name) === tz);
 
-export function pack(places: Place[], regions: string[]): PackedCities {
+/** Cities are numbered from the largest. Shown names are percent-encoded, to keep them ASCII. */
+export function pack(places: Place[], regions: string[]): object {
   const keys = places.map(place => searchKey(place.name));
   const names = index(keys.map(key => [key]));
   const keyLines = places.map(() => 0);
   keys.forEach((_, line) => (keyLines[names.values.charCodeAt(line)] = line));
   const aliases = aliasesOf(places, regions);
   const zones = [...new Set(places.map(place => place.tz))];
+  const inZone = zones.map((): number[] => []);
+  places.forEach(({tz}, city) => inZone[zones.indexOf(tz)].push(city));
 
   const byId = divisionsOf(places, regions);
   const numberOf = (id: string) => byId.get(id)!.number;
@@ -87,6 +92,7 @@ export function pack(places: Place[], regions: string[]): PackedCities {
       division: numbers(
         places.map((place, i) => numberOf(regionId(place, regions[i]))),
       ),
+      // A city's line in `names`. Its spelling is kept only where that key does not give it.
       key: numbers(keyLines),
       spelling: lines(
         places.map(({name}, i) =>
@@ -98,12 +104,17 @@ export function pack(places: Place[], regions: string[]): PackedCities {
       name: lines(divisions.map(({name}) => escaped(name))),
       country: numbers(chiefCities.map(({country}) => numberOf(country))),
       zone: numbers(chiefCities.map(({tz}) => zones.indexOf(tz))),
+      // Where a division's cities begin in `largest`.
       start: numbers([0, ...largest.map(({length}) => (listed += length))]),
     },
     largest: numbers(largest.flat()),
-    zones: lines(zones),
+    zones: {
+      name: lines(zones),
+      largest: lines(inZone.map(all => all.slice(0, SUGGESTIONS).join())),
+    },
     names,
     laterWords: index(keys.map(laterWordsOf)),
+    // Other scripts stand apart, so that these stay ASCII.
     latinAliases: index(aliases.map(all => all.filter(isAscii))),
     scriptAliases: index(aliases.map(all => all.filter(key => !isAscii(key)))),
     divisionNames: index(divisions.map(division => division.keys)),

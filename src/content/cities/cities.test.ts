@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import {byPrayer} from '../../model/prayers';
 import {timesFor} from '../../model/times';
 import {isKnownZone, wallClock} from '../../model/zone';
+import packed from '../generated/cities.json';
 import {nearestCity, searchCities, suggestedCities} from '.';
-import {cityAt, cityCount, packed} from './list';
+import {cityAt, cityCount} from './list';
 
 const all = Array.from({length: cityCount}, (_, i) => cityAt(i));
 const anyCity = fc.nat(cityCount - 1).map(i => all[i]);
@@ -63,7 +64,7 @@ describe('search', () => {
     ['Çan, TR', ['Çanakkale Çan']],
     ['Auckland, NZ', ['Auckland, New Zealand']],
     ['Pristina, XK', ['Pristina Kosovo']],
-    ['Jerusalem, IL', ['Kudüs']],
+    ['Damascus, SY', ['Şam']],
     ['Siverek, TR', ['Urfa Siverek']],
     ['Paris, US', ['Texas Paris', 'USA Texas Paris', 'tx paris']],
     ['Bradford, GB', ['UK Bradford', 'Yorkshire Bradford', 'brad ford']],

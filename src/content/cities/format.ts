@@ -1,5 +1,5 @@
-// The packed city list, as scripts/cities writes it. It is a few long strings that are read in
-// place, because Hermes keeps those in the bytecode: a byte a character if all ASCII, otherwise two.
+// What scripts/cities/pack.ts makes the city list of: long strings, which need no unpacking.
+// Hermes stores a byte a character if a string is all ASCII, otherwise two.
 import {fold} from '../../model/folding';
 
 /** A list of numbers below `BASE`, each the code of one character. */
@@ -22,46 +22,6 @@ export const LINES_PER_BLOCK = 8;
 export interface Index {
   keys: Lines;
   values: Numbers;
-}
-
-/**
- * Cities are numbered from the largest. A division is a country, or the part of one of its regions
- * that lies in one zone. Shown names are percent-encoded, and keys are as `searchKey` gives them.
- */
-export interface PackedCities {
-  cities: {
-    id: WideNumbers;
-    lat: WideNumbers;
-    lng: WideNumbers;
-    division: Numbers;
-    /** Its line in `names`. */
-    key: Numbers;
-    /** Its name as shown; empty where `capitalise` gives it from the key. */
-    spelling: Lines;
-  };
-  divisions: {
-    /** A region's name, or a country's code and then its name. */
-    name: Lines;
-    country: Numbers;
-    zone: Numbers;
-    /** Its largest cities are those of `largest` from here to the next division's start. */
-    start: Numbers;
-  };
-  largest: Numbers;
-  zones: Lines;
-
-  // These lead to cities.
-  names: Index;
-  /** A name from each of its later words on. */
-  laterWords: Index;
-  /** Other names, without their spaces. Those in other scripts stand apart to keep these ASCII. */
-  latinAliases: Index;
-  scriptAliases: Index;
-
-  // These lead to divisions, and the last to zones.
-  divisionNames: Index;
-  divisionLaterWords: Index;
-  zoneNames: Index;
 }
 
 /** A thousandth of a degree of longitude moves a time by a quarter of a second. */

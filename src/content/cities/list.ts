@@ -1,18 +1,14 @@
 import type {City} from '../../model/prayers';
-import generated from '../generated/cities.json';
+import packed from '../generated/cities.json';
 import {
   DEGREE_OFFSET,
   STEPS_PER_DEGREE,
   capitalise,
-  type PackedCities,
   type WideNumbers,
 } from './format';
 import {find, lineAt, wideAt} from './lookup';
 
-const SUGGESTIONS = 8;
-
-export const packed: PackedCities = generated;
-const {cities, divisions} = packed;
+const {cities, divisions, zones} = packed;
 
 export const cityCount = cities.division.length;
 
@@ -45,18 +41,15 @@ export function cityAt(city: number): City {
     countryName: decodeURIComponent(country.slice(2)),
     lat: degreesAt(cities.lat, city),
     lng: degreesAt(cities.lng, city),
-    tz: lineAt(packed.zones, zoneOf(city)),
+    tz: lineAt(zones.name, zoneOf(city)),
   };
 }
 
 /** The largest cities of a zone, to offer before anything is typed. */
 export function suggestedCities(tz: string): City[] {
   const zone = zoneNamed(tz);
-  const found: City[] = [];
-  for (let city = 0; city < cityCount && found.length < SUGGESTIONS; city++) {
-    if (zoneOf(city) === zone) {
-      found.push(cityAt(city));
-    }
-  }
-  return found;
+  const listed = Number.isNaN(zone)
+    ? []
+    : lineAt(zones.largest, zone).split(',');
+  return listed.map(city => cityAt(Number(city)));
 }

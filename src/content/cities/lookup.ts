@@ -20,19 +20,32 @@ export function lineAt({text, blocks}: Lines, i: number): string {
   return text.slice(block + 1, block + 1 + Number(text[start])) + rest;
 }
 
-/** A binary search. Its steps are powers of two, so that most land on a block's first line. */
+/** A binary search: among the blocks' first lines, which are quick to read, and then within one. */
 function countBefore(keys: Lines, key: string): number {
-  let last = 0;
+  const {count, text, blocks} = keys;
+  const blockCount = blocks.length / 2;
+  let block = 0;
   for (
-    let step = 2 ** Math.floor(Math.log2(keys.count));
+    let step = 2 ** Math.floor(Math.log2(blockCount));
     step >= 1;
     step /= 2
   ) {
-    if (last + step < keys.count && lineAt(keys, last + step) < key) {
-      last += step;
+    const start = wideAt(blocks, block + step) + 1;
+    // The slice may run past the line's end, which sorts before any letter.
+    if (
+      block + step < blockCount &&
+      text.slice(start, start + key.length) < key
+    ) {
+      block += step;
     }
   }
-  return lineAt(keys, last) < key ? last + 1 : 0;
+  let line = block * LINES_PER_BLOCK;
+  for (let step = LINES_PER_BLOCK / 2; step >= 1; step /= 2) {
+    if (line + step < count && lineAt(keys, line + step) < key) {
+      line += step;
+    }
+  }
+  return line > 0 || lineAt(keys, 0) < key ? line + 1 : 0;
 }
 
 /** Put after a key, each sorts just past the keys that equal it, begin with its words, or begin with it. */
@@ -40,9 +53,13 @@ const PAST = {whole: ' ', words: '!', start: '\uffff'};
 
 export type Match = keyof typeof PAST;
 
-export const find = (
+export function find(
   {keys, values}: Index,
   key: string,
   match: Match,
-): Numbers =>
-  values.slice(countBefore(keys, key), countBefore(keys, key + PAST[match]));
+): Numbers {
+  const first = countBefore(keys, key);
+  return first < keys.count && lineAt(keys, first).startsWith(key)
+    ? values.slice(first, countBefore(keys, key + PAST[match]))
+    : '';
+}

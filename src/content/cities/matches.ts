@@ -1,6 +1,7 @@
 // What a search key may mean, as groups of cities from the likeliest on.
+import packed from '../generated/cities.json';
 import {isAscii, unspaced, type Numbers} from './format';
-import {keyOf, packed, zoneOf} from './list';
+import {keyOf, zoneOf} from './list';
 import {find, type Match} from './lookup';
 
 /** Cities that match equally well, less those that fail the test. */
@@ -28,21 +29,27 @@ const byDivision = (key: string, match: Match): Numbers =>
     ),
   ).join('');
 
-/** Tests whether each word begins a word of a city's region or country. */
-function liesIn(words: string[]): (city: number) => boolean {
-  let wanted: Set<string>[] | undefined;
-  return city => {
-    wanted ??= words.map(
-      word =>
-        new Set(
-          find(divisionNames, word, 'start') +
-            find(packed.divisionLaterWords, word, 'start'),
-        ),
-    );
-    const region = cities.division[city];
-    const country = divisions.country[region.charCodeAt(0)];
-    return wanted.every(found => found.has(region) || found.has(country));
-  };
+/** Marks the divisions with a word that begins with this one. */
+function divisionsWith(word: string): Uint8Array {
+  const marks = new Uint8Array(divisions.name.count);
+  const found =
+    find(divisionNames, word, 'start') +
+    find(packed.divisionLaterWords, word, 'start');
+  for (let i = 0; i < found.length; i++) {
+    marks[found.charCodeAt(i)] = 1;
+  }
+  return marks;
+}
+
+function liesIn(city: number, places: Uint8Array[]): boolean {
+  const region = cities.division.charCodeAt(city);
+  const country = divisions.country.charCodeAt(region);
+  for (let i = places.length - 1; i >= 0; i--) {
+    if (!places[i][region] && !places[i][country]) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /** A name with its region or country, or both, on either side. */
@@ -52,6 +59,7 @@ function* namesWithPlace(words: string[]): Generator<Group> {
     [...words.keys()].filter(
       to => to > from && find(divisionNames, textOf(from, to), 'whole'),
     );
+  const places = words.map(divisionsWith);
   const pastOne = pastPlace(0);
   // A place in front is tried first, or Çanakkale Çan would be Çanakkale in Çan(akkale).
   const starts = new Set([...pastOne.flatMap(pastPlace), ...pastOne, 0]);
@@ -59,11 +67,12 @@ function* namesWithPlace(words: string[]): Generator<Group> {
   const looser: Group[] = [];
   for (let length = words.length - 1; length > 0; length--) {
     for (const from of [...starts].filter(n => n + length <= words.length)) {
-      const name = textOf(from, from + length);
-      const after = words.slice(from + length);
-      const isThere = liesIn([...words.slice(0, from), ...after]);
+      const to = from + length;
+      const name = textOf(from, to);
+      const around = [...places.slice(0, from), ...places.slice(to)];
+      const isThere = (city: number) => liesIn(city, around);
       // "al k" is an Arabic name half typed, not the start of a town in Albania.
-      const isBeingTyped = after.length === 0 && textOf(0, from).length > 2;
+      const isBeingTyped = to === words.length && textOf(0, from).length > 2;
       yield [find(names, name, 'whole'), isThere];
       looser.push([
         find(names, name, isBeingTyped ? 'start' : 'words') +

@@ -1,5 +1,6 @@
 import type {City} from '../../model/prayers';
-import {cityAt, cityCount, degreesAt, packed, zoneOf} from './list';
+import packed from '../generated/cities.json';
+import {cityAt, cityCount, degreesAt, zoneOf} from './list';
 
 const RADIAN = Math.PI / 180;
 const EARTH_RADIUS_KM = 6371;

@@ -30,6 +30,7 @@ function firstOf(
       if (
         city / HOME_ADVANTAGE < rankToBeat &&
         (!test || test(city)) &&
+        rankOf(city) < rankToBeat &&
         !found.includes(city)
       ) {
         const rank = rankOf(city);
