@@ -17,7 +17,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 15_000,
-    launchOptions: {executablePath: systemChromium()},
+    launchOptions: {executablePath: systemChromium(), args: ['--disable-gpu']},
   },
   webServer: {
     command: `node bin/serve.mjs ${process.env.WEB_BUILD ?? 'dist/web'}`,

@@ -49,7 +49,12 @@ test('a whole run asks for nothing but its own files, and logs no error', async 
   await visit('today-verse');
   await visit('today-dua');
   await visit('today-path', 'path-task-done');
-  await visit('tab-paths', 'path-forgiveness', 'paywall-buy');
+  await visit(
+    'tab-paths',
+    'path-forgiveness',
+    'paywall-buy',
+    'path-forgiveness',
+  );
   await visit('tab-library', 'library-item');
   await visit(
     'tab-prayer',

@@ -76,6 +76,7 @@ test('expiry while the app is open locks the page, and keeps notes and progress'
     'path-forgiveness',
     'plan-1m',
     'paywall-buy',
+    'path-forgiveness',
     'path-start',
     'path-task-done',
   );

@@ -54,7 +54,10 @@ async function main() {
     {env: {...process.env, PORT}},
   );
   await once(server.stdout, 'data');
-  const browser = await chromium.launch({executablePath: systemChromium()});
+  const browser = await chromium.launch({
+    executablePath: systemChromium(),
+    args: ['--disable-gpu'],
+  });
   try {
     for (const name of Object.keys(SCENES).filter(each =>
       new RegExp(pattern).test(each),

@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {t} from '../../src/i18n';
 import {CITIES} from '../support/records';
-import './support/closingModals';
 import {
   button,
   open,

@@ -1,7 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Modal, Platform} from 'react-native';
 import {t} from '../../src/i18n';
-import './support/closingModals';
 import {open, pass, press} from './support/app';
 
 // Unpatched, react-native-modal calls InteractionManager as it opens, which React Native has removed.

@@ -4,7 +4,6 @@ import {legal} from '../../app.json';
 import {t} from '../../src/i18n';
 import {noEntitlement} from '../../src/model/access';
 import {PREMIUM} from '../support/records';
-import './support/closingModals';
 import {
   button,
   comeBack,

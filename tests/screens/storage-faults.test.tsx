@@ -14,11 +14,6 @@ import {
 } from './support/app';
 import {tapDhikr, write} from './support/input';
 
-// The wait for an earlier dialog's fade would outlast the test that began it.
-jest.mock('../../src/components/useModalTurn', () => ({
-  useModalTurn: () => true,
-}));
-
 const EVENING = {at: '2027-01-15T20:00+01:00'};
 const tryAgain = () => press(button(t('common.retry')));
 const unreadable = kind =>

@@ -2,7 +2,6 @@ import {screen} from '@testing-library/react-native';
 import {t} from '../../src/i18n';
 import {noEntitlement} from '../../src/model/access';
 import {PREMIUM} from '../support/records';
-import './support/closingModals';
 import {comeBack, failNext, open, phoneWith, press} from './support/app';
 
 const said = outcome => screen.queryByText(t(`premium.outcomes.${outcome}`));

@@ -11,11 +11,6 @@ import {
 } from './support/app';
 import {tapDhikr, write} from './support/input';
 
-// The wait for an earlier dialog's fade would outlast the test that began it.
-jest.mock('../../src/components/useModalTurn', () => ({
-  useModalTurn: () => true,
-}));
-
 /** The events noted since the last look. */
 const newEvents = ({analytics}) => analytics.events.splice(0);
 

@@ -27,7 +27,7 @@ export default {
     type('library-search', 'madyan'),
     'library-item',
     'paywall-buy',
-    reach('back'),
+    reach('toast'),
   ],
   'premium-ended': [
     {records: {entitlement: PREMIUM}},

@@ -62,6 +62,7 @@ export default {
     'tab-paths',
     'path-forgiveness',
     'paywall-buy',
+    'path-forgiveness',
     type('path-words', 'The call I keep putting off.'),
     page => moveClock(page, '2027-03-01T09:30+01:00'),
     saying('This is part of Premium'),

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
@@ -8,6 +7,7 @@ import LockMark from '../../components/LockMark';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
+import {useOpenPath} from '../../hooks/useOpenPath';
 import type {Path} from '../../model/content';
 import {radius, space, themedStyles} from '../../theme';
 import {lookOf} from '../../widgets/paths/pathLook';
@@ -16,8 +16,8 @@ import PathMeter from '../../widgets/paths/PathMeter';
 export default function PathTile({path}: {path: Path}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
-  const {locked, enter} = useAccess();
+  const openPath = useOpenPath();
+  const {locked} = useAccess();
   const active = useAppSelector(
     state => state.profile.activePathId === path.id,
   );
@@ -25,9 +25,7 @@ export default function PathTile({path}: {path: Path}): ReactElement {
   return (
     <Card
       fill={fill}
-      onPress={() =>
-        enter(path, () => navigation.navigate('PathDetail', {id: path.id}))
-      }
+      onPress={() => openPath(path)}
       testID={`path-${path.id}`}
       style={[styles.tile, active && styles.active]}>
       <Stack row style={styles.top}>

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
@@ -8,6 +7,7 @@ import Row from '../../components/Row';
 import {PATHS} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useAccess} from '../../hooks/useAccess';
+import {useOpenPath} from '../../hooks/useOpenPath';
 import type {Path} from '../../model/content';
 import {
   bestFitFirst,
@@ -30,8 +30,8 @@ import StepWords from './StepWords';
 export default function PathStep(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
-  const {locked, enter} = useAccess();
+  const openPath = useOpenPath();
+  const {locked} = useAccess();
   const today = useAppSelector(selectToday);
   const intentions = useAppSelector(state => state.profile.intentions);
   const active = useAppSelector(selectActivePath);
@@ -49,9 +49,7 @@ export default function PathStep(): ReactElement {
       title={title}
       detail={detail}
       end={locked(path) ? <LockMark /> : undefined}
-      onPress={() =>
-        enter(path, () => navigation.navigate('PathDetail', {id: path.id}))
-      }
+      onPress={() => openPath(path)}
       testID={testID}
     />
   );

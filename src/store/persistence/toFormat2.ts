@@ -23,7 +23,7 @@ function profile(data: unknown): Fields {
   const country = old.place?.country ?? NOWHERE;
   const inEurope = method === 'diyanet' && europeCalendar && country !== 'TR';
   const adjusted = Object.values(adjustments).some(Boolean);
-  const keeps = methodChosen || adjusted;
+  const keeps = methodChosen || (adjusted && old.place !== null);
   return {
     ...old,
     methods: keeps ? {[country]: inEurope ? 'diyanetEurope' : method} : {},

@@ -1,11 +1,22 @@
-import {act, render, screen, userEvent} from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import createApp from '../../../App';
 import {testServices} from '../../support/harness';
 import {returningProfile, stored} from '../../support/records';
 
 // Time passes only when a test says so, and no retry outlives its test.
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
+afterEach(() => {
+  // On iOS a modal waits for the last to fade, even the last test's.
+  cleanup();
+  jest.runOnlyPendingTimers();
+  jest.clearAllTimers();
+});
 
 /** Runs the timers due in this span, and everything that was waiting on a promise. */
 export const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
