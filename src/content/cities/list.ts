@@ -12,7 +12,7 @@ const {cities, divisions, zones} = packed;
 
 export const cityCount = cities.division.length;
 
-export const degreesAt = (steps: WideNumbers, city: number): number =>
+const degreesAt = (steps: WideNumbers, city: number): number =>
   (wideAt(steps, city) - DEGREE_OFFSET * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
 
 export const keyOf = (city: number): string =>

@@ -1,38 +1,39 @@
 import type {City} from '../../model/prayers';
 import packed from '../generated/cities.json';
-import {cityAt, cityCount, degreesAt, zoneOf} from './list';
+import {DEGREE_OFFSET, STEPS_PER_DEGREE} from './format';
+import {cityAt, cityCount, zoneOf} from './list';
+import {wideAt} from './lookup';
 
 const RADIAN = Math.PI / 180;
+const STEP = RADIAN / STEPS_PER_DEGREE;
 const EARTH_RADIUS_KM = 6371;
-const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIAN;
-
 /** How much farther than the nearest a city on the phone's clock may be. */
 const DETOUR_KM = 50;
 
-/** The nearest city and those within the detour, nearest first. */
+/** The nearest city and those within the detour, nearest first. Angles are in radians. */
 function citiesAround(lat: number, lng: number): {city: number; km: number}[] {
-  const {abs, acos, cos, min, sin} = Math;
+  const {abs, acos, asin, cos, min, sin, PI} = Math;
   const {lat: lats, lng: lngs} = packed.cities;
-  const sinLat = sin(lat * RADIAN);
-  const cosLat = cos(lat * RADIAN);
+  const [y, x] = [lat, lng].map(angle => angle + DEGREE_OFFSET * RADIAN);
   const found = [];
-  let reach = Infinity;
+  // A box around the circle in reach rules most cities out, with no trigonometry.
+  let reach = PI;
+  let width = PI;
   for (let city = 0; city < cityCount; city++) {
-    const north = degreesAt(lats, city);
-    // Latitude alone rules most cities out, with no trigonometry.
-    if (abs(north - lat) * KM_PER_DEGREE <= reach) {
-      const across = cos((degreesAt(lngs, city) - lng) * RADIAN);
-      const cosine =
-        sinLat * sin(north * RADIAN) + cosLat * cos(north * RADIAN) * across;
-      const km = EARTH_RADIUS_KM * acos(min(cosine, 1));
-      if (km <= reach) {
+    const north = wideAt(lats, city) * STEP - y;
+    if (north <= reach && -north <= reach) {
+      const east = abs(wideAt(lngs, city) * STEP - x);
+      if (east <= width || 2 * PI - east <= width) {
+        const across = cos(lat) * cos(lat + north) * (1 - cos(east));
+        const km = EARTH_RADIUS_KM * acos(Math.max(cos(north) - across, -1));
         found.push({city, km});
-        reach = min(reach, km + DETOUR_KM);
+        reach = min(reach, (km + DETOUR_KM) / EARTH_RADIUS_KM);
+        width = abs(lat) + reach < PI / 2 ? asin(sin(reach) / cos(lat)) : PI;
       }
     }
   }
   return found
-    .filter(({km}) => km <= reach)
+    .filter(({km}) => km <= reach * EARTH_RADIUS_KM)
     .sort((a, b) => a.km - b.km || a.city - b.city);
 }
 
@@ -42,7 +43,7 @@ export function nearestCity(
   lng: number,
   onPhoneClock: (tz: string) => boolean = () => true,
 ): {city: City; km: number} {
-  const around = citiesAround(lat, lng);
+  const around = citiesAround(lat * RADIAN, lng * RADIAN);
   const asked = new Set<number>();
   const onClock = around.find(({city}) => {
     const isNewZone = !asked.has(zoneOf(city));
