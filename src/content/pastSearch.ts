@@ -1,10 +1,10 @@
-import {fold} from '../model/folding';
+import type {ContentItem} from '../model/content';
+import {foldLong} from '../model/folding';
 import {plainDigits} from '../model/numbers';
 import type {DailyLog} from '../model/records';
 import {findItem} from '.';
 
 const REFERENCE = /(\d+) *: *(\d+)(?:[-–](\d+))?/g;
-const OTHER_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F\u09E6-\u09EF]+/g;
 /** Arabic joins "and" and "the" to a word, and Chinese has no spaces, so these match inside words. */
 const UNSPACED = /^[\u0590-\uFFFF]/;
 /** The Quran writes some alifs small, where a keyboard has only the full one. */
@@ -13,7 +13,7 @@ const WORDS_BEFORE_MATCH = 4;
 
 /** With a space at each end, so that a word's beginning and end can be looked for. */
 const searchable = (...texts: (string | null | undefined)[]): string =>
-  ` ${fold(texts.join(' ').replace(OTHER_DIGITS, plainDigits))} `;
+  ` ${foldLong(texts.join(' '))} `;
 
 /** 94:5-6 as "94 5 | 94 6", which 94:6 is found in and 5:6 is not. */
 const versesOf = (source: string): string[] =>
@@ -24,45 +24,56 @@ const versesOf = (source: string): string[] =>
     ),
   );
 
-const known = new WeakMap<object, string>();
+export type SearchedDay = Pick<
+  DailyLog,
+  'date' | 'verseId' | 'duaId' | 'eveningAnswer' | 'gratitude'
+>;
 
-function once<T extends object>(
-  of: T | undefined,
-  make: (of: T) => string,
-): string {
-  if (of && !known.has(of)) {
-    known.set(of, make(of));
-  }
-  return (of && known.get(of)) ?? '';
+function once<Of extends object, T>(make: (of: Of) => T): (of: Of) => T {
+  const known = new WeakMap<Of, T>();
+  return of => known.get(of) ?? (known.set(of, make(of)).get(of) as T);
 }
 
-const itemText = (id: string): string =>
-  once(findItem(id), item =>
-    [
-      searchable(
-        item.title,
-        item.meaning,
-        item.transliteration,
-        item.arabic,
-        item.arabic?.replace(SMALL_ALIF, '\u0627'),
-        item.source.replace(REFERENCE, ''),
-        item.quran?.surah,
-      ),
-      ...versesOf(item.source),
-    ].join('|'),
-  );
+const itemText = once((item: ContentItem) =>
+  [
+    searchable(
+      item.title,
+      item.meaning,
+      item.transliteration,
+      item.arabic,
+      item.arabic?.replace(SMALL_ALIF, '\u0627'),
+      item.source.replace(REFERENCE, ''),
+      item.quran?.surah,
+    ),
+    ...versesOf(item.source),
+  ].join('|'),
+);
 
-const noteText = (log: DailyLog): string =>
-  once(log, ({eveningAnswer, gratitude}) =>
-    searchable(eveningAnswer, gratitude),
+const noteText = once(({eveningAnswer, gratitude}: SearchedDay) =>
+  searchable(eveningAnswer, gratitude),
+);
+
+function itemHolds(id: string, term: string): boolean {
+  const item = findItem(id);
+  return !!item && itemText(item).includes(term);
+}
+
+/** The days that have the term, in a note or in their verse or supplication. */
+function daysWith(days: SearchedDay[], term: string): SearchedDay[] {
+  const items: Record<string, boolean> = Object.create(null);
+  const inItem = (id: string): boolean => (items[id] ??= itemHolds(id, term));
+  return days.filter(
+    day =>
+      noteText(day).includes(term) || inItem(day.verseId) || inItem(day.duaId),
   );
+}
 
 function termsOf(query: string): string[] {
   const plain = plainDigits(query);
   const references = [...plain.matchAll(REFERENCE)].map(
     ([, surah, verse]) => ` ${surah} ${verse} `,
   );
-  const words = fold(plain.replace(REFERENCE, ' '))
+  const words = foldLong(plain.replace(REFERENCE, ' '))
     .split(' ')
     .filter(Boolean)
     .map(word => (UNSPACED.test(word) ? word : ` ${word}`));
@@ -70,7 +81,7 @@ function termsOf(query: string): string[] {
 }
 
 export interface PastSearch {
-  day(log: DailyLog): boolean;
+  days(all: SearchedDay[]): SearchedDay[];
   item(id: string): boolean;
   text(text: string): boolean;
   /** A note from just before the first of the query's words, if it has one. */
@@ -80,8 +91,8 @@ export interface PastSearch {
 /** Matches where every word of the query begins a word, in any order. Null for a query with no words. */
 export function pastSearch(query: string): PastSearch | null {
   const terms = termsOf(query);
-  const holdsAll = (...texts: string[]): boolean =>
-    terms.every(term => texts.some(text => text.includes(term)));
+  const holdsAll = (text: string): boolean =>
+    terms.every(term => text.includes(term));
   const holdsAny = (text: string): boolean =>
     terms.some(term => text.includes(term));
 
@@ -98,9 +109,8 @@ export function pastSearch(query: string): PastSearch | null {
   return terms.length === 0
     ? null
     : {
-        day: log =>
-          holdsAll(noteText(log), itemText(log.verseId), itemText(log.duaId)),
-        item: id => holdsAll(itemText(id)),
+        days: all => terms.reduce(daysWith, all),
+        item: id => terms.every(term => itemHolds(id, term)),
         text: text => holdsAll(searchable(text)),
         excerpt,
       };

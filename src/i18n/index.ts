@@ -14,6 +14,7 @@ i18next.use(initReactI18next).init({
   resources: {en: {translation: en}},
   initAsync: false,
   fallbackLng: 'en',
+  nsSeparator: false,
   interpolation: {escapeValue: false},
 });
 

@@ -1,4 +1,5 @@
 // Ranges are spelled out, since older Hermes has no \p{…} classes.
+import {plainDigits} from './numbers';
 
 /** Dropped first: it would decompose into a whole phrase. */
 const BLESSING = /\ufdfa/g;
@@ -60,3 +61,22 @@ export const fold = (text: string): string =>
     .replace(SEPARATORS, ' ')
     .replace(SPACES, ' ')
     .trim();
+
+// All but the letters that folding leaves alone. Hermes tries each range in turn, so they are few.
+const CHANGING =
+  /[^ 0-9a-z\u0430-\u044f\u0627\u0628\u062a-\u063a\u0641-\u0648\u064a\u0900-\u0965\u0980-\u09e5\u0a00-\u11ff\u3040-\udfff]/g;
+const folded: Record<string, string> = {};
+
+/** `fold` in a single pass, for years of notes. It also makes digits plain, and leaves runs of spaces. */
+export const foldLong = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(
+      CHANGING,
+      character =>
+        (folded[character] ??= fold(`0${plainDigits(character)}0`).slice(
+          1,
+          -1,
+        )),
+    );

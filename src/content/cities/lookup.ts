@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {
   BASE,
   LINES_PER_BLOCK,
@@ -53,13 +54,12 @@ const PAST = {whole: ' ', words: '!', start: '\uffff'};
 
 export type Match = keyof typeof PAST;
 
-export function find(
-  {keys, values}: Index,
-  key: string,
-  match: Match,
-): Numbers {
+function lookUp({keys, values}: Index, key: string, match: Match): Numbers {
   const first = countBefore(keys, key);
   return first < keys.count && lineAt(keys, first).startsWith(key)
     ? values.slice(first, countBefore(keys, key + PAST[match]))
     : '';
 }
+
+/** Remembered, since a keystroke leaves a query's earlier words as they were. */
+export const find: typeof lookUp = weakMapMemoize(lookUp);

@@ -27,7 +27,9 @@ export default function Counter(): ReactElement {
       each => area.height === 0 || leftBy(each) >= ROOM_FOR_SMALLEST_RING,
     ) ?? 'least';
   const shown = `${form} ${subject}`;
-  const side = Math.min(area.width, leftBy(form)) - 2 * space.lg;
+  const height = leftBy(form);
+  const side = Math.min(area.width, height) - 2 * space.lg;
+  const ring = Math.min(side, LARGEST_RING);
 
   return (
     <View
@@ -35,7 +37,7 @@ export default function Counter(): ReactElement {
       onLayout={({nativeEvent: {layout}}) =>
         layout.height > 0 && setArea(layout)
       }>
-      <CountSurface ring={Math.max(0, Math.min(side, LARGEST_RING))}>
+      <CountSurface ring={Math.max(0, ring)}>
         <View
           key={shown}
           onLayout={({nativeEvent: {layout}}) =>

@@ -1,18 +1,26 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import List from '../../components/List';
 import Pending from '../../components/Pending';
-import {pastSearch} from '../../content/pastSearch';
+import {pastSearch, type SearchedDay} from '../../content/pastSearch';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useLoaded, type Loaded} from '../../hooks/useLoaded';
-import type {DailyLog} from '../../model/records';
 import {readAllLogs} from '../../store/actions/history';
 import MonthList from './MonthList';
 import NothingHere from './NothingHere';
 import PastDayRow from './PastDayRow';
 
+/** Of two for one date, the second stands. */
+function latestFirst(days: (SearchedDay | undefined)[]): SearchedDay[] {
+  const byDate = new Map(days.flatMap(day => (day ? [[day.date, day]] : [])));
+  return [...byDate.keys()]
+    .sort()
+    .reverse()
+    .map(date => byDate.get(date) as SearchedDay);
+}
+
 /** Every log is read at the first search, and kept for the next. */
-function useFoundDays(query: string): Loaded<DailyLog[]> | null {
+function useFoundDays(query: string): Loaded<SearchedDay[]> | null {
   const dispatch = useAppDispatch();
   const search = pastSearch(query);
   const [wanted, setWanted] = useState(false);
@@ -26,17 +34,13 @@ function useFoundDays(query: string): Loaded<DailyLog[]> | null {
     ),
   );
   const latest = useAppSelector(state => state.logs);
-  if (!search) {
-    return null;
-  }
   // What has been written since that read is in the state.
-  const logs = stored.value
-    ?.filter(({date}) => !latest[date])
-    .concat(Object.values(latest).flatMap(log => log ?? []));
-  return {
-    ...stored,
-    value: logs?.filter(search.day).sort((a, b) => (a.date < b.date ? 1 : -1)),
-  };
+  const all = useMemo(
+    () =>
+      stored.value && latestFirst([...stored.value, ...Object.values(latest)]),
+    [stored.value, latest],
+  );
+  return search && {...stored, value: all && search.days(all)};
 }
 
 /** A month at a time, so that ten years cost no more than one, or the days that a search finds. */
@@ -47,6 +51,9 @@ export default function DayList({query}: {query: string}): ReactElement {
     <List
       showing={query}
       data={found.value}
+      // Each keystroke redraws the rows that are mounted.
+      initialNumToRender={5}
+      windowSize={2}
       renderItem={({item}) => (
         <PastDayRow date={item.date} found={item} query={query} />
       )}

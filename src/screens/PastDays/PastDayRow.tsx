@@ -3,11 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Row from '../../components/Row';
 import {findItem} from '../../content';
-import {pastSearch} from '../../content/pastSearch';
+import {pastSearch, type SearchedDay} from '../../content/pastSearch';
 import {useAppSelector} from '../../hooks/store';
 import {formatDate} from '../../i18n/format';
 import type {DateKey} from '../../model/dates';
-import type {DailyLog} from '../../model/records';
 import {hasWords} from '../../model/text';
 import {selectUnreadable} from '../../store/selectors/records';
 import NotePreview from './NotePreview';
@@ -15,7 +14,7 @@ import NotePreview from './NotePreview';
 interface Props {
   date: DateKey;
   /** Its log and the query, where a search found it. */
-  found?: DailyLog;
+  found?: SearchedDay;
   query?: string;
 }
 

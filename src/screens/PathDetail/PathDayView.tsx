@@ -41,7 +41,12 @@ export default function PathDayView({pathId, day, open}: Props): ReactElement {
           <PathTask pathId={pathId} day={day} />
         </>
       )}
-      <PathWords pathId={pathId} day={day.dayIndex} testID="path-words" />
+      <PathWords
+        key={day.dayIndex}
+        pathId={pathId}
+        day={day.dayIndex}
+        testID="path-words"
+      />
       {open && <PathQuestion pathId={pathId} day={day} />}
     </>
   );

@@ -97,7 +97,6 @@ export default function PathWeek({path, firstShown}: Props): ReactElement {
         )}
       </Stack>
       <PathDayView
-        key={shown}
         pathId={path.id}
         day={path.days[shown - 1]}
         open={isOpen(shown)}

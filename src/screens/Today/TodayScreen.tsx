@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef, type ComponentRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import Later from '../../components/Later';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Scroll, {type Scroller} from '../../components/Scroll';
@@ -69,26 +70,28 @@ export default function TodayScreen(): ReactElement {
             testID="today-verse"
           />,
         )}
-        {part(
-          'dua',
-          <DailyCard
-            date={today}
-            slot="duaId"
-            label={t('today.supplication')}
-            testID="today-dua"
-          />,
-        )}
-        {part('steps', <Steps />)}
-        {part('story', <StoryCard />)}
-        {!evening.leads && eveningPart}
-        <ReminderOffer />
-        <Row
-          icon="calendar"
-          title={t('past.title')}
-          detail={t('past.invitation')}
-          onPress={() => navigation.navigate('PastDays')}
-          testID="open-past-days"
-        />
+        <Later>
+          {part(
+            'dua',
+            <DailyCard
+              date={today}
+              slot="duaId"
+              label={t('today.supplication')}
+              testID="today-dua"
+            />,
+          )}
+          {part('steps', <Steps />)}
+          {part('story', <StoryCard />)}
+          {!evening.leads && eveningPart}
+          <ReminderOffer />
+          <Row
+            icon="calendar"
+            title={t('past.title')}
+            detail={t('past.invitation')}
+            onPress={() => navigation.navigate('PastDays')}
+            testID="open-past-days"
+          />
+        </Later>
       </Scroll>
     </Screen>
   );

@@ -1,20 +1,21 @@
+import type {SearchedDay} from '../../content/pastSearch';
 import type {DateKey} from '../../model/dates';
 import type {DailyLog} from '../../model/records';
 import {readRows} from '../persistence/batches';
-import {decode} from '../persistence/format';
+import {migrate} from '../persistence/format';
 import type {RecordKey} from '../persistence/keys';
 import {selectReadDates} from '../selectors/records';
 import type {AppThunk} from '../types';
 
 const isLogKey = (key: string): key is RecordKey => key.startsWith('logs/');
 
+const dateOf = (key: string): DateKey => key.slice('logs/'.length);
+
 /** Every date with a log. */
 export const listLoggedDates =
   (): AppThunk<Promise<DateKey[]>> =>
   async (_, getState, {storage}) => {
-    const stored = (await storage.getAllKeys())
-      .filter(isLogKey)
-      .map(key => key.slice('logs/'.length));
+    const stored = (await storage.getAllKeys()).filter(isLogKey).map(dateOf);
     return [...new Set([...stored, ...selectReadDates(getState())])]
       .sort()
       .reverse();
@@ -22,9 +23,21 @@ export const listLoggedDates =
 
 /** For searching. They stay out of the state, whose size would otherwise slow each later change. */
 export const readAllLogs =
-  (): AppThunk<Promise<DailyLog[]>> =>
+  (): AppThunk<Promise<SearchedDay[]>> =>
   async (_, __, {storage}) =>
     [...(await readRows(storage, isLogKey))].flatMap(([key, text]) => {
-      const result = decode(key as RecordKey, text);
-      return result.status === 'loaded' ? (result.value as DailyLog) : [];
+      try {
+        const {format, data} = JSON.parse(text);
+        const log = migrate(key as RecordKey, format, data) as DailyLog;
+        // The schema would double the wait. It is applied when the day is opened.
+        return {
+          date: dateOf(key),
+          verseId: String(log.verseId),
+          duaId: String(log.duaId),
+          eveningAnswer: String(log.eveningAnswer ?? ''),
+          gratitude: String(log.gratitude ?? ''),
+        };
+      } catch {
+        return [];
+      }
     });

@@ -20,6 +20,14 @@ const envelope = z.object({format: z.number().int().min(1), data: z.unknown()});
 export const encode = (data: unknown): string =>
   JSON.stringify({format: MIGRATIONS.length + 1, data});
 
+export const migrate = (
+  key: RecordKey,
+  format: number,
+  data: unknown,
+  migrations: Migration[] = MIGRATIONS,
+): unknown =>
+  migrations.slice(format - 1).reduce((older, step) => step(key, older), data);
+
 /** Takes a parsed envelope of any format to today's record. */
 export function unwrap(
   key: RecordKey,
@@ -31,10 +39,10 @@ export function unwrap(
     if (format > migrations.length + 1) {
       return {status: 'newer'};
     }
-    const current = migrations
-      .slice(format - 1)
-      .reduce((older, migrate) => migrate(key, older), data);
-    return {status: 'loaded', value: schemaOf(key).parse(current)};
+    return {
+      status: 'loaded',
+      value: schemaOf(key).parse(migrate(key, format, data, migrations)),
+    };
   } catch {
     return {status: 'damaged'};
   }

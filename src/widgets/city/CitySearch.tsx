@@ -1,24 +1,25 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import AlertText from '../../components/AlertText';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import Field from '../../components/Field';
 import Notice from '../../components/Notice';
 import Pending from '../../components/Pending';
-import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
 import {useLoaded} from '../../hooks/useLoaded';
 import type {City} from '../../model/prayers';
+import CityResults from './CityResults';
 import LocateButton from './LocateButton';
 
 type CityList = typeof import('../../content/cities');
 
 const loadCities = (): Promise<CityList> => import('../../content/cities');
 
-const MOST_RESULTS = 12;
-
-const whereIs = ({region, countryName}: City): string =>
-  [region, countryName].filter(Boolean).join(', ');
+/** As many as show above a keyboard. */
+const FEW = 4;
+const MANY = 30;
 
 export default function CitySearch({
   onPick,
@@ -28,12 +29,16 @@ export default function CitySearch({
   const {t} = useTranslation();
   const zone = useAppSelector(state => state.clock.zone);
   const {value: cities, failed, retry} = useLoaded(loadCities);
-  const [query, setQuery] = useState('');
+  const [{query, most}, setSearch] = useState({query: '', most: FEW});
   const [problem, setProblem] = useState<string | null>(null);
   const searching = query.trim() !== '';
-  const results = searching
-    ? cities?.searchCities(query, MOST_RESULTS, zone)
-    : cities?.suggestedCities(zone);
+  const found = searching
+    ? cities?.searchCities(query, most + 1, zone)
+    : undefined;
+  const results = found?.slice(0, most) ?? cities?.suggestedCities(zone);
+  const hasMore = most === FEW && found?.length === FEW + 1;
+  const noMatch = found?.length === 0;
+  const suggesting = !searching && !!results?.length;
 
   return (
     <Stack gap="md">
@@ -41,7 +46,7 @@ export default function CitySearch({
         search
         label={t('city.search')}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={text => setSearch({query: text, most: FEW})}
         testID="city-search"
       />
       {cities && !searching && (
@@ -52,29 +57,29 @@ export default function CitySearch({
         />
       )}
       {problem && <Notice alert text={problem} />}
-      {!results && (
-        <Pending failed={failed} message={t('city.listFailed')} retry={retry} />
+      {noMatch && (
+        <AlertText variant="small" tone="muted">
+          {t('city.noMatch')}
+        </AlertText>
       )}
-      {searching && results?.length === 0 && (
-        <Notice alert icon="search" text={t('city.noMatch')} />
-      )}
-      {!searching && !!results?.length && (
+      {suggesting && (
         <AppText variant="eyebrow" tone="muted">
           {t('city.suggested')}
         </AppText>
       )}
-      <Stack gap="sm">
-        {results?.map((city, place) => (
-          // Keyed by place, so that a keystroke rewrites rows instead of mounting them.
-          <Row
-            key={place}
-            title={city.name}
-            detail={whereIs(city)}
-            onPress={() => onPick(city)}
-            testID="city-result"
-          />
-        ))}
-      </Stack>
+      {results ? (
+        <CityResults cities={results} onPick={onPick} />
+      ) : (
+        <Pending failed={failed} message={t('city.listFailed')} retry={retry} />
+      )}
+      {hasMore && (
+        <Button
+          kind="link"
+          label={t('city.more')}
+          onPress={() => setSearch(search => ({...search, most: MANY}))}
+          testID="city-more"
+        />
+      )}
     </Stack>
   );
 }
