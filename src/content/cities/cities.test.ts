@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import {byPrayer} from '../../model/prayers';
 import {timesFor} from '../../model/times';
 import {isKnownZone, wallClock} from '../../model/zone';
 import packed from '../generated/cities.json';
+import {timeSettingsFor} from '../timeSettings';
 import {nearestCity, searchCities, suggestedCities} from '.';
 import {cityAt, cityCount} from './list';
 
@@ -267,7 +267,7 @@ describe('the list', () => {
 
   test("every city's dhuhr falls on the date of its row", () => {
     const strays = all.filter(city => {
-      const settings = {...city, method: 'mwl', adjustments: byPrayer(() => 0)};
+      const settings = timeSettingsFor(city);
       const [{date, times}] = timesFor(settings, '2027-07-01', 1);
       return wallClock(times.dhuhr, city.tz).date !== date;
     });
