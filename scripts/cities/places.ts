@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {fold} from '../../src/model/folding';
 import {ROOT} from '../root';
+import {POSITIONS, TIME_ZONES} from './corrections';
 import {turkishDistricts} from './districts';
 import {isSamePlace} from './towns';
 
@@ -37,18 +38,19 @@ const DUMP = join(
 
 function placeOf(line: string): Place {
   const cells = line.split('\t');
+  const id = Number(cells[0]);
   return {
-    id: Number(cells[0]),
+    id,
     name: cells[1],
     asciiName: cells[2],
     alternates: cells[3],
-    lat: Number(cells[4]),
-    lng: Number(cells[5]),
+    lat: POSITIONS[id]?.lat ?? Number(cells[4]),
+    lng: POSITIONS[id]?.lng ?? Number(cells[5]),
     kind: cells[7],
     country: cells[8],
     regionCode: cells[10],
     population: Number(cells[14]),
-    tz: cells[17],
+    tz: TIME_ZONES[id] ?? cells[17],
   };
 }
 
@@ -100,6 +102,16 @@ const isWanted = ({kind, country, population}: Place): boolean =>
   (country === 'TR' && (kind === REGION_SEAT || kind === DISTRICT_SEAT)) ||
   population >= (kind === CITY_SECTION ? SMALLEST_SECTION : SMALLEST_TOWN);
 
+/** A correction can show a row to be a second one for a town that is listed already. */
+const isDouble = (place: Place, places: Place[]): boolean =>
+  place.id in POSITIONS &&
+  places.some(
+    other =>
+      other !== place &&
+      isSamePlace(other, place) &&
+      lettersOf(other.name) === lettersOf(place.name),
+  );
+
 /** Some sections carry their whole city's population, and would outrank real cities. */
 const weightOf = ({kind, population}: Place): number =>
   kind === CITY_SECTION ? population / 10 : population;
@@ -115,5 +127,6 @@ export function readPlaces(): Place[] {
       const opensZone = !zones.has(place.tz);
       zones.add(place.tz);
       return opensZone || isWanted(place);
-    });
+    })
+    .filter((place, _, listed) => !isDouble(place, listed));
 }

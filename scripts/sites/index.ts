@@ -1,5 +1,6 @@
 import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {POSITIONS, TIME_ZONES} from '../cities/corrections';
 import {readPlaces} from '../cities/places';
 import {GENERATED, ROOT} from '../root';
 import {areaOf, type Town} from './areaOf';
@@ -28,9 +29,15 @@ function listedTowns(): Town[] {
     }));
 }
 
-/** Writes each listed city's zone or height, where its country's timetable goes by one. */
+/** Writes the corrections, and each listed city's zone or height where its timetable goes by one. */
 export function buildSites(): void {
-  const table = {areas: '|', heights: '|'};
+  const table = {areas: '|', heights: '|', positions: '|', timeZones: '|'};
+  for (const [id, {lat, lng}] of Object.entries(POSITIONS)) {
+    table.positions += `${id}:${lat},${lng}|`;
+  }
+  for (const [id, tz] of Object.entries(TIME_ZONES)) {
+    table.timeZones += `${id}:${tz}|`;
+  }
   for (const town of listedTowns()) {
     const area = areaOf(town);
     if (area) {

@@ -90,7 +90,11 @@ const HIGHLANDS = [
 ];
 
 const ID: MapOf<'INDONESIA'> = {
-  towns: {1633308: 'highlands'}, // Pagar Alam
+  towns: {
+    1633308: 'highlands', // Pagar Alam
+    1650234: null, // Banjar
+    1650460: 'jember', // Balung
+  },
   districts: {
     highlands: HIGHLANDS.join(' '),
     bandung: '3204',

@@ -1,4 +1,4 @@
-import type {Site} from '../model/prayers';
+import type {Place, Site} from '../model/prayers';
 import table from './generated/sites.json';
 
 /** A list is one string, `|id:value|id:value|`, so that loading it builds nothing. */
@@ -12,3 +12,11 @@ export const siteOf = (cityId: string): Site => ({
   height: Number(valueIn(table.heights, cityId) ?? 0),
   area: valueIn(table.areas, cityId),
 });
+
+/** A profile keeps the position and time zone that the list gave at the time, which may have been wrong. */
+export function corrected<T extends Place>(place: T): T {
+  const position = valueIn(table.positions, place.id)?.split(',').map(Number);
+  const [lat, lng] = position ?? [place.lat, place.lng];
+  const tz = valueIn(table.timeZones, place.id) ?? place.tz;
+  return {...place, lat, lng, tz};
+}

@@ -8,7 +8,7 @@ import {
 import type {TimeChoices} from '../model/profile';
 import {methodsAt, printedAsr} from '../model/times';
 import {RAMADAN, hijriOf} from './hijri';
-import {siteOf} from './sites';
+import {corrected, siteOf} from './sites';
 
 export {isChecked, printedAsr} from '../model/times';
 
@@ -40,7 +40,7 @@ export function timeSettingsFor(
   place: Place,
   choices: TimeChoices = {},
 ): TimeSettings {
-  const {id, country, lat, lng, tz} = place;
+  const {id, country, lat, lng, tz} = corrected(place);
   const method = choices.method ?? methodsInUse(place)[0];
   return {
     country,
