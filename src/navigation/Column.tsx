@@ -18,5 +18,11 @@ export default function Column({
 
 const useStyles = themedStyles(({colors}) => ({
   ground: {flex: 1, alignItems: 'center', backgroundColor: colors.soft},
-  column: {flex: 1, width: '100%', maxWidth: size.column, overflow: 'hidden'},
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.column,
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+  },
 }));

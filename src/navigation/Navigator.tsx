@@ -1,12 +1,10 @@
 import {
-  DarkTheme,
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
-import {useTheme} from '../theme';
 import {useReducedMotion} from '../theme/useReducedMotion';
 import type {StackRoutes} from '../types/routes';
 
@@ -33,6 +31,11 @@ const PAGES: Record<Page, () => ComponentType> = {
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// Each screen paints its own ground, so a new theme need not redraw the navigators.
+const CLEAR = {
+  ...DefaultTheme,
+  colors: {...DefaultTheme.colors, background: 'transparent'},
+};
 const KEEP_TITLE = {enabled: false};
 
 interface Props {
@@ -42,12 +45,10 @@ interface Props {
 
 export default function Navigator({onboarded, onScreen}: Props): ReactElement {
   const container = useNavigationContainerRef();
-  const {isDark, colors} = useTheme();
   const animation = useReducedMotion() ? 'none' : 'slide_from_right';
-  const base = isDark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
-      theme={{...base, colors: {...base.colors, background: colors.page}}}
+      theme={CLEAR}
       ref={container}
       onStateChange={() => onScreen(container.getCurrentRoute()?.name)}
       direction="ltr"

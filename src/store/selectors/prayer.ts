@@ -1,5 +1,6 @@
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
+import {corrected} from '../../content/sites';
 import {timeSettingsFor} from '../../content/timeSettings';
 import {addDays, type DateKey} from '../../model/dates';
 import {isLateNight} from '../../model/dayParts';
@@ -35,7 +36,7 @@ export const selectPlace = select(
   ],
   (id, place, lat, lng): NamedPlace | null =>
     id && place && lat !== null && lng !== null && isKnownZone(place.tz)
-      ? {...place, id, lat, lng}
+      ? corrected({...place, id, lat, lng})
       : null,
 );
 
