@@ -35,7 +35,7 @@ export function describeFailure(phone: Phone, bundle: string): string {
     );
   }
   const lacking = [...phone.native.lacking].filter(
-    name => !name.includes('FeatureFlags'),
+    name => !/FeatureFlags|Performance/.test(name),
   );
   if (lacking.length > 0) {
     lines.push(`Asked for, and in no stand-in: ${lacking.join(', ')}`);

@@ -20,6 +20,9 @@ async function attempt(step: Step, phone: Phone): Promise<void> {
   // Node reports a rejection only once its own loop has turned.
   await setImmediate();
   process.off('unhandledRejection', rejected);
+  phone.faults.push(
+    ...phone.warnings.splice(0).map(line => `console.warn: ${line}`),
+  );
 }
 
 /** Stops at the first step that fails, since the later ones build on it. They count as failed. */

@@ -10,6 +10,12 @@ export function begin(phone: Phone): void {
   phone.press(...Array(4).fill('onboarding-skip'), 'onboarding-start');
 }
 
+/** Leaves the app, and returns to it at an ISO 8601 time. */
+export function returnAt(phone: Phone, time: string): void {
+  phone.leave(Date.parse(time) - phone.clock.now);
+  phone.open();
+}
+
 /** Closes whatever lies over the tabs. */
 export function backToTabs(phone: Phone): void {
   for (let left = DEEPEST; left > 0 && !phone.has('tab-today'); left--) {

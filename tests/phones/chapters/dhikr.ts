@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {onlyOn, type Chapter} from '../chapter';
+import {MINUTE} from '../device/Clock';
 import {begin} from '../shortcuts';
 
 function count(phone, taps: number) {
@@ -59,6 +60,38 @@ export default {
     phone.type('dhikr-own-phrase', 'Yā Latīf');
     phone.press('dhikr-use-phrase');
     phone.shows(/Yā Latīf/);
+    assert.equal(phone.text('dhikr-count'), '0');
+  },
+  'a double tap on “After prayer” adds no count'(phone) {
+    phone.press('dhikr-phrase');
+    phone.doubleTap('dhikr-after-prayer', {onto: 'dhikr-tap'});
+    phone.shows(['dhikr-words', /Subhānallāh/], ['dhikr-count', /^0$/]);
+  },
+  'it moves on by itself, and a tap, a change and the end feel different'(
+    phone,
+  ) {
+    const taps = Array(32).fill('impactLight');
+    phone.haptics.felt.length = 0;
+    count(phone, 34);
+    phone.shows(['dhikr-words', /Alhamdu lillāh/], ['dhikr-count', /^1$/]);
+    count(phone, 66);
+    assert.deepEqual(phone.haptics.felt, [
+      ...Array(3)
+        .fill([...taps, 'notificationError'])
+        .flat(),
+      'impactHeavy',
+    ]);
+    phone.shows(['dhikr-completions', /2 done/]);
+  },
+  'after a rest it stands ready for the next prayer'(phone) {
+    phone.leave(15 * MINUTE);
+    phone.open();
+    phone.shows(['dhikr-words', /Subhānallāh/], ['dhikr-count', /^0$/]);
+  },
+  'a double tap on Reset’s confirmation adds no count'(phone) {
+    count(phone, 12);
+    phone.press('dhikr-reset');
+    phone.doubleTap('dialog-confirm', {onto: 'dhikr-tap'});
     assert.equal(phone.text('dhikr-count'), '0');
   },
 } satisfies Chapter;

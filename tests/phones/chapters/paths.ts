@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type {Chapter} from '../chapter';
-import {DAY} from '../device/Clock';
-import {begin, openTab} from '../shortcuts';
+import {DAY, SECOND} from '../device/Clock';
+import {begin, openTab, returnAt} from '../shortcuts';
 
 const openDays = phone =>
   [1, 2, 3, 4, 5, 6, 7].filter(
@@ -26,5 +26,34 @@ export default {
     openTab(phone, 'paths');
     phone.press('path-inner-peace');
     assert.deepEqual(openDays(phone), [1, 2, 3]);
+  },
+  'words written on Today are on the path’s page'(phone) {
+    openTab(phone, 'today');
+    phone.press('today-write');
+    assert.ok(phone.surface.inputs.focused === phone.find('today-words'));
+    phone.type('today-words', 'The rent');
+    phone.press('today-path');
+    assert.equal(phone.text('path-words'), 'The rent');
+    assert.equal(phone.storage.read('words/inner-peace')[2], 'The rent');
+  },
+  'forty days later it is picked up where it stopped'(phone) {
+    openTab(phone, 'today');
+    phone.leave(40 * DAY);
+    phone.open();
+    phone.press(['path-resume', /day 2/], ['today-path', /Day 2 of/]);
+    phone.shows(/1\/7/);
+    assert.deepEqual(openDays(phone), [1, 2]);
+  },
+  'a day opened before midnight is the one ticked after it'(phone) {
+    phone.press('back');
+    returnAt(phone, '2027-02-26T23:59:50+03:00');
+    phone.press('today-path');
+    phone.wait(20 * SECOND);
+    assert.deepEqual(openDays(phone), [1, 2, 3]);
+    phone.press('path-task-done');
+    assert.deepEqual(
+      phone.storage.read('paths')['inner-peace'].completedDays,
+      [1, 2],
+    );
   },
 } satisfies Chapter;

@@ -35,6 +35,7 @@ export default {
     full.end();
     phone.wait(5 * SECOND);
     phone.showsNo('storage-unsaved');
+    phone.expectWarning(/storage.write/);
   },
   'a launch that cannot read writes nothing, and shows no onboarding'(phone) {
     const before = new Map(phone.storage.rows);
@@ -44,6 +45,7 @@ export default {
     phone.showsNo('onboarding-skip');
     assert.deepEqual(phone.storage.rows, before);
     broken.end();
+    phone.expectWarning(/storage.read/);
   },
   'a restart has it all'(phone) {
     phone.restart();
@@ -79,9 +81,28 @@ export default {
       phone.storage.rows.set(key, JSON.stringify(row));
     }
     phone.open();
-    phone.press('tab-prayer');
-    phone.shows(/Berlin/, ['qada-fajr-count', /^2,191$/]);
+    phone.shows(['today-verse', /2:263/], ['today-path', /Day 3 of/]);
+    assert.equal(phone.stateOf('today-path-done').checked, true);
+    phone.showsNo('times-moved');
+    phone.press('open-past-days');
+    phone.fill('past-search', 'first evening');
+    phone.shows(['past-day', /2 November 2026/]);
+    openTab(phone, 'prayer');
+    phone.shows(
+      /Berlin/,
+      ['time-maghrib', /16:31/],
+      ['qada-fajr-count', /^2,191$/],
+    );
+    assert.equal(phone.stateOf('mark-fajr').checked, true);
     phone.press('tab-dhikr');
     assert.equal(phone.text('dhikr-count'), '57');
+  },
+  'their reminders are set, and their count goes on in the new format'(phone) {
+    assert.match(
+      phone.notifications.waiting[0].notification.body,
+      /Maghrib is at 16:31 in Berlin/,
+    );
+    phone.press('dhikr-tap');
+    assert.match(phone.storage.rows.get('dhikr')!, /"format":2.*"count":58/);
   },
 } satisfies Chapter;

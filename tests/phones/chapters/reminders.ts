@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {onlyOn, type Chapter} from '../chapter';
 import {HOUR, MINUTE} from '../device/Clock';
-import {begin, chooseCity, openSettings} from '../shortcuts';
+import {begin, chooseCity, openSettings, openTab, returnAt} from '../shortcuts';
 
 const EXACT_WHILE_IDLE = 3;
 
@@ -52,13 +52,19 @@ export default {
     );
     assert.equal(timesOf(phone, /Maghrib/).length, 7);
   },
-  'they become exact alarms once those are allowed': onlyOn(
+  'exact alarms are offered, and used once they are allowed': onlyOn(
     'android',
     phone => {
-      phone.shows(/late/);
-      phone.leave(MINUTE);
+      phone.shows(/up to an hour late/);
+      phone.press('reminders-exact');
+      assert.equal(
+        phone.native.callsTo('NotifeeApiModule.openAlarmPermissionSettings')
+          .length,
+        1,
+      );
       phone.notifications.exactAlarms = true;
       phone.open();
+      phone.showsNo('reminders-exact');
       const kinds = phone.notifications.waiting.map(
         ({trigger}) => trigger.alarmManager?.type,
       );
@@ -95,5 +101,32 @@ export default {
       Date.parse('2027-01-17T06:45+07:00'),
     );
     assert.equal(timesOf(phone, /Maghrib/)[0], maghrib);
+  },
+  'after a day switched off, only one that is still of use stays on show':
+    onlyOn('android', phone => {
+      const [morning] = timesOf(phone, /verse/);
+      phone.reboot(morning + 10 * MINUTE - phone.clock.now);
+      const [shown, ...others] = phone.notifications.shown.values();
+      assert.deepEqual([shown.at, others], [morning, []]);
+      assert.equal(phone.app!.hasScreen, false);
+    }),
+  'a pause holds back the prayers’ alone, and they return by themselves'(
+    phone,
+  ) {
+    returnAt(phone, '2027-01-18T09:00+03:00');
+    openSettings(phone);
+    phone.press('settings-reminders', 'reminders-pause', 'pause-3');
+    phone.shows(['reminders-paused', /21 January/]);
+    assert.equal(new Date(timesOf(phone, /Maghrib/)[0]).getUTCDate(), 21);
+    assert.equal(
+      timesOf(phone, /verse/)[0],
+      Date.parse('2027-01-19T06:45+07:00'),
+    );
+  },
+  'Prayer says so, and ends the pause'(phone) {
+    openTab(phone, 'prayer');
+    phone.press('reminders-resume');
+    phone.showsNo('reminders-paused');
+    assert.equal(timesOf(phone, /Maghrib/).length, 7);
   },
 } satisfies Chapter;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {onlyOn, type Chapter} from '../chapter';
 import {HOUR, MINUTE} from '../device/Clock';
-import {begin, openTab} from '../shortcuts';
+import {backToTabs, begin, openTab, returnAt} from '../shortcuts';
 
 const NOTE = 'Şükür 🤲🏽';
 
@@ -19,6 +19,34 @@ export default {
     phone.goBack();
     phone.press('today-dua', 'back');
     phone.shows('today-verse');
+  },
+  'Share hands the system the Arabic, the meaning and the source'(phone) {
+    phone.press('item-share');
+    assert.deepEqual(phone.prompts, ['share']);
+    assert.match(
+      phone.shared[0],
+      /^\p{Script=Arabic}.*\n\n.*[a-z].*\n\n.*\d+:\d+/su,
+    );
+    phone.shows([
+      'today-verse',
+      new RegExp(phone.shared[0].match(/\d+:\d+/)![0]),
+    ]);
+  },
+  'the key to the sounds opens and closes'(phone) {
+    phone.press('item-sounds');
+    phone.shows(['sound-key', /ā/]);
+    phone.press('sheet-close');
+    phone.shows('today-verse');
+  },
+  'a kept verse is in Past days'(phone) {
+    const {verseId} = phone.storage.read('logs/2027-01-15');
+    phone.press('item-keep');
+    assert.deepEqual(phone.storage.read('kept'), [
+      {id: verseId, on: '2027-01-15'},
+    ]);
+    phone.press('open-past-days', 'past-show-kept', 'past-kept');
+    assert.equal(phone.stateOf('item-keep').checked, true);
+    backToTabs(phone);
   },
   'Back on Today leaves the app': onlyOn('android', phone => {
     phone.goBack();
@@ -59,5 +87,27 @@ export default {
     phone.setZone('Europe/London');
     assert.notEqual(phone.text('today-verse'), verse);
     assert.equal(phone.text('evening-gratitude'), NOTE);
+  },
+  'first opened at 00:20, it is still the evening before'(phone) {
+    phone.kill();
+    returnAt(phone, '2027-01-20T00:20Z');
+    phone.shows(['evening-card', /Evening of Tuesday 19 January/]);
+    phone.fill('evening-gratitude', 'Soup with my sister');
+    assert.match(phone.storage.read('logs/2027-01-19').gratitude, /^Soup/);
+    returnAt(phone, '2027-01-20T04:00Z');
+    phone.showsNo('evening-card');
+  },
+  'Past days finds a note without its accents, and it can be corrected'(phone) {
+    phone.press('open-past-days');
+    phone.type('past-search', 'SUKUR');
+    assert.equal(phone.all('past-day').length, 1);
+    phone.press(['past-day', /15 January/]);
+    phone.type('past-gratitude', ' snow');
+    phone.press('back');
+    phone.shows(['past-day', /snow/]);
+    assert.equal(
+      phone.storage.read('logs/2027-01-15').gratitude,
+      `${NOTE} snow`,
+    );
   },
 } satisfies Chapter;

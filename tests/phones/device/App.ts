@@ -7,8 +7,8 @@ import type {Engine} from './engine';
 import {PRIORITY, Scheduler} from './Scheduler';
 import {timers, virtualDate} from './time';
 
-const ERROR_LEVEL = 3;
-const MOST_TASKS = 10_000;
+const [WARNING, ERROR] = [2, 3];
+const MOST_TASKS = 1000;
 
 /** One process of the app: its bundle in an engine, with the globals that React Native expects. */
 export class App {
@@ -37,10 +37,13 @@ export class App {
         }
         return true;
       },
-      nativeLoggingHook: (message, level) =>
-        level >= ERROR_LEVEL
-          ? device.faults.push(`console.error: ${message}`)
-          : device.console.push(message),
+      nativeLoggingHook(message, level) {
+        if (level >= ERROR) {
+          device.faults.push(`console.error: ${message}`);
+        } else if (level === WARNING) {
+          device.warnings.push(message);
+        }
+      },
       nativeRuntimeScheduler: this.scheduler.binding(),
       nativeFabricUIManager: uiManager(this.surface),
       nativeModuleProxy: device.native.modulesFor(this),

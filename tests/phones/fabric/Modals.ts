@@ -9,6 +9,7 @@ interface Shown {
   view: View;
   /** How long it takes to come or go. UIKit answers later even with no animation. */
   takes: number;
+  opening: boolean;
   closing: boolean;
 }
 
@@ -24,6 +25,10 @@ export class Modals {
 
   get top(): View | undefined {
     return this.shown.findLast(({closing}) => !closing)?.view;
+  }
+
+  get isOpening(): boolean {
+    return this.shown.some(({opening}) => opening);
   }
 
   /** Removals are mounted before insertions. */
@@ -75,8 +80,11 @@ export class Modals {
     if (!onIos || this.canPresent('a modal', outer)) {
       const animated = (view.props.animationType ?? 'none') !== 'none';
       const takes = onIos && animated ? ANIMATION : FRAME;
-      this.shown.push({view, takes, closing: false});
+      const shown = {view, takes, opening: true, closing: false};
+      this.shown.push(shown);
       this.device.clock.after(takes, () => this.tell(view, 'Show'));
+      // Android reports the dialog before its window has the focus.
+      this.device.clock.after(takes + FRAME, () => (shown.opening = false));
     }
   }
 

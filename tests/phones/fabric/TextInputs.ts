@@ -16,6 +16,7 @@ interface Field {
 /** Text fields, which hold their own text, and the keyboard. The caret is always at the end. */
 export class TextInputs {
   focused: View | null = null;
+  keyboardIsUp = false;
   readonly commands = {
     focus: (view: View) => this.focus(view),
     blur: (view: View) => view === this.focused && this.focus(null),
@@ -65,8 +66,12 @@ export class TextInputs {
     if (view) {
       this.surface.events.send(view, 'Focus');
     }
-    if (!before || !view) {
-      this.moveKeyboard(view ? 'Show' : 'Hide');
+    // Android raises no keyboard for a window that has not got the focus yet.
+    const {app, modals} = this.surface;
+    const up = !!view && !(app.device.system === 'android' && modals.isOpening);
+    if (up !== this.keyboardIsUp) {
+      this.keyboardIsUp = up;
+      this.moveKeyboard(up ? 'Show' : 'Hide');
     }
   }
 

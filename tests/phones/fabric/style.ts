@@ -53,10 +53,20 @@ function spacing(nameFor: (part: string) => string) {
     points(
       style[name[0]] ?? style[name[1]] ?? style[name[2]] ?? style[name[3]],
     ) ?? 0;
-  return (style: Props, axis: Axis): Pair => [
-    read(style, names[axis][0]),
-    read(style, names[axis][1]),
-  ];
+  // A view is measured many times, and these look-ups were most of that work.
+  const known = new WeakMap<Props, Pair<Pair>>();
+  return (style: Props, axis: Axis): Pair => {
+    if (!known.has(style)) {
+      known.set(
+        style,
+        perAxis(each => [
+          read(style, names[each][0]),
+          read(style, names[each][1]),
+        ]),
+      );
+    }
+    return known.get(style)![axis];
+  };
 }
 
 const borders = spacing(part => `border${part}Width`);

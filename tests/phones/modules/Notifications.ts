@@ -2,7 +2,6 @@
 import {SECOND, type Cancel} from '../device/Clock';
 import type {Device} from '../device/Device';
 import {Permission} from './Permission';
-import {offsetIn} from './zones';
 
 const EVENT = 'app.notifee.notification-event';
 const [PRESS, DELIVERED, CREATED] = [1, 3, 7];
@@ -13,10 +12,8 @@ export interface Reminder {
   /** As the app gave them. */
   notification: {id: string; title: string; body: string};
   trigger: {timestamp: number; alarmManager?: {type: number}};
-  /** When it will come. */
+  /** When it will come, in any zone. On iOS that takes our patch to NotifeeCoreUtil.m. */
   at: number;
-  /** The phone's zone when it was set. */
-  zone: string;
 }
 
 /** The system's side of reminders: what waits, what is shown, and what the app is told of it. */
@@ -36,9 +33,6 @@ export class Notifications {
 
   constructor(private device: Device) {
     this.permission = new Permission(device, 'notifications');
-    if (device.system === 'ios') {
-      device.onZoneChange.add(() => this.followZone());
-    }
   }
 
   /** The reminders that will come, soonest first. */
@@ -63,8 +57,8 @@ export class Notifications {
   }
 
   add(notification: Reminder['notification'], trigger: Reminder['trigger']) {
-    const {zone, system} = this.device;
-    const reminder = {notification, trigger, at: trigger.timestamp, zone};
+    const {system} = this.device;
+    const reminder = {notification, trigger, at: trigger.timestamp};
     this.stored.set(notification.id, reminder);
     const exact = EXACT_ALARMS.includes(trigger.alarmManager?.type ?? -1);
     if (system === 'ios' || this.exactAlarms || !exact) {
@@ -100,18 +94,6 @@ export class Notifications {
       id,
       this.device.clock.at(reminder.at, () => this.deliver(id)),
     );
-  }
-
-  /** NotifeeCoreUtil.m keeps a date and a clock time with no zone. */
-  private followZone(): void {
-    for (const reminder of this.waiting) {
-      const {timestamp} = reminder.trigger;
-      reminder.at =
-        timestamp +
-        offsetIn(reminder.zone, timestamp) -
-        offsetIn(this.device.zone, timestamp);
-      this.setAlarm(reminder);
-    }
   }
 
   private deliver(id: string): void {

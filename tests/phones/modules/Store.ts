@@ -23,13 +23,14 @@ export class Store {
   /** Offline, purchases still come from the store's cache, and products do not come. */
   online = true;
   /** What happens on the payment sheet. */
-  answer: 'pay' | 'cancel' | 'pending' | 'decline' = 'pay';
+  answer: 'pay' | 'cancel' | 'pending' | 'decline' | 'silence' = 'pay';
   /** The App Store keeps every transaction. Play keeps one for each subscription, while it runs. */
   purchases: Purchase[] = [];
   /** The ids of those that the app has finished. */
   readonly finished = new Set<string>();
   announce: (purchase: Purchase) => void = () => {};
   private awaited?: string;
+  private unpaid?: Purchase;
   private made = 0;
 
   constructor(private device: Device) {}
@@ -65,20 +66,28 @@ export class Store {
     }
   }
 
+  /** The library announces it on neither system. */
   refund(): void {
     this.cancel();
     if (this.isApple) {
       this.latest.revocationDateIOS = this.device.clock.now;
-      this.announce(this.latest);
     } else {
       this.purchases.pop();
     }
     this.device.wait();
   }
 
-  /** Play pauses the subscription, or puts it on hold. */
-  suspend(): void {
-    this.latest.isSuspendedAndroid = true;
+  /** The next renewal is not paid: Play then puts it on hold, and Apple in billing retry. */
+  failRenewal(): void {
+    this.unpaid = this.latest;
+  }
+
+  /** The user mends the payment. */
+  resume(): void {
+    const purchase = this.unpaid!;
+    this.unpaid = undefined;
+    this.setHold(purchase, false);
+    this.endTerm(purchase);
   }
 
   get latest(): Purchase {
@@ -87,6 +96,14 @@ export class Store {
 
   private get isApple(): boolean {
     return this.device.system === 'ios';
+  }
+
+  private setHold(purchase: Purchase, held: boolean): void {
+    if (this.isApple) {
+      purchase.renewalInfoIOS.isInBillingRetry = held;
+    } else {
+      purchase.isSuspendedAndroid = held;
+    }
   }
 
   private beginTerm(purchase: Purchase): void {
@@ -102,6 +119,9 @@ export class Store {
 
   /** Play tells the app nothing, either of a renewal or of an end. */
   private endTerm(purchase: Purchase): void {
+    if (purchase === this.unpaid) {
+      return this.setHold(purchase, true);
+    }
     if (purchase.isAutoRenewing) {
       return this.isApple
         ? this.sell(purchase.productId)

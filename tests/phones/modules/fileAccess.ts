@@ -2,7 +2,7 @@
 import type {Device} from '../device/Device';
 import {Refusal} from '../device/Native';
 
-export const FOLDERS = {
+const FOLDERS = {
   CacheDir: '/app/cache',
   DocumentDir: '/app/documents',
   MainBundleDir: '/app',
@@ -19,6 +19,7 @@ export const nameOf = (address: string): string =>
 export class Files {
   /** By path, or by address where another app provides the file. */
   readonly all = new Map<string, string>();
+  readonly folders = new Set<string>();
 
   read(address: string): string {
     const text = this.all.get(pathOf(address));
@@ -32,9 +33,15 @@ export class Files {
     this.all.set(pathOf(address), text);
   }
 
+  /** A folder goes with all that is in it. */
   remove(address: string): void {
-    this.read(address);
-    this.all.delete(pathOf(address));
+    const path = pathOf(address);
+    if (!this.all.delete(path) && !this.folders.delete(path)) {
+      throw new Refusal(`Failed to unlink '${address}'.`, 'ERR');
+    }
+    [...this.all.keys()]
+      .filter(each => each.startsWith(`${path}/`))
+      .forEach(each => this.all.delete(each));
   }
 
   sizeOf(address: string): number {
@@ -42,24 +49,21 @@ export class Files {
   }
 }
 
-export function fileAccess({native, clock}: Device): Files {
+export function fileAccess({native}: Device): Files {
   const files = new Files();
   native.provide('FileAccess', () => ({
     plain: {getConstants: () => FOLDERS},
     promises: {
-      exists: path => files.all.has(pathOf(path)),
+      mkdir(path) {
+        if (files.folders.has(path)) {
+          throw new Refusal(`'${path}' already exists.`, 'EEXIST');
+        }
+        files.folders.add(path);
+        return path;
+      },
       readFile: path => files.read(path),
       writeFile: (path, text) => files.write(path, text),
-      appendFile: (path, text) =>
-        files.write(path, (files.all.get(pathOf(path)) ?? '') + text),
       unlink: path => files.remove(path),
-      stat: path => ({
-        path,
-        filename: nameOf(path),
-        size: files.sizeOf(path),
-        lastModified: clock.now,
-        type: 'file',
-      }),
     },
   }));
   return files;

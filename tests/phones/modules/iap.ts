@@ -51,6 +51,7 @@ function connection(device: Device, store: Store): Module {
   const onPurchase: ((purchase: Purchase) => void)[] = [];
   const onError: ((error: object) => void)[] = [];
   let connected = false;
+  let unanswered = false;
 
   const report = (code: string) =>
     onError.forEach(tell => tell({code, message: code, responseCode: -1}));
@@ -70,6 +71,7 @@ function connection(device: Device, store: Store): Module {
     pay: (sku: string) => store.sell(sku),
     cancel: () => report('user-cancelled'),
     decline: () => report('purchase-error'),
+    silence: () => (unanswered = true),
     pending(sku: string) {
       store.hold(sku);
       if (onIos) {
@@ -90,6 +92,11 @@ function connection(device: Device, store: Store): Module {
     },
     promises: {
       initConnection: () => (connected = true),
+      endConnection() {
+        connected = unanswered = false;
+        [onPurchase, onError].forEach(listeners => listeners.splice(0));
+        return true;
+      },
       fetchProducts(skus) {
         need({network: true});
         return products(device, store, skus);
@@ -103,6 +110,10 @@ function connection(device: Device, store: Store): Module {
       // The result goes to the listeners, whatever it is.
       requestPurchase({apple, google}) {
         need({network: true});
+        if (unanswered && !onIos) {
+          report('developer-error');
+          return [];
+        }
         return device.ask('payment', () => {
           outcomes[store.answer](apple?.sku ?? google.skus[0]);
           return [];
