@@ -68,20 +68,24 @@ function withSoundStart(progress: PathProgress, today: DateKey): PathProgress {
   if (!futureStart || futureStart.seenOn === today) {
     return progress;
   }
+  const lived = Math.min(
+    PATH_LENGTH,
+    daysBetween(startDate, futureStart.seenOn),
+  );
   const leapt =
     Math.abs(daysBetween(futureStart.seenOn, today)) >
-    Math.max(ZONE_SPREAD, daysBetween(startDate, futureStart.seenOn));
+    Math.max(ZONE_SPREAD, lived);
   const reached = [...progress.earlierStarts, futureStart.startDate]
     .reverse()
     .find(start => leapt && start > startDate && start <= today);
+  const regained =
+    reached && daysBetween(reached, today) < PATH_LENGTH ? reached : undefined;
   // Days lived past the week's end settle it, or an ended path would come back a year later.
-  const inDoubt =
-    today < futureStart.startDate &&
-    (leapt || stepOn(progress, today) !== null);
+  const inDoubt = leapt
+    ? regained !== futureStart.startDate
+    : today < futureStart.startDate && stepOn(progress, today) !== null;
   return {
-    ...(reached && daysBetween(reached, today) < PATH_LENGTH
-      ? movedTo(progress, 1, reached)
-      : progress),
+    ...(regained ? movedTo(progress, 1, regained) : progress),
     futureStart: inDoubt ? {...futureStart, seenOn: today} : null,
   };
 }

@@ -44,3 +44,17 @@ export function changeQada(
     changed: {at: toIso(now), on: today, madeUp: earlierToday + madeUp},
   };
 }
+
+/** A step that puts the counts back as they just were mends a slip, and is not progress. */
+export const takesBack = (
+  change: QadaChange,
+  qada: Qada,
+  before: Qada,
+): boolean =>
+  'step' in change &&
+  change.prayers.length === 1 &&
+  qada.counts.every(
+    ({prayer, count}, i) =>
+      count + (change.prayers.includes(prayer) ? change.step : 0) ===
+      before.counts[i].count,
+  );

@@ -129,6 +129,7 @@ test('a Delete all that fails says so, and can be repeated', async () => {
   await press('open-settings', 'settings-delete', 'dialog-confirm');
   expect(screen.getByRole('alert')).toHaveTextContent(t('erase.failed'));
   expect(saved(phone, 'profile')).toBeDefined();
+  await pass(1000);
   await press('settings-delete', 'dialog-confirm');
   expect(screen.getByTestId('onboarding-skip')).toBeVisible();
 });

@@ -62,4 +62,4 @@ function lookUp({keys, values}: Index, key: string, match: Match): Numbers {
 }
 
 /** Remembered, since a keystroke leaves a query's earlier words as they were. */
-export const find: typeof lookUp = weakMapMemoize(lookUp);
+export const find: typeof lookUp = weakMapMemoize(lookUp, {maxSize: 500});

@@ -11,7 +11,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useSitting} from '../../hooks/useSitting';
 import {formatNumber} from '../../i18n/format';
 import {QADA_PRAYERS} from '../../model/prayers';
-import {qadaTotal, type QadaChange} from '../../model/qada';
+import {qadaTotal, takesBack, type QadaChange} from '../../model/qada';
 import {LIMITS, type Qada} from '../../model/records';
 import {editQada} from '../../store/actions/qada';
 import {qadaChanged} from '../../store/slices/qada';
@@ -28,15 +28,17 @@ export default function QadaSection(): ReactElement {
   const [earlier = [], setEarlier] = useSitting<Qada[]>();
   const last = earlier.at(-1);
 
-  function change(how: QadaChange): void {
-    if (dispatch(editQada(how))) {
-      setEarlier([...earlier, owed]);
-    }
-  }
-
   function undo(before: Qada): void {
     setEarlier(earlier.slice(0, -1));
     dispatch(qadaChanged(before));
+  }
+
+  function change(how: QadaChange): void {
+    if (last && takesBack(how, owed, last)) {
+      undo(last);
+    } else if (dispatch(editQada(how))) {
+      setEarlier([...earlier, owed]);
+    }
   }
 
   return (

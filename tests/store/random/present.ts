@@ -98,7 +98,7 @@ function timetable({state}, model) {
 }
 
 function reminders({state, phone}, model) {
-  const {city, today: date, pausedUntil} = model.prayer;
+  const {city, today: date, pauseEnds: pausedUntil} = model.prayer;
   const waiting = (id, zone) =>
     [...phone.reminders.scheduled.values()]
       .filter(({reminder, lasting}) => reminder.id === id && !lasting)

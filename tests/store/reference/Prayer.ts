@@ -20,6 +20,13 @@ export class Prayer {
     this.world = world;
   }
 
+  /** No pause lasts over ten days, or twelve across zones, so a longer one is a wrong clock's. */
+  get pauseEnds() {
+    const tooLong =
+      this.pausedUntil !== 'never' && this.pausedUntil > shift(this.today, 12);
+    return tooLong ? '' : this.pausedUntil;
+  }
+
   get today() {
     return dateIn(this.world.now, this.city?.tz ?? this.world.zone);
   }
