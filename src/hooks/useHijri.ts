@@ -25,5 +25,7 @@ export function useHijriNow(): string | null {
   );
 }
 
-export const useIsRamadan = (date: DateKey): boolean =>
-  useHijri()(date)?.month === RAMADAN;
+export function useIsRamadan(date: DateKey | undefined): boolean {
+  const hijriOn = useHijri();
+  return !!date && hijriOn(date)?.month === RAMADAN;
+}

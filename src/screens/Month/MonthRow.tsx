@@ -12,6 +12,7 @@ import {wallClock} from '../../model/zone';
 import {selectPrayerZone} from '../../store/selectors/prayer';
 import {radius, space, themedStyles} from '../../theme';
 import FastLine from '../../widgets/prayer/FastLine';
+import {useFastTimes} from '../../widgets/prayer/useFastWords';
 
 interface Props {
   day: DayTimes;
@@ -27,6 +28,7 @@ export default function MonthRow({day, isToday, wide}: Props): ReactElement {
   const uses24Hours = useAppSelector(state => state.clock.uses24Hours);
   const timeAt = useClockTime(zone);
   const hijri = useHijri()(day.date);
+  const fast = useFastTimes(day);
   return (
     <View
       accessible
@@ -79,7 +81,7 @@ export default function MonthRow({day, isToday, wide}: Props): ReactElement {
           );
         })}
       </Stack>
-      <FastLine day={day} style={styles.inset} />
+      <FastLine words={fast} style={styles.inset} />
     </View>
   );
 }

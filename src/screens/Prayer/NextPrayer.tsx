@@ -2,11 +2,10 @@ import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Eyebrow from '../../components/Eyebrow';
 import Stack from '../../components/Stack';
-import {useAppSelector} from '../../hooks/store';
 import type {DateKey} from '../../model/dates';
-import {selectHijriDay, selectTimesOn} from '../../store/selectors/prayer';
 import {space, themedStyles} from '../../theme';
 import FastLine from '../../widgets/prayer/FastLine';
+import {useFastNow} from '../../widgets/prayer/useFastWords';
 import {useNextPrayerWords} from '../../widgets/prayer/useNextPrayerWords';
 import Countdown from './Countdown';
 
@@ -19,9 +18,7 @@ export default function NextPrayer({
 }): ReactElement | null {
   const styles = useStyles();
   const words = useNextPrayerWords(date, true);
-  const fast = useAppSelector(state =>
-    selectTimesOn(state, selectHijriDay(state)),
-  );
+  const fast = useFastNow(date, true);
   return (
     words && (
       <>
@@ -45,7 +42,7 @@ export default function NextPrayer({
             <Countdown key={words.until} until={words.until} />
           ) : null}
         </Stack>
-        {fast && fast.date > date && <FastLine day={fast} tomorrow />}
+        <FastLine words={fast} />
       </>
     )
   );

@@ -18,6 +18,7 @@ import {selectPrayerZone} from '../../store/selectors/prayer';
 import {areLoaded} from '../../store/selectors/records';
 import {radius, size, space, themedStyles, useTheme} from '../../theme';
 import {timeName} from '../../widgets/prayer/names';
+import {isSuhoorOver} from '../../widgets/prayer/useFastWords';
 
 interface Props {
   date: DateKey;
@@ -51,14 +52,17 @@ export default function PrayerRow({
     state => name !== 'sunrise' && isMarked(state.marks[date], name),
   );
   const readable = useAppSelector(state => areLoaded(state, `marks/${date}`));
+  const suhoorOver = useAppSelector(
+    state => !!day && isSuhoorOver(day, state.clock.now),
+  );
 
+  const suhoor =
+    day && ramadan && name === 'fajr' && (day.imsak ? 'imsak' : 'suhoor');
   const label = title ?? timeName(name, date);
   const detail = [
     day?.estimated.includes(name) && t('prayer.estimate'),
-    day &&
-      ramadan &&
-      name === 'fajr' &&
-      t(day.imsak ? 'ramadan.imsak' : 'ramadan.suhoor', {
+    suhoor &&
+      t(`ramadan.${suhoor}${suhoorOver ? 'Over' : ''}`, {
         time: timeAt(day.imsak),
       }),
     day && ramadan && name === 'maghrib' && t('ramadan.iftar'),
@@ -81,27 +85,45 @@ export default function PrayerRow({
     day && at === null ? t(`missing.short.${causeOfGap(day)}`) : detail;
   const tone = done ? 'doneText' : 'heading';
 
+  const nameText = (
+    <AppText variant={name === 'sunrise' ? 'small' : 'label'} tone={tone}>
+      {label}
+    </AppText>
+  );
+  const noteText = note ? (
+    <AppText variant="caption" tone={done ? 'doneText' : 'muted'}>
+      {note}
+    </AppText>
+  ) : null;
+  const timeText = at !== undefined && (
+    <AppText
+      variant={name === 'sunrise' ? 'label' : 'strong'}
+      tone={tone}
+      tabular
+      testID={`time-${name}`}>
+      {timeAt(at)}
+    </AppText>
+  );
   const parts = (
     <>
       {room >= ROOM_FOR_ICON && <Icon name={name} />}
-      <Stack fill>
-        <AppText variant={name === 'sunrise' ? 'small' : 'label'} tone={tone}>
-          {label}
-        </AppText>
-        {note ? (
-          <AppText variant="caption" tone={done ? 'doneText' : 'muted'}>
-            {note}
-          </AppText>
-        ) : null}
-      </Stack>
-      {at !== undefined && (
-        <AppText
-          variant={name === 'sunrise' ? 'label' : 'strong'}
-          tone={tone}
-          tabular
-          testID={`time-${name}`}>
-          {timeAt(at)}
-        </AppText>
+      {suhoor === 'imsak' ? (
+        // Beside these words, fajr's time would be read as the end of suhoor.
+        <Stack fill>
+          <Stack row style={styles.apart}>
+            {nameText}
+            {timeText}
+          </Stack>
+          {noteText}
+        </Stack>
+      ) : (
+        <>
+          <Stack fill>
+            {nameText}
+            {noteText}
+          </Stack>
+          {timeText}
+        </>
       )}
     </>
   );
@@ -146,6 +168,7 @@ const useStyles = themedStyles(({colors, room}) => {
       borderWidth: 2,
       borderColor: 'transparent',
     },
+    apart: {justifyContent: 'space-between'},
     prayer: {minHeight: size.button, backgroundColor: colors.card},
     sunrise: {paddingRight: 2 * gap + size.tick},
     done: {backgroundColor: colors.done},

@@ -9,6 +9,7 @@ import {useAppSelector} from '../../hooks/store';
 import {selectPlace, selectPrayerDate} from '../../store/selectors/prayer';
 import type {TabRoutes} from '../../types/routes';
 import DayHero, {useSky} from '../../widgets/header/DayHero';
+import OtherClock from '../../widgets/prayer/OtherClock';
 import TimesMoved from '../../widgets/prayer/TimesMoved';
 import PauseRow from '../../widgets/reminders/PauseRow';
 import ReminderNotices from '../../widgets/reminders/ReminderNotices';
@@ -16,7 +17,6 @@ import DayPanel from './DayPanel';
 import MethodLink from './MethodLink';
 import MosqueQuestion from './MosqueQuestion';
 import NoCity from './NoCity';
-import OtherClock from './OtherClock';
 import QadaSection from './QadaSection';
 import TimeNotes from './TimeNotes';
 
@@ -47,7 +47,7 @@ export default function PrayerScreen({
         }>
         {!hasTimes && <NoCity />}
         <DayPanel />
-        <OtherClock />
+        <OtherClock testID="prayer-other-clock" />
         <ReminderNotices />
         {hasTimes && (
           <>

@@ -12,10 +12,10 @@ import {
   selectTimeSettings,
 } from '../../store/selectors/prayer';
 import EstimateSwitch from '../../widgets/prayer/EstimateSwitch';
+import HijriShift from '../../widgets/prayer/HijriShift';
 import TimesPreview from '../../widgets/prayer/TimesPreview';
 import Adjustment from './Adjustment';
 import AsrChoice from './AsrChoice';
-import HijriShift from './HijriShift';
 import MethodChoice from './MethodChoice';
 
 export default function PrayerOptionsScreen(): ReactElement {
@@ -45,7 +45,9 @@ export default function PrayerOptionsScreen(): ReactElement {
           ))}
         </Section>
       )}
-      <HijriShift />
+      <Section title={t('options.hijri')} note={t('options.hijriNote')}>
+        <HijriShift />
+      </Section>
     </SubPage>
   );
 }

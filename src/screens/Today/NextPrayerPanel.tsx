@@ -10,14 +10,13 @@ import Touch from '../../components/Touch';
 import {useAppSelector} from '../../hooks/store';
 import {
   selectClocksDiffer,
-  selectHijriDay,
   selectPrayerDate,
   selectPrayerNow,
-  selectTimesOn,
 } from '../../store/selectors/prayer';
 import {selectToday} from '../../store/selectors/records';
 import {size, space} from '../../theme';
 import FastLine from '../../widgets/prayer/FastLine';
+import {useFastNow} from '../../widgets/prayer/useFastWords';
 import {useNextPrayerWords} from '../../widgets/prayer/useNextPrayerWords';
 import MarkChip from './MarkChip';
 
@@ -26,9 +25,7 @@ export default function NextPrayerPanel(): ReactElement {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
   const now = useAppSelector(selectPrayerNow);
-  const fast = useAppSelector(state =>
-    selectTimesOn(state, selectHijriDay(state)),
-  );
+  const fast = useFastNow(today);
   const farCity = useAppSelector(
     state => selectClocksDiffer(state) && state.profile.place?.name,
   );
@@ -73,9 +70,7 @@ export default function NextPrayerPanel(): ReactElement {
           />
         ))}
       </Stack>
-      {fast && (
-        <FastLine day={fast} tomorrow={fast.date > today} style={styles.fast} />
-      )}
+      <FastLine words={fast} style={styles.fast} />
     </Card>
   );
 }

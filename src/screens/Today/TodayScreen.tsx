@@ -7,16 +7,20 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Scroll, {type Scroller} from '../../components/Scroll';
 import {useAppSelector} from '../../hooks/store';
+import {useIsRamadan} from '../../hooks/useHijri';
 import {keysFor} from '../../store/persistence/keys';
+import {selectHijriDay} from '../../store/selectors/prayer';
 import {selectToday} from '../../store/selectors/records';
 import {space} from '../../theme';
 import {useReducedMotion} from '../../theme/useReducedMotion';
 import DayHero, {useSky} from '../../widgets/header/DayHero';
+import OtherClock from '../../widgets/prayer/OtherClock';
 import TimesMoved from '../../widgets/prayer/TimesMoved';
 import DailyCard from '../../widgets/scripture/DailyCard';
 import StorageGate from '../../widgets/storage/StorageGate';
 import Evening from './Evening';
 import Glance, {type Part} from './Glance';
+import MoonSighting from './MoonSighting';
 import NextPrayerPanel from './NextPrayerPanel';
 import PremiumEnded from './PremiumEnded';
 import ReminderOffer from './ReminderOffer';
@@ -28,6 +32,7 @@ export default function TodayScreen(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
+  const ramadan = useIsRamadan(useAppSelector(selectHijriDay));
   const evening = useEvening();
   const animated = !useReducedMotion();
   const page = useRef<Scroller>(null);
@@ -56,9 +61,12 @@ export default function TodayScreen(): ReactElement {
         steady
         hero={<DayHero title={t('today.greeting')} date={today} />}>
         <NextPrayerPanel />
+        {/* A traveller must not fast by the city left behind. */}
+        {ramadan && <OtherClock testID="today-other-clock" />}
         <Glance eveningOpen={evening.date !== null} onJump={jumpTo} />
         <StorageGate keys={keysFor(today)} />
         <TimesMoved />
+        <MoonSighting />
         <PremiumEnded />
         {evening.leads && eveningPart}
         {part(

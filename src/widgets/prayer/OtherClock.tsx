@@ -6,15 +6,16 @@ import Notice from '../../components/Notice';
 import {useAppSelector} from '../../hooks/store';
 import {selectClocksDiffer} from '../../store/selectors/prayer';
 
-export default function OtherClock(): ReactElement | null {
+export default function OtherClock({
+  testID,
+}: {
+  testID: string;
+}): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const city = useAppSelector(state => state.profile.place?.name);
   return useAppSelector(selectClocksDiffer) ? (
-    <Notice
-      icon="clock"
-      text={t('prayer.otherClock', {city})}
-      testID="prayer-other-clock">
+    <Notice icon="clock" text={t('prayer.otherClock', {city})} testID={testID}>
       <Button
         kind="quiet"
         label={t('prayer.changeCity')}

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
-import Section from '../../components/Section';
 import Stepper from '../../components/Stepper';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useHijriNow} from '../../hooks/useHijri';
@@ -15,7 +14,7 @@ export default function HijriShift(): ReactElement {
   const shift = useAppSelector(state => state.profile.hijriShift);
   const hijri = useHijriNow();
   return (
-    <Section title={t('options.hijri')} note={t('options.hijriNote')}>
+    <>
       <Stepper
         label={t('options.days')}
         value={shift}
@@ -30,6 +29,6 @@ export default function HijriShift(): ReactElement {
           {hijri}
         </AppText>
       )}
-    </Section>
+    </>
   );
 }
