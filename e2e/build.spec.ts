@@ -17,5 +17,11 @@ const chunk = name =>
 test('the file with the Quran’s text carries Tanzil’s notice', () => {
   const notice = readFileSync(join(ROOT, 'licences/tanzil.txt'), 'utf8');
   const unspaced = text => text.replace(/\s/g, '');
-  expect(unspaced(chunk('index')).includes(unspaced(notice))).toBe(true);
+  expect(unspaced(chunk('content')).includes(unspaced(notice))).toBe(true);
+});
+
+test('the hint to compile at once stands first in each file of code, where alone it works', () => {
+  for (const name of ['app', 'libraries']) {
+    expect(chunk(name).slice(0, 29)).toBe('//# allFunctionsCalledOnLoad\n');
+  }
 });

@@ -79,6 +79,7 @@ test('each part of today is one tap from the top, and the open tab leads back up
   await page.emulateMedia({reducedMotion: 'reduce'});
   await launch(page, {...walking('2027-01-15'), at: '2027-01-15T20:00+01:00'});
   await expect(page.getByTestId('today-verse')).toBeInViewport();
+  await page.getByTestId('today-dua').waitFor();
   for (const [part, id] of [
     ['dua', 'today-dua'],
     ['steps', 'today-path-done'],

@@ -78,7 +78,7 @@ test.describe('Ramadan', () => {
     const note = page.getByTestId('prayer-ramadan-isha');
     await openPrayer(page, {city: CITIES.makkah}, '2026-02-18T12:00+03:00');
     await expect(note).toHaveText(t('ramadan.isha'));
-    await expect(page.getByTestId('mark-fajr')).toContainText('Suhoor ends');
+    await expect(page.getByTestId('mark-fajr')).toContainText('Suhoor ended');
     await reopen(page, '2026-03-20T12:00+03:00');
     await press(page, 'tab-prayer');
     await expect(note).toHaveText(t('ramadan.ishaBack'));
@@ -90,7 +90,7 @@ test.describe('Ramadan', () => {
   }) => {
     await openPrayer(page, {city: CITIES.jakarta}, '2026-03-01T10:00+07:00');
     await expect(page.getByTestId('mark-fajr')).toContainText(
-      'Suhoor ends (imsak) 04:33',
+      'Suhoor ended (imsak) 04:33',
     );
     await expect(page.getByTestId('mark-maghrib')).toContainText('Iftar');
     await press(page, 'prayer-month');

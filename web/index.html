@@ -7,6 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Daily Devotion</title>
     <link rel="icon" href="/icon.svg" />
+    <script>
+      // A page's first formatter is slow, since Chromium lists its locales. Another thread can do that.
+      new Worker('data:text/javascript,new Intl.DateTimeFormat();close()');
+    </script>
     <!-- Inlined by the build, so that the script below finds the fonts at once. -->
     <style>
       @import './page.css';

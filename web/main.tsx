@@ -1,3 +1,4 @@
+import './openStorage';
 import {createRoot} from 'react-dom/client';
 import createApp from '../App';
 import {sampleBilling} from '../src/services/billing/sample';

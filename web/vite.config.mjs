@@ -2,6 +2,7 @@ import {fileURLToPath} from 'node:url';
 import {transformAsync} from '@babel/core';
 import {defineConfig} from 'vite';
 import svgr from 'vite-plugin-svgr';
+import {chunking} from './chunks.mjs';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -37,9 +38,15 @@ export default defineConfig({
     outDir: here('../dist/web'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
+    // Vite's own lists of preloads would stand before a chunk's banner, which must come first.
+    modulePreload: {
+      polyfill: false,
+      resolveDependencies: (_, files, {hostType}) =>
+        hostType === 'html' ? files : [],
+    },
     rolldownOptions: {
       moduleTypes: {'.js': 'jsx'},
-      output: {comments: {legal: true}},
+      output: {...chunking, comments: {legal: true}},
       checks: {moduleLevelDirective: false, bundlerTimings: false},
     },
   },

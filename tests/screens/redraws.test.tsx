@@ -92,7 +92,7 @@ test.each([
   },
 );
 
-test('a minute added to fajr redraws fajr’s times and no other prayer’s', async () => {
+test('a minute added to fajr redraws its time, and neither qada nor the week', async () => {
   await openEveryTab('2027-01-15T11:00+01:00', 'tab-prayer');
   await press('prayer-method');
   const {within, elsewhere} = await redrawsAround('adjust-fajr-count', () =>
@@ -100,7 +100,8 @@ test('a minute added to fajr redraws fajr’s times and no other prayer’s', as
   );
   expect(within).toEqual(['+1']);
   expect(elsewhere).toContain('06:07');
-  expect(elsewhere).not.toContain('Maghrib');
+  expect(elsewhere).not.toContain('Witr');
+  expect(elsewhere).not.toContain('Mon');
 });
 
 test('a new text size redraws far and wide, which shows that redraws are seen', async () => {
@@ -108,7 +109,5 @@ test('a new text size redraws far and wide, which shows that redraws are seen', 
   const {elsewhere} = await redrawsAround('text-size-4', () =>
     press('text-size-4'),
   );
-  expect(elsewhere).toEqual(
-    expect.arrayContaining(['Settings', 'Verse of the day']),
-  );
+  expect(elsewhere).toEqual(expect.arrayContaining(['Settings', 'Dhikr']));
 });

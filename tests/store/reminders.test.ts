@@ -217,3 +217,14 @@ test.each(['profile', 'reminders'])(
     expect(waiting(await launch(app.phone))).toEqual(before);
   },
 );
+
+test('in Ramadan, and only then, the fajr reminder leads with imsak where the timetable prints one', async () => {
+  const app = await reminding(['fajr'], {
+    city: CITIES.jakarta,
+    at: '2027-02-07T01:00+07:00',
+    zone: 'Asia/Jakarta',
+  });
+  const [before, first] = waiting(app).map(({body}) => body);
+  expect(before).toBe('Fajr is at 04:38 in Jakarta.');
+  expect(first).toBe('Suhoor ends at 04:28. Fajr is at 04:38 in Jakarta.');
+});

@@ -112,6 +112,9 @@ export default {
     reach('premium-ended'),
     'today-write',
   ],
+  'today-ramadan-abroad': [
+    {profile: {city: CITIES.makkah}, at: '2027-02-08T12:00+01:00'},
+  ],
   'today-no-twilight': [{profile: ON_MWL, at: '2027-06-21T22:30+02:00'}],
   'sound-key': [usual, 'item-sounds'],
   'past-search': [
