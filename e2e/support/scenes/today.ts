@@ -1,4 +1,4 @@
-import {PREMIUM} from '../../../tests/support/records';
+import {CITIES, PREMIUM} from '../../../tests/support/records';
 import {moveClock} from '../app';
 import {
   ON_MWL,
