@@ -18,7 +18,7 @@ export default function createApp(services: Services): () => ReactElement {
     return (
       <Provider store={store}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <Root />
+          <Root />
         </SafeAreaProvider>
       </Provider>
     );

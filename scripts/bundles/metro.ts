@@ -26,11 +26,12 @@ export interface Bundle {
 const OUTPUT = join(ROOT, 'dist/bundles');
 
 function modulesOf(file: string): Module[] {
-  const lines = readFileSync(file, 'utf8').split('\n');
+  // Metro counts these two as line ends, and the packed city list holds them.
+  const lines = readFileSync(file, 'utf8').split(/(?<=[\n\u2028\u2029])/);
   const sections = sectionsOf(file);
   return sections.map(({offset, map}, i) => ({
     path: fromRoot(map.sources[0]),
-    code: lines.slice(offset.line, sections[i + 1]?.offset.line).join('\n'),
+    code: lines.slice(offset.line, sections[i + 1]?.offset.line).join(''),
   }));
 }
 

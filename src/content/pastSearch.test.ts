@@ -9,7 +9,8 @@ const day = fields => ({
   gratitude: null,
   ...fields,
 });
-const finds = (query, fields) => pastSearch(query).days([day(fields)]).length > 0;
+const finds = (query, fields) =>
+  pastSearch(query).days([day(fields)]).length > 0;
 
 test.each([
   ['2:286', {verseId: 'verse-2-286'}],

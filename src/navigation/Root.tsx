@@ -4,7 +4,6 @@ import ErrorBoundary from '../components/ErrorBoundary';
 import Fallback from '../components/Fallback';
 import {useAppDispatch, useAppSelector} from '../hooks/store';
 import {useServices} from '../hooks/useServices';
-import Paywall from '../screens/Paywall/Paywall';
 import {keepCurrent} from '../store/actions/lifecycle';
 import {selectStage} from '../store/selectors/records';
 import {uiChanged} from '../store/slices/ui';
@@ -13,6 +12,11 @@ import StorageGate from '../widgets/storage/StorageGate';
 import Banners from './Banners';
 import Column from './Column';
 import Navigator from './Navigator';
+
+function PaywallSheet(props: {wanted?: string}): ReactElement {
+  const Paywall = require('../screens/Paywall/Paywall').default;
+  return <Paywall {...props} />;
+}
 
 /** Chooses what the app shows, from what could be read. */
 export default function Root(): ReactElement | null {
@@ -50,7 +54,7 @@ export default function Root(): ReactElement | null {
               onboarded={stage === 'ready'}
               onScreen={name => setCounting(name === 'Dhikr')}
             />
-            {paywall && <Paywall wanted={paywall.wanted} />}
+            {paywall && <PaywallSheet {...paywall} />}
           </ErrorBoundary>
         )}
         <Banners floatOnly={counting} />

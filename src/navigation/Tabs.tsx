@@ -14,6 +14,7 @@ import {useServices} from '../hooks/useServices';
 import {useShowTab} from '../hooks/useShowTab';
 import type {TabRoutes} from '../types/routes';
 import TabBar from './TabBar';
+import Thawing from './Thawing';
 
 const TABS: Record<keyof TabRoutes, () => ComponentType> = {
   Today: () => require('../screens/Today/TodayScreen').default,
@@ -39,7 +40,9 @@ function ThisVisit({children}: {children: ReactNode}): ReactElement {
 }
 
 const renderTab = ({children}: {children: ReactNode}): ReactElement => (
-  <ThisVisit>{children}</ThisVisit>
+  <Thawing>
+    <ThisVisit>{children}</ThisVisit>
+  </Thawing>
 );
 
 export default function Tabs(): ReactElement {

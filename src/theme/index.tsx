@@ -64,7 +64,7 @@ const themes: Record<string, Theme> = {};
 const themeFor = (...look: Parameters<typeof makeTheme>): Theme =>
   (themes[look.join()] ??= makeTheme(...look));
 
-const ThemeContext = createContext(themeFor(false, 1, 1, size.column));
+export const ThemeContext = createContext(themeFor(false, 1, 1, size.column));
 
 interface Props {
   choice: 'light' | 'dark' | 'system';

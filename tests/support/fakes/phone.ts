@@ -36,14 +36,14 @@ export function stalls() {
   };
 }
 
-/** Runs `use` with a library that fails as it does under Metro, and gives the fatal errors. */
-export async function withBrokenLibrary(name, use) {
+/** Runs `work` with a library that fails as it does under Metro, and gives the fatal errors. */
+export async function withBrokenLibrary(name, work) {
   const {ErrorUtils} = global;
   const [handler, fatal] = [ErrorUtils.getGlobalHandler(), []];
   ErrorUtils.setGlobalHandler(error => fatal.push(error));
   jest.doMock(name, () => ErrorUtils.reportFatalError(new Error('No module')));
   try {
-    await use();
+    await work();
     return fatal;
   } finally {
     jest.dontMock(name);
