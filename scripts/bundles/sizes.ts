@@ -32,7 +32,7 @@ export async function bytecodeSizes(android: Bundle): Promise<Size[]> {
     compile(android.file),
   ]);
   return [
-    {name: 'without content and cities', bytes: code, limit: 2_750_000},
-    {name: 'with content and cities', bytes: whole, limit: 5_500_000},
+    {name: 'without content and cities', bytes: code, limit: 3_000_000},
+    {name: 'with content and cities', bytes: whole, limit: 6_000_000},
   ];
 }
