@@ -4,10 +4,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType, ReactElement, ReactNode} from 'react';
+import type {ComponentType, ReactElement} from 'react';
 import {useReducedMotion} from '../theme/useReducedMotion';
 import type {StackRoutes} from '../types/routes';
-import Thawing from './Thawing';
 
 type Page = Exclude<keyof StackRoutes, 'Onboarding'>;
 
@@ -39,10 +38,6 @@ const CLEAR = {
 };
 const KEEP_TITLE = {enabled: false};
 
-const renderPage = ({children}: {children: ReactNode}): ReactElement => (
-  <Thawing>{children}</Thawing>
-);
-
 interface Props {
   onboarded: boolean;
   onScreen(name: string | undefined): void;
@@ -58,9 +53,7 @@ export default function Navigator({onboarded, onScreen}: Props): ReactElement {
       onStateChange={() => onScreen(container.getCurrentRoute()?.name)}
       direction="ltr"
       documentTitle={KEEP_TITLE}>
-      <Stack.Navigator
-        screenLayout={renderPage}
-        screenOptions={{headerShown: false, freezeOnBlur: true, animation}}>
+      <Stack.Navigator screenOptions={{headerShown: false, animation}}>
         {onboarded ? (
           (Object.keys(PAGES) as Page[]).map(name => (
             <Stack.Screen key={name} name={name} getComponent={PAGES[name]} />

@@ -2,8 +2,8 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {useIsFocused} from '@react-navigation/native';
 import {
-  Fragment,
   useEffect,
   type ComponentType,
   type ReactElement,
@@ -12,9 +12,9 @@ import {
 import {useAppSelector} from '../hooks/store';
 import {useServices} from '../hooks/useServices';
 import {useShowTab} from '../hooks/useShowTab';
+import {ThemeContext, useTheme} from '../theme';
 import type {TabRoutes} from '../types/routes';
 import TabBar from './TabBar';
-import Thawing from './Thawing';
 
 const TABS: Record<keyof TabRoutes, () => ComponentType> = {
   Today: () => require('../screens/Today/TodayScreen').default,
@@ -30,19 +30,20 @@ const renderBar = (props: BottomTabBarProps): ReactElement => (
   <TabBar {...props} />
 );
 
-/** After a long absence a tab is mounted afresh, which puts it at its top and on today. */
-function ThisVisit({children}: {children: ReactNode}): ReactElement {
+function TabPage({children}: {children: ReactNode}): ReactElement {
+  // React carries no change of context into a frozen tab, so it is given the theme again as it comes to the front.
+  useIsFocused();
+  // After a long absence it is mounted afresh, which puts it at its top and on today.
+  const visit = useAppSelector(state => state.ui.visit);
   return (
-    <Fragment key={useAppSelector(state => state.ui.visit)}>
+    <ThemeContext key={visit} value={useTheme()}>
       {children}
-    </Fragment>
+    </ThemeContext>
   );
 }
 
 const renderTab = ({children}: {children: ReactNode}): ReactElement => (
-  <Thawing>
-    <ThisVisit>{children}</ThisVisit>
-  </Thawing>
+  <TabPage>{children}</TabPage>
 );
 
 export default function Tabs(): ReactElement {

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -20,9 +21,12 @@ export default function DhikrStep(): ReactElement {
     state => selectUnreadableDhikr(state).length === 0,
   );
   const done = useAppSelector(state => selectCompletions(state).length > 0);
+  const inFront = useIsFocused();
   // Once the task is done, the row keeps to the round that did it.
   const {phrase, count, target, completedOn} = useAppSelector(
     state => selectCompletions(state).at(-1) ?? state.dhikr,
+    // A tap on the counter need not redraw this row behind it.
+    (last, next) => !inFront || last === next,
   );
   if (!readable && !done) {
     return (
