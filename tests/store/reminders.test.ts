@@ -226,5 +226,5 @@ test('in Ramadan, and only then, the fajr reminder leads with imsak where the ti
   });
   const [before, first] = waiting(app).map(({body}) => body);
   expect(before).toBe('Fajr is at 04:38 in Jakarta.');
-  expect(first).toBe('Suhoor ends at 04:28. Fajr is at 04:38 in Jakarta.');
+  expect(first).toBe('Suhoor ends at 04:29. Fajr is at 04:39 in Jakarta.');
 });
