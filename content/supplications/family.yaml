@@ -195,8 +195,7 @@
     promised them, along with those who were righteous among their parents, their spouses and their descendants. You
     are the Almighty, the Wise.
   note: >-
-    The Quran says that the angels who carry the Throne pray this for the believers. They ask for those who turn
-    back to be brought in with the righteous of their families. You can say it in hope, for those who are with you
+    The Quran says that the angels who carry the Throne pray this for the believers. They ask for those who repent and follow Allah’s way to be brought in with the righteous of their families. You can say it in hope, for those who are with you
     and for those you miss.
 
 - id: dua-the-best-at-keeping-safe

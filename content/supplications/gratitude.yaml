@@ -22,8 +22,7 @@
     adkhilnī birahmatika fī ‘ibādikas-sālihīn.
   note: >-
     Sulayman, peace be upon him, heard an ant warning the others to get out of his army’s way. He smiled, laughed at
-    her words, and prayed this. He counts what his parents were given along with his own share. Whatever yours have
-    been to you, the thanks here goes to Allah.
+    her words, and prayed this. He counts what his parents were given along with his own share. Whatever your parents have been to you, the thanks here go to Allah.
 
 - id: dua-fed-and-sheltered
   title: For food and shelter

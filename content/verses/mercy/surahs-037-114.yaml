@@ -88,5 +88,4 @@
   reflection: >-
     You may have a long list of what is wrong with you. Set beside it what your Maker says about His own work.
     You began with that dignity, as did everyone you will meet before evening. It is a gift to look after: the
-    surah goes on to speak of people brought very low, and of the faith and good deeds that keep a person from
-    it.
+    surah goes on to speak of people brought very low, and of the faith and good deeds that keep a person from that fall.

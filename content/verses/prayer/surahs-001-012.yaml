@@ -56,7 +56,7 @@
     And ask Allah for some of His bounty. Allah has full knowledge of everything.
   reflection: >-
     This verse begins by telling us not to long for what someone else was given, and ends by showing where to
-    take that ache. Their good fortune has used up nothing of Allah’s. The next time a comparison stings,
+    take that longing. Their good fortune has used up nothing of Allah’s. The next time a comparison stings,
     work out what it is you are really longing for, and ask Him for it plainly.
 
 - quran: 6:162

@@ -66,7 +66,7 @@
     needy and those who left their homes in Allah’s way. Let them pardon and overlook. Would you not love
     Allah to forgive you? Allah is forgiving and merciful.
   reflection: >-
-    The verse speaks to people hurt enough to swear that they would never help someone again, and
+    The verse tells people with something to forgive not to swear off helping, and
     asks a question whose answer you already know. Remembering how much you hope to be forgiven can
     loosen your hold on someone else’s fault. A deep hurt may take a long time, and you can keep a
     safe distance meanwhile. Wishing that you were able to forgive is a beginning.

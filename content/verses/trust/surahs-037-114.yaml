@@ -79,7 +79,7 @@
   reflection: >-
     Some of the jinn listened to the Quran and came away sure of how Allah treats those who believe. People do
     forget what they owe us, or blame us for what we never did. With Allah you can let your guard down. He
-    will leave none of your good out of the account, and will lay nothing on you that is someone else’s.
+    will leave none of a believer’s good out of the account, and will lay nothing on you that is someone else’s.
 
 - quran: 86:1-4
   title: No soul is unwatched
