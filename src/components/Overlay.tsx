@@ -1,5 +1,8 @@
+import {NavigationContext, useIsFocused} from '@react-navigation/native';
 import {
+  use,
   useId,
+  useLayoutEffect,
   type ComponentType,
   type ReactElement,
   type ReactNode,
@@ -25,6 +28,17 @@ interface Props {
   children: ReactNode;
 }
 
+/** A reminder can change the tab. The old one then freezes, and iOS would keep its sheet up for good. */
+function CloseOnLeaving({onClose}: Pick<Props, 'onClose'>): null {
+  const inFront = useIsFocused();
+  useLayoutEffect(() => {
+    if (!inFront) {
+      onClose();
+    }
+  }, [inFront, onClose]);
+  return null;
+}
+
 /** Shown for as long as it is mounted, so that a closed one costs nothing and opens afresh. */
 export default function Overlay({
   title,
@@ -32,13 +46,14 @@ export default function Overlay({
   onShow,
   onClose,
   children,
-}: Props): ReactElement | null {
+}: Props): ReactElement {
   const Modal = loadModal();
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
   const id = useId();
   const animationType = useReducedMotion() ? 'none' : 'fade';
-  return useModalTurn() ? (
+  const onScreen = use(NavigationContext) !== undefined;
+  const modal = useModalTurn() && (
     <Modal
       isVisible
       aria-label={title}
@@ -65,7 +80,13 @@ export default function Overlay({
         {children}
       </KeyboardAvoidingView>
     </Modal>
-  ) : null;
+  );
+  return (
+    <>
+      {onScreen && <CloseOnLeaving onClose={onClose} />}
+      {modal}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

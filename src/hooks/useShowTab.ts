@@ -1,8 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import type {TabRoutes} from '../types/routes';
 
-/** Opens a tab from anywhere, closing any pages above the tabs. */
+/** Shows a tab from anywhere, closing any pages above the tabs. Prayer comes with its times in view. */
 export function useShowTab(): (screen: keyof TabRoutes) => void {
   const navigation = useNavigation();
-  return screen => navigation.navigate('Tabs', {screen}, {pop: true});
+  return screen =>
+    navigation.navigate(
+      'Tabs',
+      screen === 'Prayer' ? {screen, params: {show: 'times'}} : {screen},
+      {pop: true},
+    );
 }

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -8,6 +7,7 @@ import Icon from '../../components/Icon';
 import Stack from '../../components/Stack';
 import Touch from '../../components/Touch';
 import {useAppSelector} from '../../hooks/store';
+import {useShowTab} from '../../hooks/useShowTab';
 import {
   selectClocksDiffer,
   selectPrayerDate,
@@ -22,7 +22,7 @@ import MarkChip from './MarkChip';
 
 export default function NextPrayerPanel(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const showTab = useShowTab();
   const today = useAppSelector(selectToday);
   const now = useAppSelector(selectPrayerNow);
   const fast = useFastNow(today);
@@ -39,12 +39,7 @@ export default function NextPrayerPanel(): ReactElement {
     <Card fill="panel" snug lifted>
       <Stack row wrap gap="sm">
         <Touch
-          onPress={() =>
-            navigation.navigate('Tabs', {
-              screen: 'Prayer',
-              params: {show: 'times'},
-            })
-          }
+          onPress={() => showTab('Prayer')}
           testID="today-prayer"
           style={[styles.next, atHand.length > 1 && styles.above]}>
           <Stack fill>

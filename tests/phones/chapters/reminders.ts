@@ -129,4 +129,21 @@ export default {
     phone.showsNo('reminders-paused');
     assert.equal(timesOf(phone, /Maghrib/).length, 7);
   },
+  'a tap on one closes the sheet of the tab that it leaves'(phone) {
+    const [maghrib] = timesOf(phone, /Maghrib/);
+    returnAt(phone, new Date(maghrib - MINUTE).toISOString());
+    openTab(phone, 'prayer');
+    phone.scroll(600);
+    phone.press('tab-dhikr', 'dhikr-phrase');
+    phone.wait(MINUTE);
+    phone.notifications.press(/Maghrib/);
+    phone.wait();
+    phone.showsNo('sheet-close');
+    phone.shows('next-prayer');
+  },
+  'Prayer is then at its times, however far it had been scrolled'(phone) {
+    assert.equal(phone.page.offset.y, 0);
+    phone.press('qada-fajr-count', 'dialog-cancel', 'tab-dhikr');
+    phone.showsNo('sheet-close');
+  },
 } satisfies Chapter;
