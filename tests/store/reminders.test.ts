@@ -228,3 +228,14 @@ test('in Ramadan, and only then, the fajr reminder leads with imsak where the ti
   expect(before).toBe('Fajr is at 04:38 in Jakarta.');
   expect(first).toBe('Suhoor ends at 04:29. Fajr is at 04:39 in Jakarta.');
 });
+
+test('moving the Hijri date moves the reminders that name imsak with it', async () => {
+  const app = await reminding(['fajr'], {
+    city: CITIES.jakarta,
+    at: '2027-03-08T19:30+07:00',
+    zone: 'Asia/Jakarta',
+  });
+  expect(waiting(app)[0].body).toMatch(/^Fajr is at/);
+  await app.act(preferencesChanged({hijriShift: -1}));
+  expect(waiting(app)[0].body).toMatch(/^Suhoor ends at 04:33/);
+});

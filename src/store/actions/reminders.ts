@@ -19,6 +19,8 @@ import type {AppThunk, RootState} from '../types';
 const inputsOf = (state: RootState): unknown[] => [
   selectTimeSettings(state),
   state.profile.prayerPause,
+  state.profile.hijriShift,
+  state.profile.place?.name,
   state.clock.zone,
   state.clock.today,
   state.clock.uses24Hours,
@@ -38,7 +40,7 @@ export function needsRescheduling(
   ) {
     return true;
   }
-  // Launch leaves it to `appOpened`, which comes after the first paint.
+  // Launch leaves it to `catchUp`, which comes after the first paint.
   if (before.clock.today === '') {
     return false;
   }
@@ -57,7 +59,7 @@ const rebuild =
         log.error('reminders.rebuild', error);
         failed = true;
         dispatch(uiChanged({remindersFailed: true}));
-        // A reminder set or cancelled late may undo a newer plan. Only the readings answer with an object.
+        // A reminder set or cancelled late may undo a newer plan. Calls that change nothing answer with an object.
         call.then(
           late => typeof late !== 'object' && dispatch(rebuildAsked()),
           () => {},
