@@ -44,6 +44,15 @@ test('Past the target: 38, back to 32 and on again is one completion and one str
   expect(saved(app.phone, `logs/${TODAY}`).dhikrDone).toBe(true);
 });
 
+test('a slip to a higher target and back leaves no paused count of a finished round', async () => {
+  const app = await launch();
+  await app.act(...taps(33), chooseTarget(99), chooseTarget(33));
+  expect(selectCompletions(app.state)).toMatchObject([{count: 33, target: 33}]);
+  expect(app.state.paused).toEqual([]);
+  await app.act(...taps(33), chooseTarget(99), countDhikr(), chooseTarget(33));
+  expect(app.state.paused).toMatchObject([{count: 34, target: 99}]);
+});
+
 describe('After prayer', () => {
   it('takes 500 taps and nothing else for five rounds, which are five completions', async () => {
     let app = await launch(phoneWith({at: `${TODAY}T06:30+01:00`}));

@@ -17,7 +17,7 @@ import {
 } from '../../model/dhikr';
 import {dhikrSessionSchema, type DhikrSession} from '../../model/records';
 import {leftoversPaused, phraseChanged, sessionReplaced} from '../events';
-import {selectDhikrKeys} from '../selectors/dhikr';
+import {selectDhikrKeys, selectRoundKept} from '../selectors/dhikr';
 import {areLoaded} from '../selectors/records';
 import {FIRST_PHRASE, tapCounted} from '../slices/dhikr';
 import type {AppThunk, RootState} from '../types';
@@ -98,7 +98,9 @@ export const chooseTarget =
   (dispatch, getState) => {
     const {dhikr, paused} = getState();
     if (target !== dhikr.target && !isAfterPrayer(dhikr.phraseId)) {
-      dispatch(replaceSession(withTarget(dhikr, target, paused)));
+      // A finished round that was carried on by no tap has nothing to pause.
+      const keep = selectRoundKept(getState())?.count !== dhikr.count;
+      dispatch(replaceSession(withTarget(dhikr, target, paused), keep));
     }
   };
 

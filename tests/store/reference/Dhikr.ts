@@ -127,7 +127,11 @@ export class Dhikr {
       each => each.phrase === phrase && each.target === target,
     );
     if (count === 0 || target <= count || (waiting && session.completedOn)) {
+      const credited = this.finishedOn(this.world.today).get(session);
       this.take(waiting ?? round(phrase, target));
+      if (credited?.count === count) {
+        this.paused = this.paused.filter(each => each !== session);
+      }
     } else {
       this.file();
       Object.assign(session, {target, completedOn: null});
