@@ -123,7 +123,7 @@ describe('a wrong clock', () => {
     fc.assert(
       fc.property(
         anyDate,
-        fc.nat(6),
+        fc.oneof(fc.nat(6), fc.nat(300)),
         fc.array(fc.integer({min: -50, max: 50})),
         (start, days, years) => {
           const today = addDays(start, days);

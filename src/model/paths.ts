@@ -78,8 +78,12 @@ function withSoundStart(progress: PathProgress, today: DateKey): PathProgress {
   const reached = [...progress.earlierStarts, futureStart.startDate]
     .reverse()
     .find(start => leapt && start > startDate && start <= today);
+  // Past that start's week the leap may be a long absence, unless the path had run its course already.
   const regained =
-    reached && daysBetween(reached, today) < PATH_LENGTH ? reached : undefined;
+    reached &&
+    (daysBetween(reached, today) < PATH_LENGTH || openDays === PATH_LENGTH)
+      ? reached
+      : undefined;
   // Days lived past the week's end settle it, or an ended path would come back a year later.
   const inDoubt = leapt
     ? regained !== futureStart.startDate
@@ -103,12 +107,14 @@ export const pathDayNumber = (
 ): number =>
   Math.min(PATH_LENGTH, Math.max(1, daysBetween(startDate, today) + 1));
 
+const lastUnlockedDay = (progress: PathProgress, today: DateKey): number =>
+  Math.max(progress.openDays, pathDayNumber(progress, today));
+
 export const isDayOpen = (
   progress: PathProgress,
   day: number,
   today: DateKey,
-): boolean =>
-  day <= Math.max(progress.openDays, pathDayNumber(progress, today));
+): boolean => day <= lastUnlockedDay(progress, today);
 
 /** Starting again would clear a tick or lock a day. */
 export const hasBegun = (progress: PathProgress, today: DateKey): boolean =>
@@ -122,6 +128,15 @@ export const stepOn = (progress: PathProgress, date: DateKey): number | null =>
   daysBetween(progress.startDate, date) < PATH_LENGTH
     ? pathDayNumber(progress, date)
     : null;
+
+/** Where the path's page begins: at today's step, or as near to the first undone day as is unlocked. */
+export const dayToShow = (
+  progress: PathProgress,
+  active: boolean,
+  today: DateKey,
+): number =>
+  (active && stepOn(progress, today)) ||
+  Math.min(firstUndoneDay(progress) ?? 1, lastUnlockedDay(progress, today));
 
 export function isStepDone(progress: PathProgress, date: DateKey): boolean {
   const day = stepOn(progress, date);

@@ -109,7 +109,30 @@ describe('the evening', () => {
   });
 });
 
+test('a date that is written for but was never opened takes no supplication’s turn', async () => {
+  const app = await launch(phoneWith({at: '2027-01-04T09:00+01:00'}));
+  await app.comeBack('2027-01-06T00:30+01:00');
+  const {rotation} = app.state;
+  await app.act(writeNote('2027-01-05', 'Rain'));
+  expect(app.state.logs['2027-01-05'].gratitude).toBe('Rain');
+  expect(app.state.rotation).toEqual(rotation);
+});
+
 describe('a path', () => {
+  test.each([
+    ['picked up', resumePath, []],
+    ['picked up at day 2', resumePath, [1]],
+    ['started again', startPath, [1]],
+  ])(
+    '%s after midnight leaves last night’s question as it was',
+    async (_, action, done) => {
+      const app = await walker('2027-01-04', done, '2027-01-06T00:30+01:00');
+      await app.act(action(PEACE.id));
+      expect(app.state.paths[PEACE.id].startDate).not.toBe('2027-01-04');
+      expect(selectQuestionOn(app.state, '2027-01-05')).toBe(questionOf(2));
+    },
+  );
+
   test('keeps its words and answers when it is picked up or started again', async () => {
     const app = await walker('2027-01-15', [1], '2027-01-15T20:00+01:00');
     const answerDates = () =>

@@ -1,5 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
@@ -32,14 +32,16 @@ export default function PathDetailScreen({
       profile.activePathId !== id &&
       paths[id]?.completedDays.length === PATH_LENGTH,
   );
+  // The page begins afresh, on its day for today, when a week starts and after a long absence.
+  const week = `${id} ${startDate} ${visit}`;
+  const [firstWeek] = useState(week);
   const path = findPath(id);
   if (!path) {
     return null;
   }
   const {icon, fill} = lookOf(id);
   return (
-    // The page opens afresh, on its day for today, when a week starts and after a long absence.
-    <SubPage key={`${id} ${startDate} ${visit}`} steady title={path.title}>
+    <SubPage key={week} steady title={path.title}>
       <StorageGate keys={['paths']}>
         <Card fill={fill}>
           <Stack row gap="md">
@@ -64,7 +66,10 @@ export default function PathDetailScreen({
         {locked(path) ? (
           <LockedPath pathId={id} />
         ) : (
-          <PathWeek path={path} firstShown={day} />
+          <PathWeek
+            path={path}
+            firstShown={week === firstWeek ? day : undefined}
+          />
         )}
       </StorageGate>
     </SubPage>

@@ -9,6 +9,7 @@ import {formatDate, formatWeekday} from '../../i18n/format';
 import type {Path} from '../../model/content';
 import {addDays} from '../../model/dates';
 import {
+  dayToShow,
   firstUndoneDay,
   hasBegun,
   isDayOpen,
@@ -35,10 +36,7 @@ export default function PathWeek({path, firstShown}: Props): ReactElement {
   );
   // Only the user turns the page, so midnight cannot put another day under a finger.
   const [shown, setShown] = useState(
-    firstShown ??
-      ((progress &&
-        ((active && stepOn(progress, today)) || firstUndoneDay(progress))) ||
-        1),
+    firstShown ?? (progress ? dayToShow(progress, active, today) : 1),
   );
 
   // Before a path is started, its first day can be read.

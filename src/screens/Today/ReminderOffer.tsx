@@ -12,7 +12,7 @@ export default function ReminderOffer(): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const part = useAppSelector(({profile, reminders, clock}) =>
-    clock.now - Date.parse(profile.onboardedAt ?? '') < OFFERED_FOR &&
+    Math.abs(clock.now - Date.parse(profile.onboardedAt ?? '')) < OFFERED_FOR &&
     !reminders.some(({enabled}) => enabled)
       ? profile.preferredTime
       : null,

@@ -1,8 +1,9 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import {useAppSelector} from '../../hooks/store';
 import {useRecords} from '../../hooks/useRecords';
+import {useSitting} from '../../hooks/useSitting';
 import {hasWords} from '../../model/text';
 import PathWords from '../../widgets/paths/PathWords';
 
@@ -12,10 +13,10 @@ interface Props {
   day?: number;
 }
 
-/** Room to write for today's step. Once it is touched it keeps to its day, so midnight cannot take it from under a finger. */
+/** Room to write for today's step. While it is in use it keeps to its day, so midnight cannot take it from under a finger. */
 export default function StepWords({pathId, day}: Props): ReactElement | null {
   const {t} = useTranslation();
-  const [held, setHeld] = useState<number>();
+  const [held, setHeld] = useSitting<number>();
   useRecords([`words/${pathId}`]);
   const written = useAppSelector(
     ({words}) => !!day && hasWords(words[pathId]?.[day - 1]),
@@ -27,7 +28,7 @@ export default function StepWords({pathId, day}: Props): ReactElement | null {
         pathId={pathId}
         day={shown}
         autoFocus={held !== undefined}
-        onFocus={() => setHeld(shown)}
+        onWrite={() => setHeld(shown)}
         testID="today-words"
       />
     );

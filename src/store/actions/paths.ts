@@ -1,11 +1,15 @@
 import {findPath} from '../../content';
 import {isLocked} from '../../model/access';
+import {eveningDate} from '../../model/dayParts';
 import {beginPath, firstUndoneDay, markDay, pickUp} from '../../model/paths';
+import type {PathProgress} from '../../model/records';
 import {pathActivated} from '../events';
 import {areLoaded, selectPremium} from '../selectors/records';
+import {selectQuestionOn} from '../selectors/today';
 import {progressChanged} from '../slices/paths';
 import type {AppThunk, RootState} from '../types';
 import {thisMoment} from './moment';
+import {writeNote} from './notes';
 
 function mayChange(state: RootState, pathId: string): boolean {
   const path = findPath(pathId);
@@ -16,15 +20,28 @@ function mayChange(state: RootState, pathId: string): boolean {
   );
 }
 
+/** Last night's question follows from the start that is about to move, so after midnight it is logged first. */
+const activate =
+  (progress: PathProgress): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const date = eveningDate(state.clock, null);
+    if (date && date < state.clock.today && !state.logs[date]?.eveningAnswer) {
+      const question = selectQuestionOn(state, date);
+      if (question) {
+        dispatch(writeNote(date, '', question));
+      }
+    }
+    dispatch(pathActivated(progress));
+  };
+
 /** Makes the path the active one, from day 1. */
 export const startPath =
   (pathId: string): AppThunk =>
   (dispatch, getState) => {
     if (mayChange(getState(), pathId)) {
       const {today} = dispatch(thisMoment());
-      dispatch(
-        pathActivated(beginPath(pathId, today, getState().paths[pathId])),
-      );
+      dispatch(activate(beginPath(pathId, today, getState().paths[pathId])));
     }
   };
 
@@ -34,7 +51,7 @@ export const resumePath =
   (dispatch, getState) => {
     const progress = getState().paths[pathId];
     if (progress && firstUndoneDay(progress) && mayChange(getState(), pathId)) {
-      dispatch(pathActivated(pickUp(progress, dispatch(thisMoment()).today)));
+      dispatch(activate(pickUp(progress, dispatch(thisMoment()).today)));
     }
   };
 

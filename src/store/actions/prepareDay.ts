@@ -26,12 +26,14 @@ export const prepareLog =
       },
       state.logs[date],
     );
-    const early = date === state.clock.today && !isEvening(state.clock.minutes);
+    const isToday = date === state.clock.today;
+    const early = isToday && !isEvening(state.clock.minutes);
     dispatch(
       dayPrepared({
         log: {...log, openedEarly: log.openedEarly || early},
-        // A log that cannot be saved must not use up a turn of the rotation.
-        shown: areLoaded(state, `logs/${date}`) ? shown : state.rotation,
+        // Only a supplication that Today shows, and that can be saved, uses up its turn.
+        shown:
+          isToday && areLoaded(state, `logs/${date}`) ? shown : state.rotation,
       }),
     );
   };

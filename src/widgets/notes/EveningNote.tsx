@@ -10,7 +10,6 @@ interface Props {
   /** The path's question. Without one it is the gratitude note. */
   question?: string;
   label: string;
-  /** On focus and on each keystroke. */
   onWrite?: () => void;
   testID: string;
 }
@@ -19,9 +18,7 @@ interface Props {
 export default function EveningNote({
   date,
   question,
-  label,
-  onWrite,
-  testID,
+  ...field
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const value = useAppSelector(
@@ -29,15 +26,10 @@ export default function EveningNote({
   );
   return (
     <NoteField
-      label={label}
+      {...field}
       value={value ?? ''}
       limit={question ? LIMITS.answer : LIMITS.gratitude}
-      onFocus={onWrite}
-      onChange={text => {
-        onWrite?.();
-        dispatch(writeNote(date, text, question));
-      }}
-      testID={testID}
+      onChange={text => dispatch(writeNote(date, text, question))}
     />
   );
 }

@@ -10,14 +10,19 @@ interface Props {
   value: string;
   limit: number;
   autoFocus?: boolean;
-  onFocus?: () => void;
+  /** On focus and on each keystroke. */
+  onWrite?: () => void;
   onChange(text: string): void;
   testID: string;
 }
 
 const NEAR_THE_LIMIT = 0.8;
 
-export default function NoteField({onChange, ...field}: Props): ReactElement {
+export default function NoteField({
+  onWrite,
+  onChange,
+  ...field
+}: Props): ReactElement {
   const {t} = useTranslation();
   const {value, limit} = field;
   const near = limit * NEAR_THE_LIMIT;
@@ -37,7 +42,11 @@ export default function NoteField({onChange, ...field}: Props): ReactElement {
           </AppText>
         )
       }
-      onChangeText={onChange}
+      onFocus={onWrite}
+      onChangeText={text => {
+        onWrite?.();
+        onChange(text);
+      }}
     />
   );
 }

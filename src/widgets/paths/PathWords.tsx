@@ -12,7 +12,7 @@ interface Props {
   pathId: string;
   day: number;
   autoFocus?: boolean;
-  onFocus?: () => void;
+  onWrite?: () => void;
   testID: string;
 }
 

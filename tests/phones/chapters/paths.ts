@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type {Chapter} from '../chapter';
-import {DAY, SECOND} from '../device/Clock';
-import {begin, openTab, returnAt} from '../shortcuts';
+import {DAY, MINUTE, SECOND} from '../device/Clock';
+import {begin, openTab, returnAt, subscribe} from '../shortcuts';
 
 const openDays = phone =>
   [1, 2, 3, 4, 5, 6, 7].filter(
@@ -55,5 +55,34 @@ export default {
       phone.storage.read('paths')['inner-peace'].completedDays,
       [1, 2],
     );
+  },
+  'Today’s box stays through midnight, and turns to the new day after a rest'(
+    phone,
+  ) {
+    phone.press('back');
+    returnAt(phone, '2027-02-27T23:59:40+03:00');
+    phone.type('today-words', ' is paid');
+    phone.wait(30 * SECOND);
+    phone.type('today-words', '.');
+    assert.equal(phone.text('today-words'), 'The rent is paid.');
+    phone.leave(20 * MINUTE);
+    phone.open();
+    phone.press('today-write');
+    phone.shows(/For day 4/);
+  },
+  'started again from an old note, it shows its first day'(phone) {
+    phone.press('open-past-days', 'past-show-paths', [
+      'past-words',
+      /The rent is paid/,
+    ]);
+    assert.equal(phone.stateOf('path-day-3').checked, true);
+    phone.press('path-start', 'dialog-confirm');
+    assert.equal(phone.stateOf('path-day-1').checked, true);
+  },
+  'left for another path, it opens on a day that can be read'(phone) {
+    phone.press('path-task-done');
+    subscribe(phone, '1m');
+    phone.press('path-forgiveness', 'path-start', 'back', 'path-inner-peace');
+    assert.equal(phone.stateOf('path-task-done').checked, true);
   },
 } satisfies Chapter;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {onlyOn, type Chapter} from '../chapter';
 import {HOUR, MINUTE} from '../device/Clock';
-import {backToTabs, begin, openTab, returnAt} from '../shortcuts';
+import {backToTabs, begin, openSettings, openTab, returnAt} from '../shortcuts';
 
 const NOTE = 'Şükür 🤲🏽';
 
@@ -109,5 +109,17 @@ export default {
       phone.storage.read('logs/2027-01-15').gratitude,
       `${NOTE} snow`,
     );
+  },
+  'a reminder is offered for the first days, but not for years after a wrong clock'(
+    phone,
+  ) {
+    openSettings(phone);
+    phone.press('settings-delete', 'dialog-confirm');
+    phone.setTime('2031-01-15T09:00+03:00');
+    begin(phone);
+    phone.shows(/A morning reminder/);
+    phone.setTime('2027-01-20T09:00+03:00');
+    phone.wait();
+    phone.showsNo(/A morning reminder/);
   },
 } satisfies Chapter;

@@ -7,6 +7,7 @@ import {
   startPath,
 } from '../../../src/store/actions/paths';
 import {readMissing} from '../../../src/store/actions/records';
+import {selectQuestionOn} from '../../../src/store/selectors/today';
 import {wordsWritten} from '../../../src/store/slices/paths';
 import {between, mostlyYes, oneOf} from '../arbitraries';
 import {shift} from '../reference/dates';
@@ -35,6 +36,20 @@ const writing = (weight, daysAgo) =>
     },
   );
 
+/** Before 04:00, the question that last night's card showed must outlast a path's new start. */
+const movingStart = (weight, rule, action) =>
+  weighted(weight, [path], ({app, model}, id) => {
+    const lastNight = shift(model.today, -1);
+    const isNight = app.state.clock.minutes < 4 * 60;
+    const asked = isNight && selectQuestionOn(app.state, lastNight);
+    const walk = model.paths.walks[id];
+    model.paths[rule](id);
+    if (asked && model.paths.walks[id] !== walk) {
+      model.day(lastNight).eveningQuestion = asked;
+    }
+    app.dispatch(action(id));
+  });
+
 export default {
   writeTonight: writing(140, oneOf(0)),
   writeLastNight: writing(50, oneOf(1)),
@@ -43,14 +58,8 @@ export default {
     model.toggleKept(id);
     app.dispatch(toggleKept(getItem(id)));
   }),
-  startPath: weighted(15, [path], ({app, model}, id) => {
-    model.paths.start(id);
-    app.dispatch(startPath(id));
-  }),
-  pickUpPath: weighted(25, [path], ({app, model}, id) => {
-    model.paths.pickUp(id);
-    app.dispatch(resumePath(id));
-  }),
+  startPath: movingStart(15, 'start', startPath),
+  pickUpPath: movingStart(25, 'pickUp', resumePath),
   tick: weighted(
     220,
     [path, between(1, 7), mostlyYes],
