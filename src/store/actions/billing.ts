@@ -27,13 +27,17 @@ const confirmPremium = (): AppThunk => dispatch => {
 };
 
 /**
- * The one rule for which entitlement wins: the answer to the latest question. News that needs
- * no question, such as a renewal, is the latest.
+ * The one rule for which entitlement wins: the answer to the latest question. The stored one answers
+ * none, and news such as a renewal is the latest. So is what a checkout or a sign-in `granted`, if
+ * it was read last, since those can outlast later questions.
  */
 export const takeAnswer =
-  (answer: Entitlement, question: number = ++questions): AppThunk =>
+  (answer: Entitlement, asked?: number, granted?: 'granted'): AppThunk =>
   (dispatch, getState, {clock}) => {
     const {ui, entitlement} = getState();
+    const readLast =
+      Date.parse(answer.checkedAt) >= Date.parse(entitlement.checkedAt);
+    const question = !asked || (granted && readLast) ? ++questions : asked;
     if (question > ui.billingQuestion) {
       dispatch(uiChanged({billingQuestion: question}));
       dispatch(entitlementChecked(answer));
@@ -41,15 +45,6 @@ export const takeAnswer =
         dispatch(confirmPremium());
       }
     }
-  };
-
-/** A checkout or a sign-in can outlast later questions, so what it grants is news if it was read last. */
-const takeGrant =
-  (answer: Entitlement, question: number): AppThunk =>
-  (dispatch, getState) => {
-    const known = getState().entitlement;
-    const isNews = Date.parse(answer.checkedAt) >= Date.parse(known.checkedAt);
-    dispatch(isNews ? takeAnswer(answer) : takeAnswer(answer, question));
   };
 
 /** Null where the store fails or stays silent. */
@@ -117,7 +112,7 @@ export const buyPlan =
     const buying = billing.purchase(plan).then(result => {
       const {status} = result;
       if (status === 'purchased') {
-        dispatch(takeGrant(result.entitlement, question));
+        dispatch(takeAnswer(result.entitlement, question, 'granted'));
         dispatch(confirmPremium());
         dispatch(noteUsage('purchase_completed'));
       } else if (status === 'pending' || status === 'suspended') {
@@ -138,7 +133,7 @@ export const restorePurchase =
         dispatch(takeAnswer(answer, question));
         return answer.held ?? 'nothing';
       }
-      dispatch(takeGrant(answer, question));
+      dispatch(takeAnswer(answer, question, 'granted'));
       dispatch(noteUsage('purchase_restored'));
       return 'restored';
     });
