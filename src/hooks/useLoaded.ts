@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {useServices} from './useServices';
 
 export interface Loaded<T> {
   value: T | undefined;
@@ -8,18 +9,22 @@ export interface Loaded<T> {
 
 /** The result of `load`, which must keep its identity between renders. */
 export function useLoaded<T>(load: () => Promise<T>): Loaded<T> {
+  const {log} = useServices();
   const [result, setResult] = useState<{value?: T; failed?: boolean}>({});
   const [attempt, setAttempt] = useState(0);
   useEffect(() => {
     let wanted = true;
     load().then(
       value => wanted && setResult({value}),
-      () => wanted && setResult({failed: true}),
+      error => {
+        log.error('screen.load', error);
+        return wanted && setResult({failed: true});
+      },
     );
     return () => {
       wanted = false;
     };
-  }, [load, attempt]);
+  }, [load, log, attempt]);
   return {
     value: result.value,
     failed: result.failed ?? false,

@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {Linking} from 'react-native';
 import build from '../content/generated/build.json';
 import {analyticsFor} from './analytics';
 import {systemClock} from './clock';
@@ -6,6 +7,7 @@ import {deviceFiles} from './files';
 import {deviceHaptics} from './haptics';
 import {deviceLocator} from './location';
 import {deviceLog} from './log';
+import {asPrompt} from './prompts';
 import {deviceSharing} from './sharing';
 import type {Services} from './types';
 
@@ -18,6 +20,7 @@ export const commonServices = (): Omit<Services, 'billing' | 'reminders'> => ({
   haptics: deviceHaptics,
   locator: deviceLocator,
   sharing: deviceSharing,
+  browse: address => asPrompt(() => Linking.openURL(address)),
   files: deviceFiles,
   analytics: analyticsFor(build.usageAddress),
 });

@@ -165,6 +165,8 @@ export interface Services {
   haptics: Haptics;
   locator: Locator;
   sharing: Sharing;
+  /** Hands a web address to the phone's browser. */
+  browse(address: string): Promise<void>;
   files: Files;
   billing: BillingService;
   reminders: Reminders;

@@ -1,5 +1,5 @@
 import {act, screen, within} from '@testing-library/react-native';
-import {AccessibilityInfo, ActivityIndicator, Linking} from 'react-native';
+import {AccessibilityInfo, ActivityIndicator} from 'react-native';
 import {legal} from '../../app.json';
 import {t} from '../../src/i18n';
 import {noEntitlement} from '../../src/model/access';
@@ -239,10 +239,9 @@ test.each([
 ])('%s links to each legal page that has an address', async (_, way) => {
   jest.replaceProperty(legal, 'privacyPolicy', 'https://example.org/privacy');
   jest.replaceProperty(legal, 'termsOfUse', '');
-  Linking.openURL.mockClear().mockResolvedValue();
   await open(phone);
   await press(...way);
   await press(screen.getByRole('link', {name: 'Privacy policy'}));
-  expect(Linking.openURL.mock.calls).toEqual([['https://example.org/privacy']]);
+  expect(phone.browse.mock.calls).toEqual([['https://example.org/privacy']]);
   expect(screen.queryByText('Terms of use')).toBeNull();
 });

@@ -84,6 +84,7 @@ export function testServices({
     refusals: memoryStorage(),
     haptics: {light: jest.fn(), strong: jest.fn(), change: jest.fn()},
     sharing: memorySharing(),
+    browse: jest.fn(async () => {}),
     files: memoryFiles(),
     locator: {locate: jest.fn(async () => ({status: 'denied'}))},
     billing: localBilling(clock, memoryStorage()),

@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Linking} from 'react-native';
 import Paragraphs from '../../components/Paragraphs';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import SubPage from '../../components/SubPage';
+import {useAppDispatch} from '../../hooks/store';
+import {followLink} from '../../store/actions/links';
 import FatwaNotice from '../../widgets/legal/FatwaNotice';
 import LegalLinks from '../../widgets/legal/LegalLinks';
 
@@ -16,6 +17,7 @@ const CREDITS = {
 
 export default function AboutScreen(): ReactElement {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   return (
     <SubPage title={t('about.title')}>
@@ -34,7 +36,7 @@ export default function AboutScreen(): ReactElement {
             role="link"
             title={t(`about.${name}`)}
             detail={CREDITS[name].replace('https://', '')}
-            onPress={() => Linking.openURL(CREDITS[name]).catch(() => {})}
+            onPress={() => dispatch(followLink(CREDITS[name]))}
           />
         ))}
         <Row

@@ -20,14 +20,14 @@ export default function Copies(): ReactElement {
   const dispatch = useAppDispatch();
   const zone = useAppSelector(state => state.clock.zone);
   const savedAt = useAppSelector(state => state.profile.copySavedAt);
-  const [progress, setProgress] = useState(1);
+  const [progress, setProgress] = useState<number | null>(null);
   const [failed, setFailed] = useState(false);
 
   async function save(): Promise<void> {
     setFailed(false);
     setProgress(0);
     setFailed((await dispatch(saveCopy(setProgress))) === 'failed');
-    setProgress(1);
+    setProgress(null);
   }
 
   return (
@@ -52,11 +52,13 @@ export default function Copies(): ReactElement {
         kind="quiet"
         icon="save"
         label={t('copy.save')}
-        busy={progress < 1}
+        busy={progress !== null}
         onPress={save}
         testID="settings-save-copy"
       />
-      {progress < 1 && <Working label={t('copy.saving')} share={progress} />}
+      {progress !== null && (
+        <Working label={t('copy.saving')} share={progress} />
+      )}
       {failed && <Notice alert text={t('copy.faults.notSaved')} />}
       <RestoreCopy
         kind="quiet"

@@ -24,20 +24,21 @@ export const listLoggedDates =
 /** For searching. They stay out of the state, whose size would otherwise slow each later change. */
 export const readAllLogs =
   (): AppThunk<Promise<SearchedDay[]>> =>
-  async (_, __, {storage}) =>
+  async (_, __, {storage, log}) =>
     [...(await readRows(storage, isLogKey))].flatMap(([key, text]) => {
       try {
         const {format, data} = JSON.parse(text);
-        const log = migrate(key as RecordKey, format, data) as DailyLog;
+        const day = migrate(key as RecordKey, format, data) as DailyLog;
         // The schema would double the wait. It is applied when the day is opened.
         return {
           date: dateOf(key),
-          verseId: String(log.verseId),
-          duaId: String(log.duaId),
-          eveningAnswer: String(log.eveningAnswer ?? ''),
-          gratitude: String(log.gratitude ?? ''),
+          verseId: String(day.verseId),
+          duaId: String(day.duaId),
+          eveningAnswer: String(day.eveningAnswer ?? ''),
+          gratitude: String(day.gratitude ?? ''),
         };
       } catch {
+        log.error('storage.damaged', {code: 'logs'});
         return [];
       }
     });

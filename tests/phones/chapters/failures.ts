@@ -73,6 +73,32 @@ export default {
     phone.shows(/[Iİ]stanbul/, ['qada-asr-count', /^1$/]);
     phone.expectWarning(/storage.read: TimeoutError/);
   },
+  'a link that nothing opens gives its address'(phone) {
+    const module =
+      phone.system === 'android' ? 'IntentAndroid' : 'LinkingManager';
+    phone.native.fail(`${module}.openURL`, {times: 1});
+    openSettings(phone);
+    phone.press('settings-about', /^tanzil.net$/);
+    phone.shows(['toast', /tanzil.net/]);
+    phone.expectWarning(/sharing.link/);
+  },
+  'past days that cannot be listed say so, and the log has the cause'(phone) {
+    openTab(phone, 'today');
+    phone.native.fail('RNAsyncStorage.getKeys', {times: 1});
+    phone.press('open-past-days');
+    phone.shows(/^Try again$/);
+    phone.expectWarning(/screen.load/);
+  },
+  'a copy whose file is slow to write goes on looking busy'(phone) {
+    const silence = phone.native.stall('FileAccess.writeFile');
+    openSettings(phone);
+    phone.press('settings-save-copy');
+    phone.shows('working');
+    silence.end();
+    silence.answerLate();
+    phone.wait();
+    phone.showsNo('working');
+  },
   'with no billing module the app opens, and Premium holds'(phone) {
     [
       'NitroModules',

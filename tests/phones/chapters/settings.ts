@@ -38,4 +38,11 @@ export default {
       'health',
     ]);
   },
+  'on a tablet the app keeps to a column, whose tab bar has an edge'(phone) {
+    phone.size = {...phone.size, width: 1024};
+    phone.restart();
+    const bar = phone.find('tab-today').parent;
+    assert.equal(bar.box.size[0], 500);
+    assert.ok(bar.props.borderTopWidth > 0);
+  },
 } satisfies Chapter;

@@ -49,6 +49,13 @@ export default {
       'purchase_completed',
     ]);
   },
+  'nor is a return from a link that it opened'(phone) {
+    phone.press('back', 'settings-about', /^tanzil.net$/);
+    assert.equal(phone.links.at(-1), 'https://tanzil.net');
+    phone.wait(MINUTE);
+    phone.open();
+    assert.deepEqual(takeEvents(phone), []);
+  },
   'switched off, they stay off after Delete all, and nothing was ever sent'(
     phone,
   ) {
