@@ -44,8 +44,8 @@ const movingStart = (weight, rule, action) =>
     const asked = isNight && selectQuestionOn(app.state, lastNight);
     const walk = model.paths.walks[id];
     model.paths[rule](id);
-    if (asked && model.paths.walks[id] !== walk) {
-      model.day(lastNight).eveningQuestion = asked;
+    if (model.paths.walks[id] !== walk) {
+      model.turnToNewPath(asked && {date: lastNight, question: asked});
     }
     app.dispatch(action(id));
   });

@@ -55,6 +55,15 @@ export class Reference {
     day.eveningQuestion ??= question ?? null;
   }
 
+  /** Today's question gives way unless it is answered. Last night's, if its card is still up, stays. */
+  turnToNewPath(lastNight) {
+    const today = this.day(this.today);
+    today.eveningQuestion = today.eveningAnswer && today.eveningQuestion;
+    if (lastNight) {
+      this.day(lastNight.date).eveningQuestion = lastNight.question;
+    }
+  }
+
   toggleKept(id) {
     const others = this.kept.filter(each => each.id !== id);
     this.kept =
