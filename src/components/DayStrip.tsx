@@ -12,7 +12,7 @@ export interface StripDay {
   number: number;
   /** What a screen reader says. */
   label: string;
-  state: 'open' | 'partly' | 'done' | 'locked';
+  state: 'todo' | 'partly' | 'done' | 'locked';
   chosen: boolean;
   testID: string;
 }
@@ -61,7 +61,7 @@ function DayCell({
         style={[
           styles.disc,
           styles[state],
-          inPanel && state === 'open' && styles.openInPanel,
+          inPanel && state === 'todo' && styles.todoInPanel,
           chosen && styles.chosenDisc,
         ]}>
         <AppText
@@ -120,8 +120,8 @@ const useStyles = themedStyles(({colors}) => ({
     borderRadius: radius.round,
     borderWidth: 1.5,
   },
-  open: {borderColor: colors.chip, backgroundColor: colors.chip},
-  openInPanel: {borderColor: colors.card, backgroundColor: colors.card},
+  todo: {borderColor: colors.chip, backgroundColor: colors.chip},
+  todoInPanel: {borderColor: colors.card, backgroundColor: colors.card},
   partly: {borderColor: colors.accent, backgroundColor: colors.card},
   done: {borderColor: colors.doneEdge, backgroundColor: colors.done},
   locked: {borderColor: colors.border, borderStyle: 'dashed', borderWidth: 1},

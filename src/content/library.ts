@@ -29,7 +29,7 @@ function matchesFor(terms: string[], isLocked: IsLocked): Match[] {
 
 /**
  * A shelf's pieces that answer every word of the query: those that do so in the title or summary first,
- * open ones before locked, then the best first. A locked piece is matched only on what its card shows.
+ * unlocked ones before locked, then the best first. A locked piece is matched only on what its card shows.
  */
 export function searchShelf(
   shelf: Shelf,
@@ -38,17 +38,17 @@ export function searchShelf(
 ): ContentItem[] {
   const onShelf = (ids: string[]): ContentItem[] =>
     ids.map(getItem).filter(({kind}) => kind === shelf);
-  const openFirst = (items: ContentItem[]): ContentItem[] => [
+  const unlockedFirst = (items: ContentItem[]): ContentItem[] => [
     ...items.filter(item => !isLocked(item)),
     ...items.filter(isLocked),
   ];
   const terms = termsOf(query);
   if (terms.length === 0) {
     const all = onShelf(shelf === 'story' ? POOLS.stories : CONCEPT_IDS);
-    return openFirst(all.sort((a, b) => (a.title < b.title ? -1 : 1)));
+    return unlockedFirst(all.sort((a, b) => (a.title < b.title ? -1 : 1)));
   }
   const matches = matchesFor(terms, isLocked);
   const where = (onCard: boolean): ContentItem[] =>
     onShelf(matches.filter(match => match.onCard === onCard).map(({id}) => id));
-  return [...openFirst(where(true)), ...where(false)];
+  return [...unlockedFirst(where(true)), ...where(false)];
 }

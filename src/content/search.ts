@@ -3,7 +3,7 @@ import type {ContentItem} from '../model/content';
 import {CARD, indexPieces, indexSynonyms} from './searchIndex';
 import {correctionsOf} from './searchSpelling';
 import {SYNONYMS} from './searchSynonyms';
-import {mayBeFraming, stemOf} from './searchTerms';
+import {beginsIgnoredWord, stemOf} from './searchTerms';
 
 export interface Match {
   id: string;
@@ -122,7 +122,7 @@ export function searchOver(pieces: ContentItem[]): Search {
     // "yusuf stor" is on its way to "yusuf story".
     return matches.length === 0 &&
       terms.length > 1 &&
-      mayBeFraming(terms[terms.length - 1])
+      beginsIgnoredWord(terms[terms.length - 1])
       ? search(terms.slice(0, -1))
       : matches.sort((a, b) => b.score - a.score);
   };

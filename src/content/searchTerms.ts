@@ -11,7 +11,7 @@ export const COMMON = setOf(
 );
 
 /** Typed around a subject, as in "the story of prophet Musa" or "how to control anger", but seldom on its card. */
-const FRAMING = setOf(
+const FILLER = setOf(
   `abi al allah bin concept control controlling cope coping deal dealing feel feeling god hadith hadrat hazrat
   hz ibn importance islam islamic meaning nabi overcome overcoming pbuh prophet ra saw saws say
   says sayyidina stop stories story swt telling tips virgin`,
@@ -35,15 +35,15 @@ const MOST_TERMS = 12;
 export function termsOf(query: string): string[] {
   const words = wordsOf(query);
   const uncommon = words.filter(word => !COMMON.has(word));
-  const telling = uncommon.filter(word => !FRAMING.has(word));
+  const telling = uncommon.filter(word => !FILLER.has(word));
   return telling.length > 0
     ? telling.slice(0, MOST_TERMS)
     : (uncommon.length > 0 ? uncommon : words).slice(-1);
 }
 
 /** Whether a half-typed word may turn out to be one that is not searched for. */
-export const mayBeFraming = (start: string): boolean =>
-  [...COMMON, ...FRAMING].some(word => word.startsWith(start));
+export const beginsIgnoredWord = (start: string): boolean =>
+  [...COMMON, ...FILLER].some(word => word.startsWith(start));
 
 // Each takes off an ending, where enough of the word is left.
 const ENDINGS = [

@@ -1,5 +1,5 @@
 import {getItem} from '../content';
-import {AFTER_PRAYER, AFTER_PRAYER_TARGET, phraseInHand} from './afterPrayer';
+import {AFTER_PRAYER, AFTER_PRAYER_TARGET, currentPhrase} from './afterPrayer';
 
 const said = (title, target) =>
   Array.from({length: target}, (_, count) => [title, count, target]);
@@ -22,7 +22,7 @@ test.each([
   ],
 ])('%s follows %s, tap by tap', (phraseId, source, wanted) => {
   const hands = Array.from({length: AFTER_PRAYER_TARGET}, (_, count) =>
-    phraseInHand({phraseId, count}),
+    currentPhrase({phraseId, count}),
   );
   expect(
     hands.map(hand => [getItem(hand.phraseId).title, hand.count, hand.target]),
@@ -31,7 +31,7 @@ test.each([
 });
 
 test('past its end, a sequence keeps counting its last phrase', () => {
-  expect(phraseInHand({phraseId: 'after-prayer-34', count: 103})).toEqual({
+  expect(currentPhrase({phraseId: 'after-prayer-34', count: 103})).toEqual({
     phraseId: 'dhikr-allahu-akbar',
     count: 37,
     target: 34,

@@ -36,7 +36,7 @@ export const isAfterPrayer = (
 ): phraseId is AfterPrayerForm =>
   AFTER_PRAYER_FORMS.some(form => form === phraseId);
 
-export interface PhraseInHand {
+export interface CurrentPhrase {
   phraseId: string | null;
   count: number;
   target: number;
@@ -45,11 +45,11 @@ export interface PhraseInHand {
 }
 
 /** The phrase that the next tap counts. A sequence stays on its last one. */
-export function phraseInHand({
+export function currentPhrase({
   phraseId,
   count,
   target,
-}: DhikrSession): PhraseInHand {
+}: DhikrSession): CurrentPhrase {
   if (!isAfterPrayer(phraseId)) {
     return {phraseId, count, target, step: 0};
   }

@@ -6,7 +6,7 @@ import {
   countTap,
   findOwnPhrase,
   freshSession,
-  isSpent,
+  isDueForRenewal,
   isUntouched,
   phraseKey,
   undoTap,
@@ -53,8 +53,8 @@ test('only a finished session gives way, and only on another date', () => {
       const finished = undoTap(tap(begin(1), 0, date));
       expect(isUntouched(finished)).toBe(false);
       expect(finished.completedOn).toBe(date);
-      expect(isSpent(finished, later)).toBe(days !== 0);
-      expect(isSpent(tap(begin(2), 0, date), later)).toBe(false);
+      expect(isDueForRenewal(finished, later)).toBe(days !== 0);
+      expect(isDueForRenewal(tap(begin(2), 0, date), later)).toBe(false);
     }),
   );
 });
@@ -66,8 +66,12 @@ test.each([
   'a finished round %s stays until it has rested',
   (_, phrase, today, minutes) => {
     const finished = tap(begin(1, phrase));
-    expect(isSpent(finished, {now: minutes * MINUTE - 1, today})).toBe(false);
-    expect(isSpent(finished, {now: minutes * MINUTE, today})).toBe(true);
+    expect(isDueForRenewal(finished, {now: minutes * MINUTE - 1, today})).toBe(
+      false,
+    );
+    expect(isDueForRenewal(finished, {now: minutes * MINUTE, today})).toBe(
+      true,
+    );
   },
 );
 

@@ -85,7 +85,7 @@ export function withTarget(
 }
 
 /** A finished session gives way on another date, and "After prayer" for the next prayer. Neither does under a finger. */
-export function isSpent(
+export function isDueForRenewal(
   {phraseId, completedOn, tappedAt}: DhikrSession,
   {now, today}: Moment,
 ): boolean {

@@ -8,7 +8,7 @@ import {
   firstUndoneDay,
   followDate,
   hasBegun,
-  isDayOpen,
+  isDayUnlocked,
   isPathOver,
   markDay,
   pickUp,
@@ -20,7 +20,7 @@ import {pathProgressSchema} from './records';
 const DAYS = [1, 2, 3, 4, 5, 6, 7];
 const MANY = {numRuns: 300};
 const openOn = (progress, date) =>
-  DAYS.filter(day => isDayOpen(progress, day, date));
+  DAYS.filter(day => isDayUnlocked(progress, day, date));
 const through = (progress, dates) =>
   dates.reduce((so, date) => followDate(so, date), progress);
 const walked = (start, days) =>

@@ -7,10 +7,10 @@ import {
   beginPath,
   bestFitFirst,
   followDate,
-  isDayOpen,
+  isDayUnlocked,
   isPathOver,
   markDay,
-  openingDate,
+  unlockDate,
   pathDayNumber,
   pickUp,
   stepOn,
@@ -25,7 +25,9 @@ test('one day opens each date, from day 1 to day 7, and the step ends after seve
     fc.property(anyDate, elapsed, (start, days) => {
       const [progress, today] = [beginPath('a', start), addDays(start, days)];
       const open = DAYS.filter(day => day === 1 || day <= days + 1);
-      expect(DAYS.filter(day => isDayOpen(progress, day, today))).toEqual(open);
+      expect(DAYS.filter(day => isDayUnlocked(progress, day, today))).toEqual(
+        open,
+      );
       expect(pathDayNumber(progress, today)).toBe(open.length);
       expect(stepOn(progress, today)).toBe(days < 7 ? open.length : null);
       expect(isPathOver(progress, today)).toBe(days >= 7);
@@ -37,7 +39,7 @@ test('a day can be ticked on its opening date and not the date before', () => {
   fc.assert(
     fc.property(anyDate, fc.integer({min: 2, max: 7}), (start, day) => {
       const progress = beginPath('a', start);
-      const opens = openingDate(progress, day);
+      const opens = unlockDate(progress, day);
       expect(markDay(progress, day, true, addDays(opens, -1))).toBe(progress);
       expect(markDay(progress, day, true, opens).completedDays).toEqual([day]);
     }),
@@ -60,7 +62,7 @@ test('the completed days are those last ticked, each once and in order, and neve
         );
         expect(
           progress.completedDays.every(day =>
-            isDayOpen(progress, day, addDays(start, -1)),
+            isDayUnlocked(progress, day, addDays(start, -1)),
           ),
         ).toBe(true);
         expect(isPathOver(progress, addDays(start, 6))).toBe(

@@ -110,7 +110,7 @@ export const pathDayNumber = (
 const lastUnlockedDay = (progress: PathProgress, today: DateKey): number =>
   Math.max(progress.openDays, pathDayNumber(progress, today));
 
-export const isDayOpen = (
+export const isDayUnlocked = (
   progress: PathProgress,
   day: number,
   today: DateKey,
@@ -118,9 +118,9 @@ export const isDayOpen = (
 
 /** Starting again would clear a tick or lock a day. */
 export const hasBegun = (progress: PathProgress, today: DateKey): boolean =>
-  progress.completedDays.length > 0 || isDayOpen(progress, 2, today);
+  progress.completedDays.length > 0 || isDayUnlocked(progress, 2, today);
 
-export const openingDate = ({startDate}: PathProgress, day: number): DateKey =>
+export const unlockDate = ({startDate}: PathProgress, day: number): DateKey =>
   addDays(startDate, day - 1);
 
 /** The day whose step belongs to this date, or null once seven dates have passed. */
@@ -173,7 +173,11 @@ export function markDay(
   done: boolean,
   today: DateKey,
 ): PathProgress {
-  if (!Number.isInteger(day) || day < 1 || !isDayOpen(progress, day, today)) {
+  if (
+    !Number.isInteger(day) ||
+    day < 1 ||
+    !isDayUnlocked(progress, day, today)
+  ) {
     return progress;
   }
   const others = progress.completedDays.filter(each => each !== day);

@@ -14,7 +14,7 @@ import {DAY, HOUR, MINUTE, addDays, minutesOf} from './dates';
 import {
   causeOfGap,
   firstGaps,
-  leading,
+  leadingPrayers,
   missingFrom,
   prayerNow,
 } from './prayerNow';
@@ -81,7 +81,7 @@ test.each([
   ['its morning', TROMSO, '2027-06-21', '09:00', 'dhuhr'],
   ['the polar night', TROMSO, '2027-12-21', '13:00', 'asr maghrib'],
 ])('%s: no prayer is skipped', (_, city, date, time, lead) => {
-  expect(names(leading(at(city, date, time)))).toBe(lead);
+  expect(names(leadingPrayers(at(city, date, time)))).toBe(lead);
 });
 
 test('sunrise is never the next prayer, nor is one that begins this instant', () => {
@@ -96,7 +96,7 @@ test('Fajr’s end: it leads from fajr until sunrise, and at no other time', () 
   expect(
     [fajr - 1, fajr, sunrise - 1, sunrise]
       .map(now => prayerNow(days, now))
-      .map(now => [names(leading(now)), now.fajrEnds]),
+      .map(now => [names(leadingPrayers(now)), now.fajrEnds]),
   ).toEqual([
     ['fajr', null],
     ['fajr', sunrise],

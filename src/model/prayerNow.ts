@@ -92,7 +92,7 @@ export function prayerNow(days: DayTimes[], now: Instant): PrayerNow | null {
 }
 
 /** The prayers that a page leads with: those due, a fajr that has yet to end, or else the next. */
-export function leading({
+export function leadingPrayers({
   begun,
   due,
   next,

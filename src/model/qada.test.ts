@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {QADA_PRAYERS} from './prayers';
-import {NO_QADA, changeQada, qadaTotal, takesBack} from './qada';
+import {NO_QADA, changeQada, qadaTotal, undoesLastStep} from './qada';
 import {qadaSchema} from './records';
 
 const on = today => ({today, now: Date.parse(`${today}T20:00Z`)});
@@ -75,7 +75,7 @@ test('any changes touch only their prayers, stay storable, and count just the st
 test('a step that reverses the last one takes it back, and no other change does', () => {
   const moment = {now: 0, today: '2027-01-15'};
   const slipped = changeQada(NO_QADA, {prayers: ['asr'], step: 1}, moment);
-  const asked = change => takesBack(change, slipped, NO_QADA);
+  const asked = change => undoesLastStep(change, slipped, NO_QADA);
   expect(asked({prayers: ['asr'], step: -1})).toBe(true);
   expect(asked({prayers: ['asr'], step: 1})).toBe(false);
   expect(asked({prayers: ['isha'], step: -1})).toBe(false);

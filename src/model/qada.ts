@@ -46,7 +46,7 @@ export function changeQada(
 }
 
 /** A step that puts the counts back as they just were mends a slip, and is not progress. */
-export const takesBack = (
+export const undoesLastStep = (
   change: QadaChange,
   qada: Qada,
   before: Qada,

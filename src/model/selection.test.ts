@@ -3,7 +3,7 @@ import {anyDate} from '../../tests/store/arbitraries';
 import {POOLS, hasItem} from '../content';
 import {INTENTIONS} from './content';
 import {addDays, datesFrom} from './dates';
-import {selectForDay} from './selection';
+import {pickForDay} from './selection';
 
 const anyDraw = fc.record({
   date: anyDate,
@@ -21,7 +21,7 @@ const poolOf = intentions =>
 function duasOn(draws) {
   let shown = [];
   return draws.map(draw => {
-    const result = selectForDay({...draw, shown}, undefined);
+    const result = pickForDay({...draw, shown}, undefined);
     shown = result.shown;
     expect(new Set(shown).size).toBe(shown.length);
     return result.log.duaId;
@@ -35,7 +35,7 @@ test('the verse and story are at (day of year + seed) mod the pool’s size', ()
         (Date.parse(draw.date) -
           Date.UTC(Number(draw.date.slice(0, 4)), 0, 0)) /
         86_400_000;
-      expect(selectForDay(draw, undefined).log).toMatchObject({
+      expect(pickForDay(draw, undefined).log).toMatchObject({
         verseId: POOLS.verses[(day + draw.seed) % POOLS.verses.length],
         storyId: POOLS.stories[(day + draw.seed) % POOLS.stories.length],
       });
@@ -47,7 +47,7 @@ test('no verse repeats within a calendar year, whatever the seed', () => {
   fc.assert(
     fc.property(anyDraw, draw => {
       const verses = datesFrom('2028-01-01', 366).map(
-        date => selectForDay({...draw, date}, undefined).log.verseId,
+        date => pickForDay({...draw, date}, undefined).log.verseId,
       );
       expect(new Set(verses).size).toBe(366);
     }),
@@ -63,10 +63,10 @@ test('a logged day is unmoved by another seed, other intentions or reordered poo
   };
   fc.assert(
     fc.property(anyDraw, anyDraw, (first, other) => {
-      const {log, shown} = selectForDay(first, undefined);
+      const {log, shown} = pickForDay(first, undefined);
       const logged = {...log, gratitude: 'Snow', dhikrDone: true};
       expect(
-        selectForDay({...other, date: first.date, pools, shown}, logged),
+        pickForDay({...other, date: first.date, pools, shown}, logged),
       ).toEqual({log: logged, shown});
     }),
   );
@@ -75,15 +75,15 @@ test('a logged day is unmoved by another seed, other intentions or reordered poo
 test('a logged item stays when it leaves its pool, and is replaced only when it no longer exists', () => {
   fc.assert(
     fc.property(anyDraw, draw => {
-      const {log, shown} = selectForDay(draw, undefined);
+      const {log, shown} = pickForDay(draw, undefined);
       const pools = {
         verses: POOLS.verses.filter(id => id !== log.verseId),
         duas: POOLS.duas.filter(({id}) => id !== log.duaId),
         stories: POOLS.stories.filter(id => id !== log.storyId),
       };
-      expect(selectForDay({...draw, pools, shown}, log)).toEqual({log, shown});
+      expect(pickForDay({...draw, pools, shown}, log)).toEqual({log, shown});
       expect(
-        selectForDay({...draw, shown}, {...log, verseId: 'gone'}).log,
+        pickForDay({...draw, shown}, {...log, verseId: 'gone'}).log,
       ).toEqual(log);
     }),
   );
@@ -131,7 +131,7 @@ test('with no matching intention, the supplication is one for peace', () => {
   fc.assert(
     fc.property(anyDraw, draw =>
       poolOf(['peace']).includes(
-        selectForDay({...draw, intentions: []}, undefined).log.duaId,
+        pickForDay({...draw, intentions: []}, undefined).log.duaId,
       ),
     ),
   );

@@ -39,7 +39,7 @@ function nextDua(draw: Draw): {duaId: string; shown: string[]} {
 }
 
 /** The date's log. What was already picked stays for as long as it exists, in a pool or not. */
-export function selectForDay(
+export function pickForDay(
   draw: Draw,
   logged: DailyLog | undefined,
 ): {log: DailyLog; shown: string[]} {

@@ -5,7 +5,7 @@ import {
   fitEdit,
   hasWords,
   lengthAfterCaret,
-  openingOf,
+  previewOf,
   readPhrase,
 } from './text';
 
@@ -232,8 +232,8 @@ test('a phrase is tidied, and refused when blank, invisible or too long', () => 
 });
 
 test('an opening is one line of whole characters, with an ellipsis only where text goes on', () => {
-  expect(openingOf(`a\n${FAMILY}b`, 3)).toBe(`a ${FAMILY}…`);
-  expect(openingOf(` a${FAMILY}b `, 3)).toBe(`a${FAMILY}b`);
+  expect(previewOf(`a\n${FAMILY}b`, 3)).toBe(`a ${FAMILY}…`);
+  expect(previewOf(` a${FAMILY}b `, 3)).toBe(`a${FAMILY}b`);
 });
 
 test('a word can be replaced in a note that is already over its limit, which does not grow', () => {

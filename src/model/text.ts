@@ -122,7 +122,7 @@ export function readPhrase(
 }
 
 /** The start of a text on one line, with an ellipsis where it goes on. */
-export function openingOf(text: string, length: number): string {
+export function previewOf(text: string, length: number): string {
   const found = characters(text.trim(), length + 1);
   return (
     found.slice(0, length).join('') + (found.length > length ? '…' : '')

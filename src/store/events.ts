@@ -25,10 +25,10 @@ export const sessionReplaced = createAction<{
 }>('sessionReplaced');
 
 /** Unfinished sessions that format 1 kept under their date join the paused ones. */
-export const leftoversPaused = createAction<{
+export const unfinishedPaused = createAction<{
   date: DateKey;
   left: DhikrSession[];
-}>('leftoversPaused');
+}>('unfinishedPaused');
 
 /** One of the user's own phrases is corrected, or removed where `to` is null. */
 export const phraseChanged = createAction<{from: string; to: string | null}>(

@@ -122,7 +122,7 @@ test('Settings says that a prayer reminder waits for a city', async () => {
 
 test('a pause keeps the switches, is told on Prayer, and can be ended there', async () => {
   await switchOn('asr');
-  await press('reminders-pause', 'pause-open');
+  await press('reminders-pause', 'pause-indefinite');
   expect(screen.getByTestId('reminder-asr')).toBeChecked();
   expect(reminders.scheduled.size).toBe(0);
   await press('back', 'back', 'tab-prayer', 'reminders-resume');

@@ -1,4 +1,4 @@
-import {phraseInHand} from '../../src/model/afterPrayer';
+import {currentPhrase} from '../../src/model/afterPrayer';
 import {loadToday} from '../../src/store/actions/day';
 import {
   choosePhrase,
@@ -95,7 +95,7 @@ describe('After prayer', () => {
     const app = await launch();
     await app.act(choosePhrase(afterPrayer()), ...taps(66), tapUndone());
     app.phone.clock.set(`${TODAY}T11:00+01:00`);
-    expect(phraseInHand((await launch(app.phone)).state.dhikr)).toMatchObject({
+    expect(currentPhrase((await launch(app.phone)).state.dhikr)).toMatchObject({
       phraseId: PRAISE.phraseId,
       count: 32,
     });

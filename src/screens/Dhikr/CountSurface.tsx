@@ -6,7 +6,7 @@ import TapArea from '../../components/TapArea';
 import {getItem} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatNumber} from '../../i18n/format';
-import {phraseInHand} from '../../model/afterPrayer';
+import {currentPhrase} from '../../model/afterPrayer';
 import {countDhikr} from '../../store/actions/dhikr';
 import {radius, themedStyles} from '../../theme';
 import Ring from './Ring';
@@ -24,23 +24,25 @@ export default function CountSurface({ring, children}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const {count, target} = phraseInHand(useAppSelector(state => state.dhikr));
+  const {count, target} = currentPhrase(useAppSelector(state => state.dhikr));
   const counted = formatNumber(count);
   const share = useDeferredValue(Math.min(1, count / target));
   const reached = count >= target;
   const fontSize = Math.max(ring, 100) * Math.min(0.28, 0.95 / counted.length);
   const tone = reached ? 'doneText' : 'muted';
 
-  const progressOf = (hand: {count: number; target: number}): string =>
+  const progressOf = (phrase: {count: number; target: number}): string =>
     t('dhikr.progress', {
-      counted: formatNumber(hand.count),
-      target: formatNumber(hand.target),
+      counted: formatNumber(phrase.count),
+      target: formatNumber(phrase.target),
     });
 
   function countAloud(): void {
-    const hand = dispatch(countDhikr());
+    const phrase = dispatch(countDhikr());
     AccessibilityInfo.announceForAccessibility(
-      hand.count === 0 ? getItem(hand.phraseId ?? '').title : progressOf(hand),
+      phrase.count === 0
+        ? getItem(phrase.phraseId ?? '').title
+        : progressOf(phrase),
     );
   }
 

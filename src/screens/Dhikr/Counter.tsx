@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppSelector} from '../../hooks/store';
-import {phraseInHand} from '../../model/afterPrayer';
+import {currentPhrase} from '../../model/afterPrayer';
 import {phraseKey} from '../../model/dhikr';
 import {space, useTheme} from '../../theme';
 import CountSurface from './CountSurface';
@@ -14,7 +14,7 @@ const ROOM_FOR_SMALLEST_RING = 170 + 2 * space.lg;
 export default function Counter(): ReactElement {
   const {room} = useTheme();
   const subject = useAppSelector(
-    ({dhikr}) => `${phraseKey(dhikr)} ${phraseInHand(dhikr).step} ${room}`,
+    ({dhikr}) => `${phraseKey(dhikr)} ${currentPhrase(dhikr).step} ${room}`,
   );
   const [area, setArea] = useState({width: 0, height: 0});
   const [heights, setHeights] = useState<Partial<Record<string, number>>>({});

@@ -8,7 +8,7 @@ import Touch from '../../components/Touch';
 import {findItem} from '../../content';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useOpenItem} from '../../hooks/useOpenItem';
-import {phraseInHand} from '../../model/afterPrayer';
+import {currentPhrase} from '../../model/afterPrayer';
 import type {Phrase} from '../../model/dhikr';
 import {choosePhrase} from '../../store/actions/dhikr';
 import {radius, size, space, themedStyles} from '../../theme';
@@ -23,7 +23,7 @@ export default function PhraseBar(): ReactElement {
   const open = useOpenItem();
   const phrase = useAppSelector(state => state.dhikr.phrase);
   const item = findItem(
-    useAppSelector(state => phraseInHand(state.dhikr).phraseId ?? ''),
+    useAppSelector(state => currentPhrase(state.dhikr).phraseId ?? ''),
   );
   const [choosing, setChoosing] = useState(false);
   const [typed, setTyped] = useState('');

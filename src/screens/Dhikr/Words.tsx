@@ -9,7 +9,7 @@ import {formatSource} from '../../i18n/format';
 import {
   AFTER_PRAYER,
   isAfterPrayer,
-  phraseInHand,
+  currentPhrase,
 } from '../../model/afterPrayer';
 import {exceeds} from '../../model/text';
 import {space} from '../../theme';
@@ -21,12 +21,12 @@ const LONGEST_TITLE = 40;
 const ONE_LINE = 20;
 const ARABIC_LETTER = /[\u0621-\u064A]/;
 
-/** The phrase in hand, above the ring. */
+/** The current phrase, above the ring. */
 export default function Words({form}: {form: WordsForm}): ReactElement | null {
   const {t} = useTranslation();
   const phrase = useAppSelector(state => state.dhikr.phrase);
   const phraseId = useAppSelector(state => state.dhikr.phraseId);
-  const step = useAppSelector(state => phraseInHand(state.dhikr).step);
+  const step = useAppSelector(state => currentPhrase(state.dhikr).step);
   const sequence = isAfterPrayer(phraseId) ? AFTER_PRAYER[phraseId] : undefined;
   const item = findItem(sequence?.steps[step].phraseId ?? phraseId ?? '');
   if (!item) {

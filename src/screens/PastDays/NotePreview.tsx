@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
 import {quote} from '../../i18n/format';
-import {hasWords, openingOf} from '../../model/text';
+import {hasWords, previewOf} from '../../model/text';
 import {space} from '../../theme';
 
 const PREVIEW_LENGTH = 80;
@@ -14,7 +14,7 @@ export default function NotePreview({text}: {text: string}): ReactElement {
   return (
     <AppText variant="small" style={styles.note}>
       {quote(
-        openingOf(
+        previewOf(
           lines.map(line => line.trim()).join(BETWEEN_LINES),
           PREVIEW_LENGTH,
         ),

@@ -13,10 +13,14 @@ interface Props {
   pathId: string;
   day: PathDay;
   /** A day that a new start has locked again shows only what the user wrote for it. */
-  open: boolean;
+  unlocked: boolean;
 }
 
-export default function PathDayView({pathId, day, open}: Props): ReactElement {
+export default function PathDayView({
+  pathId,
+  day,
+  unlocked,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const text = getItem(day.textId);
   const reading = getItem(day.readingId);
@@ -25,7 +29,7 @@ export default function PathDayView({pathId, day, open}: Props): ReactElement {
       <AppText variant="panelTitle" tone="heading" heading={2}>
         {t('path.dayTitle', {day: day.dayIndex, title: day.title})}
       </AppText>
-      {open && (
+      {unlocked && (
         <>
           <ScriptureCard item={text} label={t(`item.kinds.${text.kind}`)} />
           <Paragraphs text={reading.body} />
@@ -47,7 +51,7 @@ export default function PathDayView({pathId, day, open}: Props): ReactElement {
         day={day.dayIndex}
         testID="path-words"
       />
-      {open && <PathQuestion pathId={pathId} day={day} />}
+      {unlocked && <PathQuestion pathId={pathId} day={day} />}
     </>
   );
 }

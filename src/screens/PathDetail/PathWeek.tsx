@@ -12,9 +12,9 @@ import {
   dayToShow,
   firstUndoneDay,
   hasBegun,
-  isDayOpen,
+  isDayUnlocked,
   isPathOver,
-  openingDate,
+  unlockDate,
   stepOn,
 } from '../../model/paths';
 import {selectToday} from '../../store/selectors/records';
@@ -40,35 +40,35 @@ export default function PathWeek({path, firstShown}: Props): ReactElement {
   );
 
   // Before a path is started, its first day can be read.
-  const isOpen = (day: number): boolean =>
-    progress ? isDayOpen(progress, day, today) : day === 1;
+  const isUnlocked = (day: number): boolean =>
+    progress ? isDayUnlocked(progress, day, today) : day === 1;
 
-  function opening(day: number): string {
+  function unlockWords(day: number): string {
     if (!progress) {
       return t('path.opensOnceStarted', {day});
     }
-    const date = openingDate(progress, day);
+    const date = unlockDate(progress, day);
     return date === addDays(today, 1)
       ? t('path.opensTomorrow', {day})
       : t('path.opensOn', {day, date: formatDate(date)});
   }
 
   const days = path.days.map(({dayIndex: day, title}): StripDay => {
-    const state = !isOpen(day)
+    const state = !isUnlocked(day)
       ? 'locked'
       : progress?.completedDays.includes(day)
         ? 'done'
-        : 'open';
+        : 'todo';
     return {
       id: String(day),
       caption:
         progress && stepOn(progress, today)
-          ? formatWeekday(openingDate(progress, day))
+          ? formatWeekday(unlockDate(progress, day))
           : t('path.day'),
       number: day,
       label:
         state === 'locked'
-          ? opening(day)
+          ? unlockWords(day)
           : t(state === 'done' ? 'path.dayDone' : 'path.dayTitle', {
               day,
               title,
@@ -97,7 +97,7 @@ export default function PathWeek({path, firstShown}: Props): ReactElement {
       <PathDayView
         pathId={path.id}
         day={path.days[shown - 1]}
-        open={isOpen(shown)}
+        unlocked={isUnlocked(shown)}
       />
       {progress && isPathOver(progress, today) && (
         <PathClosing path={path} progress={progress} />

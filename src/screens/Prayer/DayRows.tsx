@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../hooks/store';
 import {addDays, type DateKey} from '../../model/dates';
-import {leading} from '../../model/prayerNow';
+import {leadingPrayers} from '../../model/prayerNow';
 import {PRAYERS, TIME_NAMES, type TimeName} from '../../model/prayers';
 import {
   selectIsLateNight,
@@ -39,7 +39,7 @@ export default function DayRows({date, isToday}: Props): ReactElement {
   ): 'now' | 'next' | undefined {
     const lead =
       now &&
-      leading(now).find(
+      leadingPrayers(now).find(
         each => each.prayer === name && (each.date === yesterday) === lastNight,
       );
     return lead ? (lead === now.begun ? 'now' : 'next') : undefined;

@@ -11,7 +11,7 @@ import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {useSitting} from '../../hooks/useSitting';
 import {formatNumber} from '../../i18n/format';
 import {QADA_PRAYERS} from '../../model/prayers';
-import {qadaTotal, takesBack, type QadaChange} from '../../model/qada';
+import {qadaTotal, undoesLastStep, type QadaChange} from '../../model/qada';
 import {LIMITS, type Qada} from '../../model/records';
 import {editQada} from '../../store/actions/qada';
 import {qadaChanged} from '../../store/slices/qada';
@@ -34,7 +34,7 @@ export default function QadaSection(): ReactElement {
   }
 
   function change(how: QadaChange): void {
-    if (last && takesBack(how, owed, last)) {
+    if (last && undoesLastStep(how, owed, last)) {
       undo(last);
     } else if (dispatch(editQada(how))) {
       setEarlier([...earlier, owed]);

@@ -20,7 +20,7 @@ export default function WeekStrip({shown, onPick}: Props): ReactElement {
   const days = dates.map((date): StripDay => {
     const marked = PRAYERS.filter(prayer => isMarked(all[date], prayer)).length;
     const state =
-      marked === 0 ? 'open' : marked < PRAYERS.length ? 'partly' : 'done';
+      marked === 0 ? 'todo' : marked < PRAYERS.length ? 'partly' : 'done';
     return {
       id: date,
       caption: formatWeekday(date),

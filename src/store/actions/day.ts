@@ -8,7 +8,7 @@ import {clockMoved, type ClockState} from '../slices/clock';
 import {cameBack} from '../slices/ui';
 import type {AppThunk} from '../types';
 import {checkEntitlement} from './billing';
-import {renewSpentSession} from './dhikr';
+import {renewSessionIfDue} from './dhikr';
 import {thisMoment} from './moment';
 import {prepareDay} from './prepareDay';
 import {readMissing} from './records';
@@ -66,7 +66,7 @@ export const followClock =
     const time = readClock(clock);
     if (time.today === shown.today) {
       dispatch(moveClock(time));
-      dispatch(renewSpentSession(dispatch(thisMoment())));
+      dispatch(renewSessionIfDue(dispatch(thisMoment())));
     } else {
       await dispatch(loadToday());
     }

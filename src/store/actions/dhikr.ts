@@ -2,21 +2,21 @@ import {nanoid} from '@reduxjs/toolkit';
 import {
   AFTER_PRAYER_TARGET,
   isAfterPrayer,
-  phraseInHand,
-  type PhraseInHand,
+  currentPhrase,
+  type CurrentPhrase,
 } from '../../model/afterPrayer';
 import type {DateKey, Moment} from '../../model/dates';
 import {
   TARGET_PRESETS,
   freshSession,
-  isSpent,
+  isDueForRenewal,
   isUnfinished,
   phraseKey,
   withTarget,
   type Phrase,
 } from '../../model/dhikr';
 import {dhikrSessionSchema, type DhikrSession} from '../../model/records';
-import {leftoversPaused, phraseChanged, sessionReplaced} from '../events';
+import {unfinishedPaused, phraseChanged, sessionReplaced} from '../events';
 import {selectDhikrKeys, selectRoundKept} from '../selectors/dhikr';
 import {areLoaded} from '../selectors/records';
 import {FIRST_PHRASE, tapCounted} from '../slices/dhikr';
@@ -41,30 +41,30 @@ const replaceSession =
 export const resetSession = (): AppThunk => (dispatch, getState) =>
   dispatch(replaceSession(freshSession(getState().dhikr), false));
 
-export const renewSpentSession =
+export const renewSessionIfDue =
   (moment: Moment): AppThunk =>
   (dispatch, getState) => {
-    if (isSpent(getState().dhikr, moment)) {
+    if (isDueForRenewal(getState().dhikr, moment)) {
       dispatch(resetSession());
     }
   };
 
 export const countDhikr =
-  (): AppThunk<PhraseInHand> =>
+  (): AppThunk<CurrentPhrase> =>
   (dispatch, getState, {haptics}) => {
     const moment = dispatch(thisMoment());
-    dispatch(renewSpentSession(moment));
+    dispatch(renewSessionIfDue(moment));
     const before = getState().dhikr;
     dispatch(tapCounted({...moment, newId: nanoid()}));
     const after = getState().dhikr;
     if (after.completedAt !== before.completedAt) {
       haptics.strong();
-    } else if (phraseInHand(after).step !== phraseInHand(before).step) {
+    } else if (currentPhrase(after).step !== currentPhrase(before).step) {
       haptics.change();
     } else {
       haptics.light();
     }
-    return phraseInHand(after);
+    return currentPhrase(after);
   };
 
 /** Where a phrase was left, or a new round of it with the target that it last had. */
@@ -80,7 +80,7 @@ function sessionFor(
   return waiting ? {...waiting, ...phrase} : freshSession({...phrase, target});
 }
 
-/** The phrase in hand goes on, or begins a new round if it is finished. */
+/** The current phrase goes on, or begins a new round if it is finished. */
 export const choosePhrase =
   (phrase: Phrase): AppThunk =>
   (dispatch, getState) => {
@@ -123,11 +123,11 @@ export const removePhrase =
     dispatch(phraseChanged({from: phrase, to: null}));
   };
 
-export const pauseLeftovers =
+export const pauseUnfinished =
   (date: DateKey): AppThunk =>
   (dispatch, getState) => {
     const left = getState().sessions[date]?.filter(isUnfinished) ?? [];
     if (left.length > 0 && areLoaded(getState(), 'paused')) {
-      dispatch(leftoversPaused({date, left: left.reverse()}));
+      dispatch(unfinishedPaused({date, left: left.reverse()}));
     }
   };

@@ -1,12 +1,12 @@
 import {POOLS, hasItem} from '../../content';
 import {addDays, type DateKey} from '../../model/dates';
 import {isEvening} from '../../model/dayParts';
-import {selectForDay} from '../../model/selection';
+import {pickForDay} from '../../model/selection';
 import {dayPrepared} from '../events';
 import {areLoaded, selectStage} from '../selectors/records';
 import {pathsFollowedDate} from '../slices/paths';
 import type {AppThunk} from '../types';
-import {pauseLeftovers, renewSpentSession} from './dhikr';
+import {pauseUnfinished, renewSessionIfDue} from './dhikr';
 import {thisMoment} from './moment';
 
 /** Makes a date's selection where there is none. */
@@ -15,7 +15,7 @@ export const prepareLog =
   (dispatch, getState) => {
     const state = getState();
     const {seed, intentions} = state.profile;
-    const {log, shown} = selectForDay(
+    const {log, shown} = pickForDay(
       {
         date,
         seed,
@@ -44,8 +44,8 @@ export const prepareDay = (): AppThunk => (dispatch, getState) => {
   if (selectStage(state) === 'ready') {
     dispatch(pathsFollowedDate(state.clock.today));
     dispatch(prepareLog(state.clock.today));
-    dispatch(pauseLeftovers(state.clock.today));
-    dispatch(pauseLeftovers(addDays(state.clock.today, -1)));
-    dispatch(renewSpentSession(dispatch(thisMoment())));
+    dispatch(pauseUnfinished(state.clock.today));
+    dispatch(pauseUnfinished(addDays(state.clock.today, -1)));
+    dispatch(renewSessionIfDue(dispatch(thisMoment())));
   }
 };

@@ -16,7 +16,7 @@ import {bothLogs, bothTexts} from './mergeNotes';
 import {union} from './union';
 
 /** The copy was made from this phone's own records, or from those that it was restored from. */
-export const isOneHistory = (mine?: Profile, theirs?: Profile): boolean =>
+export const haveSameOrigin = (mine?: Profile, theirs?: Profile): boolean =>
   mine?.seed === theirs?.seed && mine?.onboardedAt === theirs?.onboardedAt;
 
 /** Of two dates or two instants. */
@@ -27,11 +27,11 @@ const latest = <T extends string | null>(a: T, b: T): T =>
  * Of one history the later counts are right, and the number made up tells which better than a
  * clock. Of two, the higher, so that a stray tap on a new phone loses no years.
  */
-function bothQada(mine: Qada, theirs: Qada, oneHistory: boolean): Qada {
+function bothQada(mine: Qada, theirs: Qada, sameOrigin: boolean): Qada {
   const later =
     (theirs.changed?.at ?? '') > (mine.changed?.at ?? '') ? theirs : mine;
   const further = theirs.madeUp > mine.madeUp ? theirs : mine;
-  if (oneHistory) {
+  if (sameOrigin) {
     return mine.madeUp === theirs.madeUp ? later : further;
   }
   return {
@@ -46,12 +46,12 @@ function bothQada(mine: Qada, theirs: Qada, oneHistory: boolean): Qada {
 function bothPaths(
   mine: RecordOf<'paths'>,
   theirs: RecordOf<'paths'>,
-  oneHistory: boolean,
+  sameOrigin: boolean,
 ): RecordOf<'paths'> {
   const merged = {...theirs, ...mine};
   for (const id of Object.keys(mine).filter(each => theirs[each])) {
     const [a, b] = [mine[id], theirs[id]];
-    const byDate = oneHistory
+    const byDate = sameOrigin
       ? daysBetween(a.lastActiveDate, b.lastActiveDate)
       : 0;
     const [kept, lost] =
@@ -97,9 +97,9 @@ function onNewPhone(phone: Profile, copy: Profile): Profile {
 const bothProfiles = (
   mine: Profile,
   theirs: Profile,
-  oneHistory: boolean,
+  sameOrigin: boolean,
 ): Profile => ({
-  ...(oneHistory ? mine : onNewPhone(mine, theirs)),
+  ...(sameOrigin ? mine : onNewPhone(mine, theirs)),
   activePathId: mine.activePathId ?? theirs.activePathId,
   copySavedAt: latest(mine.copySavedAt, theirs.copySavedAt),
 });
@@ -108,22 +108,22 @@ const MERGES: {
   [Kind in CurrentKind | KeyedKind]: (
     mine: RecordOf<Kind>,
     theirs: RecordOf<Kind>,
-    oneHistory: boolean,
+    sameOrigin: boolean,
   ) => RecordOf<Kind>;
 } = {
   profile: bothProfiles,
   paths: bothPaths,
-  rotation: (mine, theirs, oneHistory) =>
-    oneHistory ? mine : [...new Set([...theirs, ...mine])],
+  rotation: (mine, theirs, sameOrigin) =>
+    sameOrigin ? mine : [...new Set([...theirs, ...mine])],
   kept: (mine, theirs) => union([...mine, ...theirs], ({id}) => id),
   qada: bothQada,
-  dhikr: (mine, theirs, oneHistory) =>
-    isUntouched(mine) && !oneHistory ? theirs : mine,
+  dhikr: (mine, theirs, sameOrigin) =>
+    isUntouched(mine) && !sameOrigin ? theirs : mine,
   paused: bothSessions,
   targets: (mine, theirs) => ({...theirs, ...mine}),
   phrases: (mine, theirs) => [...new Set([...mine, ...theirs])],
-  reminders: (mine, theirs, oneHistory) =>
-    mine.map((each, i) => (oneHistory || each.enabled ? each : theirs[i])),
+  reminders: (mine, theirs, sameOrigin) =>
+    mine.map((each, i) => (sameOrigin || each.enabled ? each : theirs[i])),
   entitlement: mine => mine,
   logs: bothLogs,
   marks: (mine, theirs) =>
@@ -138,7 +138,7 @@ const MERGES: {
 };
 
 export function mergeRecords(mine: Records, theirs: Records): Records {
-  const oneHistory = isOneHistory(
+  const sameOrigin = haveSameOrigin(
     recordIn(mine, 'profile'),
     recordIn(theirs, 'profile'),
   );
@@ -146,7 +146,7 @@ export function mergeRecords(mine: Records, theirs: Records): Records {
   for (const [key, record] of theirs) {
     const merge = MERGES[splitKey(key)[0]] as (...given: unknown[]) => unknown;
     const held = mine.get(key) ?? record;
-    all.set(key, held === record ? record : merge(held, record, oneHistory));
+    all.set(key, held === record ? record : merge(held, record, sameOrigin));
   }
   settleDhikr(all, recordIn(theirs, 'dhikr'));
   const profile = recordIn(all, 'profile');

@@ -36,16 +36,16 @@ export function settleDhikr(all: Records, theirs?: DhikrSession): void {
     recordIn(all, 'paused') ?? [],
     theirs && isUnfinished(theirs) ? [theirs] : [],
   );
-  const open = new Set([running, ...paused].map(({id}) => id));
-  const isOpen = ({id}: DhikrSession): boolean => open.has(id);
+  const ongoing = new Set([running, ...paused].map(({id}) => id));
+  const isOngoing = ({id}: DhikrSession): boolean => ongoing.has(id);
   const finished: DhikrSession[] = [];
   for (const [key, record] of all) {
     const filed = key.startsWith('sessions/') ? (record as DhikrSession[]) : [];
-    if (filed.some(isOpen)) {
+    if (filed.some(isOngoing)) {
       // Format 1 filed unfinished ones too, and they would be paused a second time.
-      const kept = filed.filter(each => each.completedAt || !isOpen(each));
+      const kept = filed.filter(each => each.completedAt || !isOngoing(each));
       all.set(key, kept);
-      finished.push(...kept.filter(isOpen));
+      finished.push(...kept.filter(isOngoing));
     }
   }
   all.set(

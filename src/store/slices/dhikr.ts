@@ -17,7 +17,7 @@ import {
   type Phrase,
 } from '../../model/dhikr';
 import type {DhikrSession} from '../../model/records';
-import {leftoversPaused, phraseChanged, sessionReplaced} from '../events';
+import {unfinishedPaused, phraseChanged, sessionReplaced} from '../events';
 
 export const FIRST_PHRASE: Phrase = {
   phrase: getItem(PHRASE_IDS[0]).title,
@@ -62,7 +62,7 @@ export const paused = createSlice({
           : state
         ).filter(({id}) => id !== next.id),
       )
-      .addCase(leftoversPaused, (state, {payload}) => [
+      .addCase(unfinishedPaused, (state, {payload}) => [
         ...state,
         ...payload.left,
       ])
@@ -86,7 +86,7 @@ export const sessions = createReducer<Partial<Record<DateKey, DhikrSession[]>>>(
           );
         }
       })
-      .addCase(leftoversPaused, (state, {payload: {date}}) => {
+      .addCase(unfinishedPaused, (state, {payload: {date}}) => {
         state[date] = state[date]?.filter(each => !isUnfinished(each));
       }),
 );

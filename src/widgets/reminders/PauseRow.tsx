@@ -53,7 +53,7 @@ export default function PauseRow(): ReactElement | null {
                   resumesOn && t('pause.backOn', {date: formatDate(resumesOn)})
                 }
                 onPress={() => pause(resumesOn)}
-                testID={`pause-${days ?? 'open'}`}
+                testID={`pause-${days ?? 'indefinite'}`}
               />
             );
           })}

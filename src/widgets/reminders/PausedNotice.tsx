@@ -20,7 +20,7 @@ export default function PausedNotice({
       text={
         resumesOn
           ? t('pause.until', {date: formatDate(resumesOn)})
-          : t('pause.open')
+          : t('pause.indefinite')
       }
       testID="reminders-paused">
       <Button

@@ -17,7 +17,7 @@ import {
   type Copy,
   type CopyFault,
 } from '../../store/copy/file';
-import {isOneHistory} from '../../store/copy/merge';
+import {haveSameOrigin} from '../../store/copy/merge';
 
 interface Props {
   kind: 'quiet' | 'link';
@@ -86,7 +86,7 @@ export default function RestoreCopy(button: Props): ReactElement {
           {profile.onboardedAt !== null && (
             <AppText variant="caption" tone="muted">
               {t(
-                isOneHistory(profile, recordIn(copy.records, 'profile'))
+                haveSameOrigin(profile, recordIn(copy.records, 'profile'))
                   ? 'copy.mergingOwn'
                   : 'copy.merging',
               )}

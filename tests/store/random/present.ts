@@ -1,6 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {methodsInUse, printedAsr} from '../../../src/content/timeSettings';
-import {isDayOpen, stepOn} from '../../../src/model/paths';
+import {isDayUnlocked, stepOn} from '../../../src/model/paths';
 import {selectCompletions} from '../../../src/store/selectors/dhikr';
 import {
   selectPause,
@@ -42,7 +42,7 @@ function paths({state}, model) {
   const shown = mapValues(state.paths, progress => ({
     ticks: progress.completedDays,
     step: stepOn(progress, model.today),
-    open: WEEK.filter(day => isDayOpen(progress, day, model.today)).length,
+    open: WEEK.filter(day => isDayUnlocked(progress, day, model.today)).length,
   }));
   // What a wrong clock leaves in doubt is the app's to say, but it may lock no day that it has shown.
   const due = mapValues(walks, (walk, id) => {
