@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from '../i18n';
 import {formatTime} from '../i18n/format';
 import type {Instant} from '../model/dates';
 import {wallClock} from '../model/zone';
@@ -6,7 +6,6 @@ import {useAppSelector} from './store';
 
 /** Writes an instant as a zone's clock shows it, in the phone's style. No instant is a dash. */
 export function useClockTime(zone: string): (at: Instant | null) => string {
-  const {t} = useTranslation();
   const uses24Hours = useAppSelector(state => state.clock.uses24Hours);
   return at =>
     at === null
