@@ -10,6 +10,8 @@ interface Props extends TextProps {
   fill?: boolean;
   /** Digits of one width, for numbers that change. */
   tabular?: boolean;
+  /** Five or more share a phone's width, which leaves them little room to grow. */
+  crowded?: boolean;
   /** Makes it a heading of this level. */
   heading?: 1 | 2 | 3;
 }
@@ -20,6 +22,7 @@ export default function AppText({
   centred,
   fill,
   tabular,
+  crowded,
   heading,
   style,
   ...rest
@@ -27,7 +30,7 @@ export default function AppText({
   const theme = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={theme.maxFontScale}
+      maxFontSizeMultiplier={crowded ? 1.15 : theme.maxFontScale}
       {...(heading && {role: 'heading', 'aria-level': heading})}
       {...rest}
       style={[

@@ -25,6 +25,8 @@ interface Props extends Omit<TouchProps, 'children'> {
   kind?: keyof typeof INKS;
   icon?: IconName;
   busy?: boolean;
+  /** Shares its row with others. */
+  stretch?: boolean;
 }
 
 export default function Button({
@@ -32,6 +34,7 @@ export default function Button({
   kind = 'main',
   icon,
   busy,
+  stretch,
   disabled,
   style,
   ...rest
@@ -48,6 +51,7 @@ export default function Button({
         styles.button,
         styles[kind],
         disabled && kind !== 'link' && styles.disabled,
+        stretch && styles.stretch,
         style,
       ]}>
       {busy ? (
@@ -78,6 +82,7 @@ const useStyles = themedStyles(({colors}) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.row,
   },
+  stretch: {flexGrow: 1, flexShrink: 1},
   label: {flexShrink: 1},
   main: {minHeight: size.button, backgroundColor: colors.brand},
   danger: {minHeight: size.button, backgroundColor: colors.danger},

@@ -27,9 +27,6 @@ interface Props {
 
 export const STRIP_WIDTH = 7 * size.target;
 
-// Seven cells share a phone's width, which leaves their text little room to grow.
-const MOST_FONT_SCALE = 1.15;
-
 function DayCell({
   id,
   caption,
@@ -51,10 +48,7 @@ function DayCell({
       onPress={() => onChoose(id)}
       testID={testID}
       style={styles.day}>
-      <AppText
-        variant="tab"
-        tone={chosen ? 'brand' : 'muted'}
-        maxFontSizeMultiplier={MOST_FONT_SCALE}>
+      <AppText variant="tab" tone={chosen ? 'brand' : 'muted'} crowded>
         {caption}
       </AppText>
       <View
@@ -67,7 +61,7 @@ function DayCell({
         <AppText
           variant="smallStrong"
           tone={chosen ? 'onBrand' : state === 'locked' ? 'muted' : 'heading'}
-          maxFontSizeMultiplier={MOST_FONT_SCALE}>
+          crowded>
           {number}
         </AppText>
         {state === 'done' && (

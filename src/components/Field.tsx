@@ -16,7 +16,7 @@ import Icon from './Icon';
 import Stack from './Stack';
 import {useCaret} from './useCaret';
 
-interface Props extends TextInputProps {
+interface Props extends Omit<TextInputProps, 'onBlur'> {
   label: string;
   value: string;
   /** In characters as people see them. An edit that passes it is cut short, with a message. */
@@ -45,7 +45,6 @@ export default function Field({
   status,
   onChangeText,
   onFocus,
-  onBlur,
   ...rest
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -126,10 +125,7 @@ export default function Field({
             setFocused(true);
             onFocus?.(event);
           }}
-          onBlur={event => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          onBlur={() => setFocused(false)}
           style={[
             styles.input,
             rest.multiline && styles.lines,

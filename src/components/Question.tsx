@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import Button from './Button';
 import Notice from './Notice';
 import Stack from './Stack';
@@ -28,18 +27,16 @@ export default function Question({
           label={confirm}
           onPress={onConfirm}
           testID="question-confirm"
-          style={styles.answer}
+          stretch
         />
         <Button
           kind="link"
           label={t('common.cancel')}
           onPress={onCancel}
           testID="question-cancel"
-          style={styles.answer}
+          stretch
         />
       </Stack>
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({answer: {flexGrow: 1, flexShrink: 1}});

@@ -1,19 +1,14 @@
 import type {ContentItem, Path} from '../model/content';
 import {dayOfYear, type DateKey} from '../model/dates';
+import {remembered} from '../model/remembered';
 import {FREE_STORY_IDS, ITEMS, PATHS} from './generated/items';
 
 export {CONCEPT_IDS, PATHS, PHRASE_IDS, POOLS} from './generated/items';
 
-const made = new Map<string, ContentItem>();
-
 /** Undefined for an id that an update has removed. An item is built when first asked for. */
-export function findItem(id: string): ContentItem | undefined {
-  const item = made.get(id) ?? (hasItem(id) ? ITEMS[id]?.() : undefined);
-  if (item) {
-    made.set(id, item);
-  }
-  return item;
-}
+export const findItem = remembered((id: string): ContentItem | undefined =>
+  hasItem(id) ? ITEMS[id]?.() : undefined,
+);
 
 export const hasItem = (id: string): boolean => Object.hasOwn(ITEMS, id);
 

@@ -1,5 +1,6 @@
 import type {SearchOptions} from 'minisearch';
 import type {ContentItem} from '../model/content';
+import {remembered} from '../model/remembered';
 import {CARD, indexPieces, indexSynonyms} from './searchIndex';
 import {correctionsOf} from './searchSpelling';
 import {SYNONYMS} from './searchSynonyms';
@@ -28,16 +29,12 @@ const beginning = (word: string): WordQuery => ({
 
 function formsOf(word: string): WordQuery {
   const stem = stemOf(word);
-  const shares = new Map<string, number>();
+  const shares = remembered((term: string) => Number(stemOf(term) === stem));
   return {
     // Less a last i, which is a y in some forms.
     queries: [stem.replace(/(..)i$/, '$1')],
     prefix: true,
-    boostDocument: (_, term) => {
-      const share = shares.get(term) ?? Number(stemOf(term) === stem);
-      shares.set(term, share);
-      return share;
-    },
+    boostDocument: (_, term) => shares(term),
   };
 }
 

@@ -1,5 +1,6 @@
 import MiniSearch from 'minisearch';
 import type {ContentItem} from '../model/content';
+import {remembered} from '../model/remembered';
 import {SYNONYMS} from './searchSynonyms';
 import {COMMON, wordsOf} from './searchTerms';
 
@@ -55,10 +56,6 @@ export function indexPieces(
     return index;
   }
 
-  const built = new Map<string, MiniSearch>();
-  return word => {
-    const index = built.get(word[0]) ?? build(word[0]);
-    built.set(word[0], index);
-    return index;
-  };
+  const indexOf = remembered(build);
+  return word => indexOf(word[0]);
 }

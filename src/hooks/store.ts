@@ -1,5 +1,7 @@
-import {useDispatch, useSelector} from 'react-redux';
+import type {Store} from '@reduxjs/toolkit';
+import {useDispatch, useSelector, useStore} from 'react-redux';
 import type {AppDispatch, RootState} from '../store/types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<Store<RootState>>();

@@ -1,9 +1,7 @@
-import {useStore} from 'react-redux';
 import {isLocked} from '../model/access';
 import {showPaywall} from '../store/actions/billing';
 import {selectPremium} from '../store/selectors/records';
-import type {RootState} from '../store/types';
-import {useAppDispatch, useAppSelector} from './store';
+import {useAppDispatch, useAppSelector, useAppStore} from './store';
 
 interface Content {
   title: string;
@@ -18,7 +16,7 @@ interface Access {
 
 export function useAccess(): Access {
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const premium = useAppSelector(selectPremium);
   const locked = (content: Content): boolean => isLocked(content, premium);
 

@@ -1,9 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {useStore} from 'react-redux';
 import {MINUTE, type Instant} from '../model/dates';
-import type {RootState} from '../store/types';
-import {useAppSelector} from './store';
+import {useAppSelector, useAppStore} from './store';
 
 const LONGEST_PAUSE = 10 * MINUTE;
 
@@ -12,7 +10,7 @@ export function useSitting<T>(): [
   T | undefined,
   (value: T | undefined) => void,
 ] {
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const [held, setHeld] = useState<{value: T | undefined; at: Instant}>();
   const fresh = useAppSelector(
     ({clock}) => held && Math.abs(clock.now - held.at) < LONGEST_PAUSE,

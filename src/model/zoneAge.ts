@@ -1,3 +1,4 @@
+import {remembered} from './remembered';
 import {phoneOffset} from './zonePhone';
 import {TABLE, rowOf, tableOffset, type RuleChange} from './zoneTable';
 
@@ -17,17 +18,12 @@ function knowsLatestChangeIn(zone: string): boolean {
   return latest !== undefined && !isMissed({...latest, zone});
 }
 
-const verdicts = new Map<string, boolean>();
-
 /**
  * No phone tells its zone data's version, but that data comes whole, and no later version can undo a change
  * that has already happened. This makes formatters, so ask only once phone and table disagree.
  */
-export function isPhoneBehind(zone: string): boolean {
-  const verdict =
-    verdicts.get(zone) ??
-    (TABLE.pastChanges.some(isMissed) ||
-      (!knowsLatestChangeIn(zone) && missesTwoPlans()));
-  verdicts.set(zone, verdict);
-  return verdict;
-}
+export const isPhoneBehind = remembered(
+  (zone: string): boolean =>
+    TABLE.pastChanges.some(isMissed) ||
+    (!knowsLatestChangeIn(zone) && missesTwoPlans()),
+);

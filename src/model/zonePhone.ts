@@ -1,4 +1,5 @@
 import {MINUTE, type Instant} from './dates';
+import {remembered} from './remembered';
 
 function makeFormatter(timeZone: string): Intl.DateTimeFormat | null {
   try {
@@ -17,14 +18,7 @@ function makeFormatter(timeZone: string): Intl.DateTimeFormat | null {
 }
 
 // A refusal is kept too: on Android it costs a search of every zone's name.
-const formatters = new Map<string, Intl.DateTimeFormat | null>();
-
-export function formatterFor(zone: string): Intl.DateTimeFormat | null {
-  if (!formatters.has(zone)) {
-    formatters.set(zone, makeFormatter(zone));
-  }
-  return formatters.get(zone) ?? null;
-}
+export const formatterFor = remembered(makeFormatter);
 
 /** The offset by the phone's own zone data, or undefined for a zone that it lacks. */
 export function phoneOffset(

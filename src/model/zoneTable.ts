@@ -1,5 +1,6 @@
 import {MINUTE, type Instant} from './dates';
 import generated from './generated/zones.json';
+import {remembered} from './remembered';
 
 export interface RuleChange {
   zone: string;
@@ -47,14 +48,11 @@ function unpack(zone: string): Span[] {
   return spans;
 }
 
-const unpacked = new Map<string, Span[]>();
+const spansOf = remembered(unpack);
 
 /** Undefined for a zone that the table lacks. Outside its years, the nearest offset holds. */
-export function tableOffset(
+export const tableOffset = (
   instant: Instant,
   zone: string,
-): number | undefined {
-  const spans = unpacked.get(zone) ?? unpack(zone);
-  unpacked.set(zone, spans);
-  return spans.find(({until}) => instant < until)?.offset;
-}
+): number | undefined =>
+  spansOf(zone).find(({until}) => instant < until)?.offset;

@@ -8,9 +8,6 @@ import Touch from '../components/Touch';
 import {size, space, themedStyles} from '../theme';
 import type {TabRoutes} from '../types/routes';
 
-// Five labels share the width, which leaves them little room to grow.
-const MOST_FONT_SCALE = 1.15;
-
 interface ButtonProps {
   name: keyof TabRoutes;
   current: boolean;
@@ -31,10 +28,7 @@ function TabButton({name, current, onPress}: ButtonProps): ReactElement {
       style={styles.tab}>
       <View style={[styles.marker, current && styles.current]} />
       <Icon name={id} size={size.tick} tone={tone} />
-      <AppText
-        variant="tab"
-        tone={tone}
-        maxFontSizeMultiplier={MOST_FONT_SCALE}>
+      <AppText variant="tab" tone={tone} crowded>
         {t(`tabs.${name}`)}
       </AppText>
     </Touch>

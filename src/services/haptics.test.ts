@@ -19,7 +19,7 @@ describe('on a phone', () => {
   });
 
   test('a library that fails to load does not stop the count', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
+    jest.spyOn(console, 'warn').mockReset();
     fakeVibrator();
     const {light} = require('./haptics').deviceHaptics;
     expect(
@@ -29,7 +29,7 @@ describe('on a phone', () => {
   });
 
   test('a failing motor does not stop the count', () => {
-    jest.spyOn(console, 'warn').mockImplementation();
+    jest.spyOn(console, 'warn').mockReset();
     fakeVibrator().broken = true;
     expect(require('./haptics').deviceHaptics.light).not.toThrow();
   });

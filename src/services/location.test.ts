@@ -11,7 +11,7 @@ const locate = () => require('./location').deviceLocator.locate();
 
 beforeEach(() => {
   freezeTime();
-  jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(console, 'warn').mockReset();
 });
 
 test.each([

@@ -1,25 +1,14 @@
-import type {Log, LogEntry} from './types';
-
-const MOST_KEPT = 100;
+import type {Log} from './types';
 
 const wordOf = (value: unknown): string[] =>
   /^[\w-]{1,40}$/.exec(String(value ?? '')) ?? [];
 
-/** Keeps an error's kind and code. Its message is dropped, since one can quote what the user wrote. */
-export function localLog(
-  print: (line: string) => void,
-): Log & {entries: LogEntry[]} {
-  const entries: LogEntry[] = [];
-  return {
-    entries,
-    error(place, error) {
-      const {name, code, type} = Object(error);
-      const kind = [name, code ?? type].flatMap(wordOf).join(' ');
-      entries.push({place, kind});
-      entries.splice(0, entries.length - MOST_KEPT);
-      print(`${place}: ${kind}`);
-    },
-  };
-}
+/** Prints an error's kind and code. Its message is dropped, since one can quote what the user wrote. */
+export const localLog = (print: (line: string) => void): Log => ({
+  error(place, error) {
+    const {name, code, type} = Object(error);
+    print(`${place}: ${[name, code ?? type].flatMap(wordOf).join(' ')}`);
+  },
+});
 
 export const deviceLog = localLog(line => console.warn(line));

@@ -146,14 +146,12 @@ export interface Analytics {
   track(name: UsageEvent): void;
 }
 
-export interface LogEntry {
-  place: `${'storage' | 'billing' | 'reminders' | 'location' | 'haptics' | 'usage' | 'sharing' | 'copy' | 'screen'}.${string}`;
-  kind: string;
-}
+type LogPlace =
+  `${'storage' | 'billing' | 'reminders' | 'location' | 'haptics' | 'usage' | 'sharing' | 'copy' | 'screen'}.${string}`;
 
 /** Never leaves the device, and never holds what the user wrote. */
 export interface Log {
-  error(place: LogEntry['place'], error: unknown): void;
+  error(place: LogPlace, error: unknown): void;
 }
 
 export interface Services {

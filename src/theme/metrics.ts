@@ -23,7 +23,6 @@ export const size = {
   tick: 26,
   iconSmall: 18,
   icon: 22,
-  iconLarge: 28,
   badge: 48,
   dialog: 340,
   /** The widest that a page is laid out, in a browser or on a tablet. */

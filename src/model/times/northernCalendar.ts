@@ -1,27 +1,16 @@
 import {DAY} from '../dates';
 import {TIME_NAMES} from '../prayers';
+import {remembered} from '../remembered';
 import {northernDay, type NorthernDay} from './northernDay';
 import type {Calendar} from './sky';
-import {summerOf, type Summer} from './summer';
+import {summerOf} from './summer';
 
 const JUNE = 5;
 
-function remembered<T>(valueOf: (key: number) => T): (key: number) => T {
-  const known = new Map<number, T>();
-  return key => {
-    let value = known.get(key);
-    if (value === undefined) {
-      value = valueOf(key);
-      known.set(key, value);
-    }
-    return value;
-  };
-}
-
 /** Diyanet's calendar from 44.3° N. A day comes out the same whichever others are asked for. */
 export function northernCalendar(sunTimes: Calendar): Calendar {
-  const dayAt = remembered(day => northernDay(sunTimes(day)));
-  const summerIn = remembered<Summer>(year =>
+  const dayAt = remembered((day: number) => northernDay(sunTimes(day)));
+  const summerIn = remembered((year: number) =>
     summerOf(dayAt, Date.UTC(year, JUNE, 21) / DAY),
   );
   return day => {

@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import Stack from '../../components/Stack';
@@ -55,7 +54,7 @@ export default function CountControls(): ReactElement {
         disabled={atZero}
         onPress={() => dispatch(tapUndone())}
         testID="dhikr-undo"
-        style={styles.half}
+        stretch
       />
       <Button
         kind="quiet"
@@ -64,7 +63,7 @@ export default function CountControls(): ReactElement {
         disabled={untouched}
         onPress={dropsCount ? () => setAsking(true) : reset}
         testID="dhikr-reset"
-        style={styles.half}
+        stretch
       />
       {asking && (
         <ResetDialog onConfirm={reset} onClose={() => setAsking(false)} />
@@ -72,5 +71,3 @@ export default function CountControls(): ReactElement {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({half: {flexGrow: 1, flexShrink: 1}});

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Pill from '../../components/Pill';
 import PillGroup from '../../components/PillGroup';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {AFTER_PRAYER_FORMS} from '../../model/records';
@@ -13,19 +12,15 @@ export default function Forms(): ReactElement {
   const current = useAppSelector(state => state.dhikr.phraseId);
   const phrase = t('dhikr.afterPrayer');
   return (
-    <PillGroup label={phrase}>
-      {AFTER_PRAYER_FORMS.map(phraseId => (
-        <Pill
-          key={phraseId}
-          stretch
-          label={t(`dhikr.forms.${phraseId}.short`)}
-          chosen={phraseId === current}
-          onPress={() =>
-            phraseId !== current && dispatch(choosePhrase({phrase, phraseId}))
-          }
-          testID={`form-${phraseId}`}
-        />
-      ))}
-    </PillGroup>
+    <PillGroup
+      label={phrase}
+      options={AFTER_PRAYER_FORMS}
+      chosen={current}
+      labelOf={form => t(`dhikr.forms.${form}.short`)}
+      onChoose={phraseId =>
+        phraseId !== current && dispatch(choosePhrase({phrase, phraseId}))
+      }
+      testID="form"
+    />
   );
 }

@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import NumberDialog from '../../components/NumberDialog';
-import Pill from '../../components/Pill';
 import PillGroup from '../../components/PillGroup';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import {formatNumber} from '../../i18n/format';
@@ -15,28 +14,18 @@ export default function Targets(): ReactElement {
   const current = useAppSelector(state => state.dhikr.target);
   const [typing, setTyping] = useState(false);
   const custom = !TARGET_PRESETS.some(preset => preset === current);
+  const other = custom ? formatNumber(current) : t('dhikr.other');
   const choose = (target: number): void => dispatch(chooseTarget(target));
   return (
     <>
-      <PillGroup label={t('dhikr.target')}>
-        {TARGET_PRESETS.map(target => (
-          <Pill
-            key={target}
-            stretch
-            label={String(target)}
-            chosen={target === current}
-            onPress={() => choose(target)}
-            testID={`dhikr-target-${target}`}
-          />
-        ))}
-        <Pill
-          stretch
-          label={custom ? formatNumber(current) : t('dhikr.other')}
-          chosen={custom}
-          onPress={() => setTyping(true)}
-          testID="dhikr-target-other"
-        />
-      </PillGroup>
+      <PillGroup
+        label={t('dhikr.target')}
+        options={[...TARGET_PRESETS, 'other'] as const}
+        chosen={custom ? 'other' : current}
+        labelOf={each => (each === 'other' ? other : String(each))}
+        onChoose={each => (each === 'other' ? setTyping(true) : choose(each))}
+        testID="dhikr-target"
+      />
       {typing && (
         <NumberDialog
           title={t('dhikr.ownTarget')}

@@ -5,7 +5,6 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Field from '../../components/Field';
 import List from '../../components/List';
-import Pill from '../../components/Pill';
 import PillGroup from '../../components/PillGroup';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
@@ -45,18 +44,14 @@ export default function LibraryScreen(): ReactElement {
     <Screen>
       <TabTitle title={t('tabs.Library')} />
       <Stack gap="md" style={styles.controls}>
-        <PillGroup label={t('tabs.Library')}>
-          {SHELVES.map(each => (
-            <Pill
-              key={each}
-              stretch
-              label={t(`library.${each}`)}
-              chosen={each === shelf}
-              onPress={() => setShelf(each)}
-              testID={`library-${each}`}
-            />
-          ))}
-        </PillGroup>
+        <PillGroup
+          label={t('tabs.Library')}
+          options={SHELVES}
+          chosen={shelf}
+          labelOf={each => t(`library.${each}`)}
+          onChoose={setShelf}
+          testID="library"
+        />
         <Field
           search
           label={t('library.search')}

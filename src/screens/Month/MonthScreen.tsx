@@ -26,7 +26,7 @@ export default function MonthScreen(): ReactElement {
   const notes = [
     t('month.whose', {city, name: useMethodSummary()}),
     days.some(({estimated}) => estimated.length > 0) && t('month.estimates'),
-    gap && t('month.dashes', {why: t(`missing.whySoon.${causeOfGap(gap)}`)}),
+    gap && t('missing.dash', {why: t(`missing.whySoon.${causeOfGap(gap)}`)}),
     days.some(({ramadanIsha}) => ramadanIsha) && t('ramadan.isha'),
   ];
   return (

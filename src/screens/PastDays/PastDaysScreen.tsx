@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Field from '../../components/Field';
 import PageBar from '../../components/PageBar';
-import Pill from '../../components/Pill';
 import PillGroup from '../../components/PillGroup';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
@@ -22,18 +21,14 @@ export default function PastDaysScreen(): ReactElement {
     <Screen>
       <PageBar title={t('past.title')} />
       <Stack gap="md" style={styles.controls}>
-        <PillGroup label={t('past.show')}>
-          {SHELVES.map(each => (
-            <Pill
-              key={each}
-              stretch
-              label={t(`past.shelves.${each}`)}
-              chosen={each === shelf}
-              onPress={() => setShelf(each)}
-              testID={`past-show-${each}`}
-            />
-          ))}
-        </PillGroup>
+        <PillGroup
+          label={t('past.show')}
+          options={SHELVES}
+          chosen={shelf}
+          labelOf={each => t(`past.shelves.${each}`)}
+          onChoose={setShelf}
+          testID="past-show"
+        />
         <Field
           search
           label={t('past.search')}

@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Pill from '../../components/Pill';
 import PillGroup from '../../components/PillGroup';
 import Section from '../../components/Section';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
@@ -14,33 +13,25 @@ export default function Appearance(): ReactElement {
   return (
     <>
       <Section title={t('settings.textSize')}>
-        <PillGroup label={t('settings.textSize')}>
-          {TEXT_SCALES.map(textScale => (
-            <Pill
-              key={textScale}
-              stretch
-              label={String(textScale)}
-              aria-label={t('settings.textSizeStep', {step: textScale})}
-              chosen={textScale === chosen.textScale}
-              onPress={() => dispatch(preferencesChanged({textScale}))}
-              testID={`text-size-${textScale}`}
-            />
-          ))}
-        </PillGroup>
+        <PillGroup
+          label={t('settings.textSize')}
+          options={TEXT_SCALES}
+          chosen={chosen.textScale}
+          labelOf={String}
+          spokenOf={step => t('settings.textSizeStep', {step})}
+          onChoose={textScale => dispatch(preferencesChanged({textScale}))}
+          testID="text-size"
+        />
       </Section>
       <Section title={t('settings.theme')}>
-        <PillGroup label={t('settings.theme')}>
-          {THEME_CHOICES.map(theme => (
-            <Pill
-              key={theme}
-              stretch
-              label={t(`settings.themes.${theme}`)}
-              chosen={theme === chosen.theme}
-              onPress={() => dispatch(preferencesChanged({theme}))}
-              testID={`theme-${theme}`}
-            />
-          ))}
-        </PillGroup>
+        <PillGroup
+          label={t('settings.theme')}
+          options={THEME_CHOICES}
+          chosen={chosen.theme}
+          labelOf={theme => t(`settings.themes.${theme}`)}
+          onChoose={theme => dispatch(preferencesChanged({theme}))}
+          testID="theme"
+        />
       </Section>
     </>
   );

@@ -7,8 +7,7 @@ import Notice from '../../components/Notice';
 import Section from '../../components/Section';
 import Working from '../../components/Working';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {formatDate} from '../../i18n/format';
-import {wallClock} from '../../model/zone';
+import {useDateOf} from '../../hooks/useDateOf';
 import {saveCopy} from '../../store/actions/copies';
 import RestoreCopy from '../../widgets/storage/RestoreCopy';
 
@@ -18,7 +17,7 @@ const TRANSFERS = Platform.OS === 'android' && Platform.Version >= 28;
 export default function Copies(): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const zone = useAppSelector(state => state.clock.zone);
+  const dateOf = useDateOf();
   const savedAt = useAppSelector(state => state.profile.copySavedAt);
   const [progress, setProgress] = useState<number | null>(null);
   const [failed, setFailed] = useState(false);
@@ -39,14 +38,7 @@ export default function Copies(): ReactElement {
         tone="heading"
         aria-live="polite"
         testID="copy-last">
-        {savedAt
-          ? t('copy.last', {
-              date: formatDate(
-                wallClock(Date.parse(savedAt), zone).date,
-                'dayMonthYear',
-              ),
-            })
-          : t('copy.none')}
+        {savedAt ? t('copy.last', {date: dateOf(savedAt)}) : t('copy.none')}
       </AppText>
       <Button
         kind="quiet"

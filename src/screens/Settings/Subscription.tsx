@@ -6,9 +6,8 @@ import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useDateOf} from '../../hooks/useDateOf';
 import {useServices} from '../../hooks/useServices';
-import {formatDate} from '../../i18n/format';
-import {wallClock} from '../../model/zone';
 import {showPaywall} from '../../store/actions/billing';
 import {selectPremium} from '../../store/selectors/records';
 import {useBillingCall} from '../../widgets/premium/useBillingCall';
@@ -18,7 +17,7 @@ export default function Subscription(): ReactElement {
   const dispatch = useAppDispatch();
   const {billing} = useServices();
   const premium = useAppSelector(selectPremium);
-  const zone = useAppSelector(state => state.clock.zone);
+  const dateOf = useDateOf();
   const {plan, term, held} = useAppSelector(state => state.entitlement);
   const {busy, message, restore, manage} = useBillingCall();
   const suspended = held === 'suspended';
@@ -31,10 +30,7 @@ export default function Subscription(): ReactElement {
           detail={
             term &&
             t(term.renews ? 'premium.renewsOn' : 'premium.endsOn', {
-              date: formatDate(
-                wallClock(Date.parse(term.on), zone).date,
-                'dayMonthYear',
-              ),
+              date: dateOf(term.on),
             })
           }
           onPress={manage}

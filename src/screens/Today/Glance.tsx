@@ -16,9 +16,6 @@ const ICONS = {
 
 export type Part = keyof typeof ICONS;
 
-// Five labels share the width, which leaves them little room to grow.
-const MOST_FONT_SCALE = 1.15;
-
 interface Props {
   /** Its part then wears the evening card's colour. */
   eveningOpen: boolean;
@@ -50,7 +47,7 @@ export default function Glance({eveningOpen, onJump}: Props): ReactElement {
           <AppText
             variant="tab"
             tone={part === lit ? 'onDeep' : 'heading'}
-            maxFontSizeMultiplier={MOST_FONT_SCALE}>
+            crowded>
             {t(`today.parts.${part}`)}
           </AppText>
         </Touch>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
+import Eyebrow from '../../components/Eyebrow';
 import Icon from '../../components/Icon';
 import LockMark from '../../components/LockMark';
 import Row from '../../components/Row';
@@ -36,9 +37,7 @@ export default function StoryCard(): ReactElement | null {
         <Stack row gap="md">
           {room >= ROOM_FOR_BADGE && <Badge icon="library" />}
           <Stack fill>
-            <AppText variant="eyebrow" tone="brand">
-              {t('today.story')}
-            </AppText>
+            <Eyebrow label={t('today.story')} />
             <AppText variant="section" tone="heading">
               {story.title}
             </AppText>

@@ -1,9 +1,7 @@
 import {useState} from 'react';
-import {useStore} from 'react-redux';
-import {useAppSelector} from '../../hooks/store';
+import {useAppSelector, useAppStore} from '../../hooks/store';
 import type {DateKey} from '../../model/dates';
 import {eveningDate, type Writing} from '../../model/dayParts';
-import type {RootState} from '../../store/types';
 
 export interface EveningState {
   /** Null by day. */
@@ -14,7 +12,7 @@ export interface EveningState {
 }
 
 export function useEvening(): EveningState {
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const [writing, setWriting] = useState<Writing | null>(null);
   const date = useAppSelector(state => eveningDate(state.clock, writing));
   const leads = useAppSelector(

@@ -44,7 +44,7 @@ function start(system) {
 beforeEach(() => {
   freezeTime(NOW);
   jest.spyOn(console, 'error').mockImplementation();
-  jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(console, 'warn').mockReset();
 });
 afterEach(() => jest.restoreAllMocks());
 

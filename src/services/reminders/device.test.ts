@@ -37,7 +37,7 @@ function start(system) {
 
 beforeEach(() => {
   freezeTime(NOW);
-  jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(console, 'warn').mockReset();
 });
 afterEach(() => jest.restoreAllMocks());
 

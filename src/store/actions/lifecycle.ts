@@ -6,7 +6,6 @@ import {cameBack} from '../slices/ui';
 import type {AppThunk} from '../types';
 import {checkEntitlement, takeAnswer} from './billing';
 import {followClock, loadToday} from './day';
-import {saveNow} from './records';
 import {keepRefusal, noteUsage} from './usage';
 
 const SECOND = 1000;
@@ -31,7 +30,7 @@ const retryFailedReads = (): AppThunk => (dispatch, getState) => {
 /** Follows the clock, the foreground and the store's billing. Call it once `loadToday` has ended. */
 export const keepCurrent =
   (): AppThunk<Unsubscribe> =>
-  (dispatch, _, {clock, billing}) => {
+  (dispatch, _, {clock, billing, writer}) => {
     const launching = setTimeout(() => {
       dispatch(catchUp());
       dispatch(keepRefusal());
@@ -44,7 +43,7 @@ export const keepCurrent =
     const subscriptions = [
       billing.onEntitlement(entitlement => dispatch(takeAnswer(entitlement))),
       clock.onForeground(async away => {
-        dispatch(saveNow());
+        writer.flush();
         if (away.ms >= LONG_ABSENCE) {
           dispatch(cameBack());
         }

@@ -72,11 +72,6 @@ export const setAside =
     return true;
   };
 
-export const saveNow =
-  (): AppThunk<Promise<boolean>> =>
-  (_, __, {writer}) =>
-    writer.flush();
-
 /** False where the storage could not be emptied in time, and then the app carries on as it was. */
 export const eraseEverything =
   (): AppThunk<Promise<boolean>> =>

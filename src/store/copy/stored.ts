@@ -20,6 +20,10 @@ export interface Stored {
   faults: Map<string, ReadFault>;
 }
 
+/** A copy matters most when storage is full, so it takes in what could not be written. */
+const heldToCopy = (state: RootState): [RecordKey, unknown][] =>
+  heldRecords(state).filter(([key]) => isCopied(key));
+
 /** Validating is most of the cost, so a row that equals its record in `checked` is spared it. */
 export async function readEverything(
   {storage, staging}: Context,
@@ -52,11 +56,8 @@ export async function readEverything(
     },
     partOf(onProgress, 0.4, 1),
   );
-  // A copy matters most when storage is full, so it takes in what could not be written.
-  for (const [key, record] of heldRecords(getState())) {
-    if (isCopied(key)) {
-      stored.records.set(key, record);
-    }
+  for (const [key, record] of heldToCopy(getState())) {
+    stored.records.set(key, record);
   }
   return stored;
 }
@@ -72,10 +73,8 @@ export function rowsToCopy(
     const name = faults.get(key) === 'damaged' ? damagedKey(key, now) : key;
     copied.set(name, isDamagedKey(name) ? JSON.stringify(text) : text);
   }
-  for (const [key, record] of heldRecords(state)) {
-    if (isCopied(key)) {
-      copied.set(key, encode(record));
-    }
+  for (const [key, record] of heldToCopy(state)) {
+    copied.set(key, encode(record));
   }
   return [...copied];
 }

@@ -11,7 +11,7 @@ import {RETRY_DELAY} from './timely';
  */
 export class Writer {
   private readonly waiting = new Set<RecordKey>();
-  private running: Promise<boolean> | null = null;
+  private running: Promise<void> | null = null;
   private holds = 0;
   private readonly inTurn = createQueue();
   private retry: ReturnType<typeof setTimeout> | undefined;
@@ -32,13 +32,11 @@ export class Writer {
     this.waiting.clear();
   }
 
-  /** Resolves once nothing is waiting, or to false once a write has failed. */
-  flush(): Promise<boolean> {
+  flush(): void {
     if (!this.running && this.holds === 0 && this.waiting.size > 0) {
       clearTimeout(this.retry);
       this.running = this.drain();
     }
-    return this.running ?? Promise.resolve(true);
   }
 
   /** Runs a job on all of the records, with no write and no other such job beside it. */
@@ -53,7 +51,7 @@ export class Writer {
     }
   }
 
-  private async drain(): Promise<boolean> {
+  private async drain(): Promise<void> {
     let saved = true;
     do {
       const batch = [...this.waiting].slice(0, BATCH);
@@ -69,7 +67,6 @@ export class Writer {
     } while (saved && this.holds === 0 && this.waiting.size > 0);
     this.running = null;
     this.report(saved);
-    return saved;
   }
 
   private write(keys: RecordKey[]): Promise<void> {

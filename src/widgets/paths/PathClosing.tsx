@@ -48,21 +48,18 @@ export default function PathClosing({
             kind={brief ? 'link' : 'quiet'}
             label={t('path.again')}
             testID="path-again"
-            style={styles.way}
+            stretch
           />
         )}
         <Button
           kind={brief ? 'link' : 'quiet'}
           label={t('path.chooseNew')}
           onPress={() => showTab('Paths')}
-          style={styles.way}
+          stretch
         />
       </Stack>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({
-  closing: {paddingVertical: space.sm},
-  way: {flexGrow: 1, flexShrink: 1},
-});
+const styles = StyleSheet.create({closing: {paddingVertical: space.sm}});

@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
 import Button from '../../components/Button';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
 import type {Path} from '../../model/content';
@@ -11,7 +10,7 @@ interface Props {
   path: Path;
   label: string;
   kind: 'main' | 'quiet' | 'link';
-  style?: StyleProp<ViewStyle>;
+  stretch?: boolean;
   testID: string;
 }
 

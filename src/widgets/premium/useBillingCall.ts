@@ -1,7 +1,6 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'react-redux';
-import {useAppDispatch, useAppSelector} from '../../hooks/store';
+import {useAppDispatch, useAppSelector, useAppStore} from '../../hooks/store';
 import type {PlanId} from '../../model/records';
 import {
   buyPlan,
@@ -34,7 +33,7 @@ const selectStatus = (state: RootState): string =>
 export function useBillingCall(): BillingCall {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const status = useAppSelector(selectStatus);
   const [busy, setBusy] = useState<Call | null>(null);
   const [last, setLast] = useState<{outcome: BillingOutcome; status: string}>();

@@ -7,8 +7,8 @@ import Notice from '../../components/Notice';
 import Stack from '../../components/Stack';
 import Working from '../../components/Working';
 import {useAppDispatch, useAppSelector} from '../../hooks/store';
-import {formatDate, formatNumber} from '../../i18n/format';
-import {wallClock} from '../../model/zone';
+import {useDateOf} from '../../hooks/useDateOf';
+import {formatNumber} from '../../i18n/format';
 import {pickCopy, restoreCopy} from '../../store/actions/copies';
 import {
   LARGEST_COPY_MB,
@@ -29,7 +29,7 @@ interface Props {
 export default function RestoreCopy(button: Props): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const zone = useAppSelector(state => state.clock.zone);
+  const dateOf = useDateOf();
   const profile = useAppSelector(state => state.profile);
   const refusal = useAppSelector(state =>
     Object.values(state.storage.keys).includes('newer')
@@ -72,12 +72,7 @@ export default function RestoreCopy(button: Props): ReactElement {
       )}
       {copy && (
         <Dialog
-          title={t('copy.question', {
-            date: formatDate(
-              wallClock(Date.parse(copy.savedAt), zone).date,
-              'dayMonthYear',
-            ),
-          })}
+          title={t('copy.question', {date: dateOf(copy.savedAt)})}
           confirm={t('copy.confirm')}
           busy={busy}
           onConfirm={() => restore(copy)}

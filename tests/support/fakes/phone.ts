@@ -51,7 +51,6 @@ export async function withBrokenLibrary(name, work) {
   }
 }
 
+/** What the device's log has printed, to a `console.warn` that the test has mocked. */
 export const loggedPlaces = () =>
-  require('../../../src/services/log').deviceLog.entries.map(
-    ({place}) => place,
-  );
+  console.warn.mock.calls.map(([line]) => line.split(':')[0]);
