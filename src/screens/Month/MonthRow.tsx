@@ -4,9 +4,13 @@ import {View} from 'react-native';
 import AppText from '../../components/AppText';
 import Stack from '../../components/Stack';
 import {useAppSelector} from '../../hooks/store';
-import {useClockTime} from '../../hooks/useClockTime';
 import {useHijri} from '../../hooks/useHijri';
-import {formatClock, formatDate, formatHijri} from '../../i18n/format';
+import {
+  formatClock,
+  formatDate,
+  formatHijri,
+  formatTime,
+} from '../../i18n/format';
 import {TIME_NAMES, type DayTimes} from '../../model/prayers';
 import {wallClock} from '../../model/zone';
 import {selectPrayerZone} from '../../store/selectors/prayer';
@@ -17,16 +21,22 @@ import {useFastTimes} from '../../widgets/prayer/useFastWords';
 interface Props {
   day: DayTimes;
   isToday: boolean;
+  /** The six times' names, in order. */
+  names: string[];
   /** The six times fit on a line, under the table's own names. Otherwise each carries its name. */
   wide: boolean;
 }
 
-export default function MonthRow({day, isToday, wide}: Props): ReactElement {
+export default function MonthRow({
+  day,
+  isToday,
+  names,
+  wide,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const zone = useAppSelector(selectPrayerZone);
   const uses24Hours = useAppSelector(state => state.clock.uses24Hours);
-  const timeAt = useClockTime(zone);
   const hijri = useHijri()(day.date);
   const fast = useFastTimes(day);
   return (
@@ -45,18 +55,15 @@ export default function MonthRow({day, isToday, wide}: Props): ReactElement {
         )}
       </Stack>
       <Stack row wrap style={!wide && styles.inset}>
-        {TIME_NAMES.map(name => {
+        {TIME_NAMES.map((name, i) => {
           const at = day.times[name];
-          const time =
-            at === null
-              ? t('prayer.dash')
-              : formatClock(wallClock(at, zone).minutes, uses24Hours);
+          const minutes = at === null ? null : wallClock(at, zone).minutes;
+          const [figures, time] = [formatClock, formatTime].map(format =>
+            minutes === null ? t('prayer.dash') : format(minutes, uses24Hours),
+          );
           const estimated = day.estimated.includes(name);
-          const shown = estimated ? `${time}*` : time;
-          const spoken = estimated
-            ? t('prayer.estimatedTime', {time: timeAt(at)})
-            : timeAt(at);
-          const label = t(`prayers.${name}`);
+          const shown = estimated ? `${figures}*` : figures;
+          const spoken = estimated ? t('prayer.estimatedTime', {time}) : time;
           return wide ? (
             <AppText
               key={name}
@@ -64,7 +71,7 @@ export default function MonthRow({day, isToday, wide}: Props): ReactElement {
               tone="heading"
               centred
               tabular
-              accessibilityLabel={`${label} ${spoken}`}
+              accessibilityLabel={`${names[i]} ${spoken}`}
               role="img"
               style={styles.sixth}>
               {shown}
@@ -72,7 +79,7 @@ export default function MonthRow({day, isToday, wide}: Props): ReactElement {
           ) : (
             <Stack key={name} style={styles.third}>
               <AppText variant="tab" tone="muted">
-                {label}
+                {names[i]}
               </AppText>
               <AppText variant="small" tone="heading" tabular>
                 {shown}

@@ -23,6 +23,7 @@ export default function MonthScreen(): ReactElement {
   const city = useAppSelector(state => state.profile.place?.name);
   const days = useAppSelector(selectTimes).filter(({date}) => date >= today);
   const gap = days.find(({times}) => Object.values(times).includes(null));
+  const names = TIME_NAMES.map(name => t(`prayers.${name}`));
   const notes = [
     t('month.whose', {city, name: useMethodSummary()}),
     days.some(({estimated}) => estimated.length > 0) && t('month.estimates'),
@@ -34,7 +35,7 @@ export default function MonthScreen(): ReactElement {
       <PageBar title={t('month.title')} />
       {wide && (
         <Stack row aria-hidden style={styles.names}>
-          {TIME_NAMES.map(name => (
+          {names.map(name => (
             <AppText
               key={name}
               fill
@@ -43,7 +44,7 @@ export default function MonthScreen(): ReactElement {
               centred
               allowFontScaling={false}
               style={styles.name}>
-              {t(`prayers.${name}`)}
+              {name}
             </AppText>
           ))}
         </Stack>
@@ -53,7 +54,12 @@ export default function MonthScreen(): ReactElement {
         // A month is short enough to make whole, a screenful at a time.
         windowSize={21}
         renderItem={({item}) => (
-          <MonthRow day={item} isToday={item.date === today} wide={wide} />
+          <MonthRow
+            day={item}
+            isToday={item.date === today}
+            names={names}
+            wide={wide}
+          />
         )}
         ListHeaderComponent={
           <AppText variant="caption" tone="muted">

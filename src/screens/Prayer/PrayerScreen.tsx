@@ -2,6 +2,7 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import Later from '../../components/Later';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Scroll, {type Scroller} from '../../components/Scroll';
@@ -65,7 +66,9 @@ export default function PrayerScreen({
             <PauseRow />
           </>
         )}
-        <QadaSection />
+        <Later>
+          <QadaSection />
+        </Later>
       </Scroll>
     </Screen>
   );
