@@ -42,8 +42,13 @@ export class Modals {
         this.dismiss(view);
       }
     }
+    const onAndroid = this.device.system === 'android';
+    if (onAndroid) {
+      // A dialog goes when its page leaves the window. On iOS it stays up.
+      this.shown = this.shown.filter(({view}) => this.hasWindow(view));
+    }
     for (const view of wanted) {
-      if (!this.asked.has(view) && this.hasWindow(view)) {
+      if (!this.asked.has(view) && (onAndroid || this.hasWindow(view))) {
         this.asked.add(view);
         this.present(view);
       }
@@ -68,10 +73,7 @@ export class Modals {
 
   /** A page that is not in front is out of the window, and iOS waits for it to return. */
   private hasWindow(view: View): boolean {
-    return (
-      this.device.system === 'android' ||
-      !view.path.some(each => this.surface.stacks.hides(each))
-    );
+    return !view.path.some(each => this.surface.stacks.hides(each));
   }
 
   private present(view: View): void {
@@ -91,7 +93,7 @@ export class Modals {
   private dismiss(view: View): void {
     const place = this.shown.findIndex(each => each.view === view);
     if (this.device.system === 'android') {
-      this.shown.splice(place, 1);
+      this.shown = this.shown.filter(each => each.view !== view);
     } else if (place >= 0) {
       // Whatever it has presented goes with it.
       const going = this.shown.slice(place);
