@@ -140,6 +140,13 @@ describe('a wrong clock', () => {
     );
   });
 
+  test('a wrong year in mid-week is undone, though the week has ended by then', () => {
+    const dates = ['2027-01-03', '2020-01-01', '2027-01-09', '2027-01-10'];
+    expect(through(beginPath('a', '2027-01-01'), dates).startDate).toBe(
+      '2027-01-01',
+    );
+  });
+
   test('a date set back by any number of days is undone as well', () => {
     fc.assert(
       fc.property(anyDate, fc.nat(6), fc.nat(20), (start, days, back) => {

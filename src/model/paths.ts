@@ -78,10 +78,12 @@ function withSoundStart(progress: PathProgress, today: DateKey): PathProgress {
   const reached = [...progress.earlierStarts, futureStart.startDate]
     .reverse()
     .find(start => leapt && start > startDate && start <= today);
-  // Past that start's week the leap may be a long absence, unless the path had run its course already.
+  // A leap that lands far past that start may be an absence or another wrong date, which matters until day 7.
+  const isNear = (start: DateKey): boolean =>
+    daysBetween(start, today) <
+    Math.max(PATH_LENGTH, daysBetween(futureStart.seenOn, start));
   const regained =
-    reached &&
-    (daysBetween(reached, today) < PATH_LENGTH || openDays === PATH_LENGTH)
+    reached && (isNear(reached) || openDays === PATH_LENGTH)
       ? reached
       : undefined;
   // Days lived past the week's end settle it, or an ended path would come back a year later.

@@ -245,3 +245,12 @@ test.each([
   expect(phone.browse.mock.calls).toEqual([['https://example.org/privacy']]);
   expect(screen.queryByText('Terms of use')).toBeNull();
 });
+
+test('a legal page that cannot be opened gives its address, with no sheet over it', async () => {
+  jest.replaceProperty(legal, 'privacyPolicy', 'https://example.org/privacy');
+  await openPaywall();
+  failNext(phone, 'browse');
+  await press(screen.getByRole('link', {name: 'Privacy policy'}));
+  expect(screen.getByTestId('toast')).toHaveTextContent(/example.org.privacy/);
+  expect(screen.queryByTestId('paywall-close')).toBeNull();
+});

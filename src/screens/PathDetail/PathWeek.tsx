@@ -35,13 +35,16 @@ export default function PathWeek({path, firstShown}: Props): ReactElement {
     state => state.profile.activePathId === path.id,
   );
   // Only the user turns the page, so midnight cannot put another day under a finger.
-  const [shown, setShown] = useState(
+  const [picked, setPicked] = useState(
     firstShown ?? (progress ? dayToShow(progress, active, today) : 1),
   );
 
   // Before a path is started, its first day can be read.
   const isUnlocked = (day: number): boolean =>
     progress ? isDayUnlocked(progress, day, today) : day === 1;
+
+  // Starting again can lock the day that was picked. One that was asked for shows its note even so.
+  const shown = isUnlocked(picked) || picked === firstShown ? picked : 1;
 
   function unlockWords(day: number): string {
     if (!progress) {
@@ -86,7 +89,7 @@ export default function PathWeek({path, firstShown}: Props): ReactElement {
         <DayStrip
           label={t('path.days')}
           days={days}
-          onChoose={id => setShown(Number(id))}
+          onChoose={id => setPicked(Number(id))}
         />
         {ahead.length > 0 && (
           <AppText variant="caption" tone="muted" centred>

@@ -7,5 +7,7 @@ export const followLink =
   (dispatch, _, {browse, log}) =>
     browse(address).catch(error => {
       log.error('sharing.link', error);
-      dispatch(uiChanged({toast: t('about.linkFailed', {address})}));
+      const toast = t('about.linkFailed', {address});
+      // The Paywall would cover it.
+      dispatch(uiChanged({paywall: null, toast}));
     });

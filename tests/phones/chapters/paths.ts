@@ -85,4 +85,15 @@ export default {
     phone.press('path-forgiveness', 'path-start', 'back', 'path-inner-peace');
     assert.equal(phone.stateOf('path-task-done').checked, true);
   },
+  'started again on the day that it was picked up, it leaves a day that is now locked'(
+    phone,
+  ) {
+    phone.press('path-task-done', 'back', 'path-inner-peace', 'path-resume');
+    phone.leave(2 * DAY);
+    phone.open();
+    phone.press('path-day-3', 'path-task-done', 'path-resume', 'path-day-3');
+    phone.press('path-start', 'dialog-confirm');
+    assert.equal(phone.stateOf('path-day-1').checked, true);
+    phone.shows('path-task-done');
+  },
 } satisfies Chapter;
