@@ -5,7 +5,11 @@ type Names = 'months' | 'weekdays' | 'weekdaysShort' | 'hijriMonths';
 
 // A name needs no interpolation, and on Hermes `t` takes twenty times as long as a look-up.
 const nameIn = (list: Names, index: number): string =>
-  i18next.getResource(i18next.resolvedLanguage ?? 'en', 'translation', `calendar.${list}`)[index];
+  i18next.getResource(
+    i18next.resolvedLanguage ?? 'en',
+    'translation',
+    `calendar.${list}`,
+  )[index];
 
 /** Minutes after midnight as the figures alone, for a table whose columns tell the part of the day. */
 export function formatClock(minutes: number, uses24Hours: boolean): string {
