@@ -2,6 +2,7 @@ import type {ContentItem} from '../model/content';
 import {foldLong} from '../model/folding';
 import {plainDigits} from '../model/numbers';
 import type {DailyLog} from '../model/records';
+import {remembered} from '../model/remembered';
 import {findItem} from '.';
 
 const REFERENCE = /(\d+) *: *(\d+)(?:[-–](\d+))?/g;
@@ -60,8 +61,7 @@ function itemHolds(id: string, term: string): boolean {
 
 /** The days that have the term, in a note or in their verse or supplication. */
 function daysWith(days: SearchedDay[], term: string): SearchedDay[] {
-  const items: Record<string, boolean> = Object.create(null);
-  const inItem = (id: string): boolean => (items[id] ??= itemHolds(id, term));
+  const inItem = remembered((id: string) => itemHolds(id, term));
   return days.filter(
     day =>
       noteText(day).includes(term) || inItem(day.verseId) || inItem(day.duaId),

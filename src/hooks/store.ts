@@ -1,7 +1,7 @@
-import type {Store} from '@reduxjs/toolkit';
 import {useDispatch, useSelector, useStore} from 'react-redux';
+import type {AppStore} from '../store';
 import type {AppDispatch, RootState} from '../store/types';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
-export const useAppStore = useStore.withTypes<Store<RootState>>();
+export const useAppStore = useStore.withTypes<AppStore>();

@@ -6,7 +6,7 @@ type Estimate = Record<Twilight | 'sunrise' | 'maghrib', number>;
 type DayAt = (day: number) => NorthernDay;
 
 /** The times that take the place of the sun's on a day; none for most of the year. */
-export type Summer = (day: number) => Partial<Estimate>;
+type Summer = (day: number) => Partial<Estimate>;
 
 /** Fajr's angle over isha's. */
 const FAJR_TO_ISHA = 18 / 16;

@@ -20,7 +20,6 @@ const inputsOf = (state: RootState): unknown[] => [
   selectTimeSettings(state),
   state.profile.prayerPause,
   state.profile.hijriShift,
-  state.profile.place?.name,
   state.clock.zone,
   state.clock.today,
   state.clock.uses24Hours,
