@@ -86,11 +86,11 @@ test('scrolling reaches the last story, and a search then starts from its top', 
 }) => {
   const last = STORIES.toSorted((a, b) => (a.title < b.title ? -1 : 1)).at(-1);
   await search(page, '', {premium: true});
-  await page.getByTestId('library-item').first().hover();
+  // Not the wheel: it returns before it has scrolled, and could land after the search.
   await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    expect(await rowOf(page, last).count()).toBe(1);
-  }).toPass({intervals: [200], timeout: 60_000});
+    await page.getByTestId('library-item').last().scrollIntoViewIfNeeded();
+    await expect(rowOf(page, last)).toBeInViewport({ratio: 1, timeout: 100});
+  }).toPass({intervals: [100], timeout: 60_000});
 
   await page.getByTestId('library-search').fill('Allah');
   await expect(page.getByTestId('library-elsewhere')).toBeInViewport({
