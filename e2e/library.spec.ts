@@ -84,9 +84,14 @@ test('a misspelt word is found on both shelves, and a double tap crosses over on
 test('scrolling reaches the last story, and a search then starts from its top', async ({
   page,
 }) => {
-  const last = STORIES.toSorted((a, b) => (a.title < b.title ? -1 : 1)).at(-1);
+  const sorted = STORIES.toSorted((a, b) => (a.title < b.title ? -1 : 1));
+  const [first, last] = [sorted[0], sorted.at(-1)];
   await search(page, '', {premium: true});
-  // Not the wheel: it returns before it has scrolled, and could land after the search.
+  await rowOf(page, first).hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(rowOf(page, first)).not.toBeInViewport();
+
+  // The wheel returns before it has scrolled, so a last turn of it could land after the search.
   await expect(async () => {
     await page.getByTestId('library-item').last().scrollIntoViewIfNeeded();
     await expect(rowOf(page, last)).toBeInViewport({ratio: 1, timeout: 100});
